@@ -1,0 +1,50 @@
+import { closestOnOutline, rectangle, type Polygon } from '../geometry/polygon';
+import { between, distance, facingOf, subtract, type Vec2 } from '../geometry/vector';
+import type { Stage } from './model';
+
+/** What a show adds to the layout's main stage. A small stage is on where it has a place. */
+export interface StageSetup {
+  runway: boolean;
+  centreStage: Vec2 | null;
+  backStage: Vec2 | null;
+  trolley: boolean;
+}
+
+export const PLAIN_SETUP: StageSetup = { runway: false, centreStage: null, backStage: null, trolley: false };
+
+export const TROLLEY_DECK_Y = 2.5;
+export const TROLLEY_WIDTH_M = 2;
+
+export interface Platform {
+  kind: 'runway' | 'centreStage' | 'backStage';
+  outline: Polygon;
+  deckY: number;
+}
+
+export const stageOutlineOf = (stage: Stage) =>
+  rectangle(stage.centre, stage.facingDeg, stage.widthM, stage.depthM);
+
+/** The runway leads from the main stage to the centre stage, or to where that usually stands. */
+export function platformsOf(stage: Stage | null, setup: StageSetup): Platform[] {
+  if (!stage?.extras) return [];
+  const { extras, deckY } = stage;
+  const platforms: Platform[] = [];
+  if (setup.runway) {
+    const tip = setup.centreStage ?? extras.centreStage;
+    const root = closestOnOutline(stageOutlineOf(stage), tip);
+    const facingDeg = facingOf(subtract(tip, root));
+    const outline = rectangle(between(root, tip), facingDeg, extras.runwayWidthM, distance(root, tip));
+    platforms.push({ kind: 'runway', outline, deckY });
+  }
+  for (const kind of ['centreStage', 'backStage'] as const) {
+    const centre = setup[kind];
+    if (centre) {
+      platforms.push({
+        kind,
+        outline: rectangle(centre, stage.facingDeg, extras.sizeM, extras.sizeM),
+        deckY,
+      });
+    }
+  }
+  return platforms;
+}

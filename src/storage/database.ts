@@ -1,0 +1,10 @@
+export type SqlValue = string | number | null;
+
+/** The part of expo-sqlite's database that the app uses. Tools and tests put sql.js behind it. */
+export interface Database {
+  execAsync(sql: string): Promise<void>;
+  runAsync(sql: string, values: SqlValue[]): Promise<unknown>;
+  getAllAsync<Row>(sql: string, values: SqlValue[]): Promise<Row[]>;
+  withTransactionAsync(task: () => Promise<void>): Promise<void>;
+  closeAsync(): Promise<void>;
+}
