@@ -1,0 +1,68 @@
+import type { Rgb } from './moods';
+
+/**
+ * Every surface is a grid of cells and lines, so one small shader draws them all. Widths are shares of a
+ * cell, and tints multiply the surface's paint.
+ */
+export interface Finish {
+  /** Lines across u, across v, and along each diagonal. */
+  lines?: readonly [number, number, number?, number?];
+  lineTint?: number | Rgb;
+  cellTint?: number;
+  /** Set where what is behind shows through the cells. */
+  cellAlpha?: number;
+  lineAlpha?: number;
+  /** How much each cell's brightness differs from the next. */
+  variety?: number;
+  /** How much darker a cell is at its edges, as if padded. */
+  swell?: number;
+  /** How mottled it is. */
+  grain?: number;
+  /** The share of the paint that shines by itself. */
+  shine?: number;
+  /** Light that the cells give out. */
+  glow?: Rgb;
+}
+
+const TABLE = {
+  plain: {},
+  concrete: { grain: 0.1 },
+  panels: { lines: [0.012, 0.02], lineTint: 0.72, variety: 0.06, grain: 0.04 },
+  cladding: { lines: [0.07, 0.025], lineTint: 0.7, variety: 0.1, swell: 0.1 },
+  padding: { lines: [0.02, 0], lineTint: 0.6, variety: 0.05, swell: 0.16 },
+  beams: { lines: [0.07, 0.05], lineTint: 0.62, variety: 0.06, swell: 0.12, shine: 0.12 },
+  downlights: { lines: [0.93, 0.93], glow: [1, 0.92, 0.75], shine: 0.06 },
+  doorway: { lines: [0.1, 0.1], cellTint: 0.1, glow: [0.2, 0.16, 0.1], swell: 0.7 },
+  concourse: { lines: [0.2, 0.22], cellTint: 0.15, glow: [0.36, 0.29, 0.19], variety: 0.7, swell: 0.5 },
+  suites: { lines: [0.05, 0.3], cellTint: 0.14, glow: [0.36, 0.3, 0.2], variety: 0.9, swell: 0.45 },
+  windows: { lines: [0.3, 0.5], cellTint: 0.3, glow: [0.17, 0.19, 0.2], variety: 1.1 },
+  lamps: { lines: [0.22, 0.22], lineTint: 0.45, glow: [1.5, 1.47, 1.35], swell: 0.55 },
+  lit: { shine: 1 },
+  chairs: { lines: [0.12, 0], lineTint: 0.35, variety: 0.08, swell: 0.22 },
+  plastic: { swell: 0.16 },
+  cabinets: { lines: [0.04, 0.14], lineTint: 2.2, swell: 0.5, glow: [0.03, 0.03, 0.04] },
+  drapes: { lines: [0.4, 0], lineTint: 0.65, variety: 0.35 },
+  boards: { lines: [0.015, 0.015], lineTint: 0.6, variety: 0.12, glow: [0.13, 0.11, 0.2] },
+  sheeting: { lines: [0.012, 0.012], lineTint: 0.8, variety: 0.05, grain: 0.08 },
+  grass: { lines: [0.5, 0.5], lineTint: 0.87, cellTint: 1.07, grain: 0.13 },
+  earth: { grain: 0.17 },
+  foliage: { grain: 0.7 },
+  chalk: { lines: [0.125, 0], cellAlpha: 0 },
+  net: { lines: [0.05, 0.05], cellAlpha: 0, lineAlpha: 0.85 },
+  railing: { lines: [0.022, 0.07], cellAlpha: 0 },
+  glazing: { lines: [0.04, 0.03], lineTint: 0.3, cellAlpha: 0.16 },
+  lattice: { lines: [0.16, 0.16, 0.09, 0.09], cellAlpha: 0 },
+  scaffold: { lines: [0.12, 0.1, 0.07, 0.07], cellTint: 0.3, cellAlpha: 0.6 },
+  quilt: { lines: [0.03, 0.03], swell: 0.17, variety: 0.03, shine: 0.1 },
+  triangles: { lines: [0.07, 0.07, 0.07], variety: 0.06, shine: 0.08 },
+  rings: { lines: [0.012, 0.22], swell: 0.2, shine: 0.08 },
+  ribs: { lines: [0.14, 0.025], swell: 0.2, variety: 0.05, shine: 0.08 },
+  trusses: { lines: [0.05, 0.05, 0.02, 0.02], variety: 0.08, shine: 0.08 },
+  coffers: { lines: [0.06, 0.06], swell: 0.14, variety: 0.14, shine: 0.08 },
+} satisfies Record<string, Finish>;
+
+export type FinishName = keyof typeof TABLE;
+export const FINISHES: Record<FinishName, Finish> = TABLE;
+
+/** A vertex names its finish by its place in this list. */
+export const FINISH_NAMES = Object.keys(TABLE) as FinishName[];

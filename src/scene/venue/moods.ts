@@ -1,0 +1,141 @@
+export type Rgb = readonly [red: number, green: number, blue: number];
+
+/** Lights multiply sRGB colours directly: the scene is lit by eye, with no tone mapping to pay for. */
+export interface Mood {
+  /** Ambient light on what faces up, and on what faces down. */
+  above: Rgb;
+  below: Rgb;
+  /** The sun, or indoors and at night the lamps overhead. */
+  key: Rgb;
+  /** Light that comes back from the stage or the field, and fades with distance from it. */
+  spill: Rgb;
+  haze: Rgb;
+  /** The distance at which haze has taken half of a colour. */
+  hazeM: number;
+  zenith: Rgb;
+  horizon: Rgb;
+  cloud: Rgb;
+  /** 0 in daylight or with the house lights up, 1 when penlights and beams show in full. */
+  darkness: number;
+}
+
+const NIGHT_SKY = {
+  zenith: [0.02, 0.035, 0.1],
+  horizon: [0.12, 0.14, 0.26],
+  cloud: [0.14, 0.15, 0.24],
+} as const;
+const DUSK_SKY = { zenith: [0.1, 0.15, 0.38], horizon: [0.93, 0.56, 0.42], cloud: [0.6, 0.38, 0.5] } as const;
+
+const DAY: Mood = {
+  above: [0.66, 0.7, 0.79],
+  below: [0.56, 0.57, 0.56],
+  key: [0.52, 0.46, 0.33],
+  spill: [0.06, 0.07, 0.05],
+  haze: [0.76, 0.85, 0.94],
+  hazeM: 1700,
+  zenith: [0.2, 0.45, 0.85],
+  horizon: [0.76, 0.87, 0.97],
+  cloud: [1, 1, 1],
+  darkness: 0,
+};
+
+const LOW_SUN: Mood = {
+  above: [0.66, 0.66, 0.76],
+  below: [0.52, 0.49, 0.5],
+  key: [0.66, 0.43, 0.16],
+  spill: [0.14, 0.14, 0.11],
+  haze: [0.92, 0.79, 0.68],
+  hazeM: 1600,
+  zenith: [0.25, 0.42, 0.73],
+  horizon: [1, 0.81, 0.6],
+  cloud: [1, 0.86, 0.76],
+  darkness: 0.1,
+};
+
+const FLOODLIT_NIGHT: Mood = {
+  above: [0.55, 0.57, 0.64],
+  below: [0.33, 0.36, 0.42],
+  key: [0.14, 0.14, 0.13],
+  spill: [0.5, 0.5, 0.44],
+  haze: [0.12, 0.14, 0.24],
+  hazeM: 900,
+  ...NIGHT_SKY,
+  darkness: 0.7,
+};
+
+const FLOODLIT_DUSK: Mood = {
+  ...FLOODLIT_NIGHT,
+  above: [0.62, 0.6, 0.69],
+  below: [0.42, 0.39, 0.45],
+  haze: [0.45, 0.36, 0.45],
+  ...DUSK_SKY,
+  darkness: 0.5,
+};
+
+export const HOUSE_LIGHTS: Mood = {
+  ...DAY,
+  above: [0.8, 0.81, 0.83],
+  below: [0.68, 0.7, 0.7],
+  key: [0.16, 0.155, 0.14],
+  spill: [0.16, 0.17, 0.14],
+  haze: [0.74, 0.78, 0.82],
+  hazeM: 1700,
+};
+
+export const SHOW: Mood = {
+  above: [0.25, 0.25, 0.39],
+  below: [0.16, 0.16, 0.28],
+  key: [0.04, 0.05, 0.08],
+  spill: [0.55, 0.38, 0.62],
+  haze: [0.11, 0.09, 0.24],
+  hazeM: 420,
+  ...NIGHT_SKY,
+  darkness: 1,
+};
+
+const SHOW_AT_DUSK: Mood = {
+  ...SHOW,
+  above: [0.4, 0.37, 0.52],
+  below: [0.26, 0.22, 0.33],
+  haze: [0.3, 0.22, 0.38],
+  hazeM: 700,
+  ...DUSK_SKY,
+  darkness: 0.85,
+};
+
+/** Open-air moods by the sun's height, lowest first. */
+export const SKIES: Record<'game' | 'concert', [altitudeDeg: number, mood: Mood][]> = {
+  game: [
+    [-10, FLOODLIT_NIGHT],
+    [-2, FLOODLIT_DUSK],
+    [5, LOW_SUN],
+    [22, DAY],
+  ],
+  concert: [
+    [-10, SHOW],
+    [-2, SHOW_AT_DUSK],
+    [5, LOW_SUN],
+    [22, DAY],
+  ],
+};
+
+export function blendMoods(from: Mood, to: Mood, share: number): Mood {
+  const mix = (a: number, b: number) => a + (b - a) * share;
+  const colour = (name: Exclude<keyof Mood, 'hazeM' | 'darkness'>): Rgb => [
+    mix(from[name][0], to[name][0]),
+    mix(from[name][1], to[name][1]),
+    mix(from[name][2], to[name][2]),
+  ];
+  return {
+    above: colour('above'),
+    below: colour('below'),
+    key: colour('key'),
+    spill: colour('spill'),
+    haze: colour('haze'),
+    hazeM: mix(from.hazeM, to.hazeM),
+    zenith: colour('zenith'),
+    horizon: colour('horizon'),
+    cloud: colour('cloud'),
+    darkness: mix(from.darkness, to.darkness),
+  };
+}

@@ -1,0 +1,156 @@
+import type { Polygon } from '../../domain/geometry/polygon';
+import type { Vec2, Vec3 } from '../../domain/geometry/vector';
+import type { Colour, Prism } from '../../domain/venue/model';
+import { FINISH_NAMES, FINISHES, type FinishName } from './finishes';
+import type { Rgb } from './moods';
+import type { Openness } from './openness';
+
+/** Each pass is one material: surfaces that hide, surfaces with gaps, lit pictures, and light in the air. */
+export const PASSES = ['opaque', 'sheer', 'picture', 'glow'] as const;
+export type Pass = (typeof PASSES)[number];
+
+export type Uv = readonly [u: number, v: number];
+
+/** Bottom left, bottom right, top right, top left. */
+export type Quad = readonly [Vec3, Vec3, Vec3, Vec3];
+
+export interface Paint {
+  colour: Rgb;
+  finish: FinishName | 'picture' | 'glow';
+  /** The size of the finish's cells. A quad takes a whole number of them; without this, one. */
+  cellM?: Uv;
+  /** For sheets that lie on the ground: how many others may cover this one. */
+  under?: number;
+}
+
+/** Triangles have no normals and no winding: the shader lights whichever side is seen. */
+export interface Triangles {
+  positions: number[];
+  /** sRGB and baked openness, as bytes. */
+  paints: number[];
+  /** u, v, the finish's index, and `Paint.under`. */
+  patterns: number[];
+  indices: number[];
+}
+
+export function rgbOf(colour: Colour): Rgb {
+  const value = parseInt(colour.slice(1), 16);
+  return [(value >> 16) / 255, ((value >> 8) & 255) / 255, (value & 255) / 255];
+}
+
+export const tinted = (colour: Rgb, by: number): Rgb => [colour[0] * by, colour[1] * by, colour[2] * by];
+export const at = (point: Vec2, y: number): Vec3 => [point[0], y, point[1]];
+export const spanOf = (a: Vec3, b: Vec3) => Math.hypot(a[0] - b[0], a[1] - b[1], a[2] - b[2]);
+
+export const along = (a: Vec3, b: Vec3, share: number): Vec3 => [
+  a[0] + (b[0] - a[0]) * share,
+  a[1] + (b[1] - a[1]) * share,
+  a[2] + (b[2] - a[2]) * share,
+];
+
+export const upright = (from: Vec2, to: Vec2, bottomY: number, topY: number): Quad => [
+  at(from, bottomY),
+  at(to, bottomY),
+  at(to, topY),
+  at(from, topY),
+];
+
+/** The part of a quad between two shares of its width and two of its height. */
+export function partOf(quad: Quad, [left, right]: Uv, [bottom, top]: Uv): Quad {
+  const point = (u: number, v: number) => along(along(quad[0], quad[1], u), along(quad[3], quad[2], u), v);
+  return [point(left, bottom), point(right, bottom), point(right, top), point(left, top)];
+}
+
+export const widthOf = (quad: Quad) => Math.max(spanOf(quad[0], quad[1]), spanOf(quad[3], quad[2]));
+export const heightOf = (quad: Quad) => Math.max(spanOf(quad[0], quad[3]), spanOf(quad[1], quad[2]));
+
+export const prismOf = (outline: Polygon, bottomY: number, topY: number): Prism =>
+  outline.map(([x, z]) => [x, z, bottomY, topY]);
+export const topOf = (prism: Prism) => prism.map(([x, z, , topY]): Vec3 => [x, topY, z]);
+export const bottomOf = (prism: Prism) => prism.map(([x, z, bottomY]): Vec3 => [x, bottomY, z]);
+
+/** The front comes first. */
+export function sidesOf(prism: Prism): Quad[] {
+  const [bottom, top] = [bottomOf(prism), topOf(prism)];
+  return prism.map((_, index) => {
+    const next = (index + 1) % prism.length;
+    return [bottom[index], bottom[next], top[next], top[index]];
+  });
+}
+
+const FINISH_INDICES = new Map<Paint['finish'], number>(FINISH_NAMES.map((name, index) => [name, index]));
+const byteOf = (share: number) => Math.min(255, Math.round(share * 255));
+
+function passOf({ finish }: Paint): Pass {
+  if (finish === 'picture' || finish === 'glow') return finish;
+  return FINISHES[finish].cellAlpha === undefined ? 'opaque' : 'sheer';
+}
+
+/** Collects painted faces by pass, for the model's builder and for what is added at run time. */
+export class Shapes {
+  readonly passes = new Map<Pass, Triangles>();
+  private readonly opennessAt: Openness;
+
+  constructor(opennessAt: Openness = () => 1) {
+    this.opennessAt = opennessAt;
+  }
+
+  mesh(points: readonly Vec3[], indices: readonly number[], paint: Paint, uvs?: readonly Uv[]): void {
+    const pass = passOf(paint);
+    const triangles = this.passes.get(pass) ?? { positions: [], paints: [], patterns: [], indices: [] };
+    this.passes.set(pass, triangles);
+    const first = triangles.positions.length / 3;
+    const finish = FINISH_INDICES.get(paint.finish) ?? 0;
+    const { colour, under = 0 } = paint;
+    points.forEach((point, index) => {
+      triangles.positions.push(point[0], point[1], point[2]);
+      triangles.paints.push(
+        byteOf(colour[0]),
+        byteOf(colour[1]),
+        byteOf(colour[2]),
+        byteOf(this.opennessAt(point)),
+      );
+      triangles.patterns.push(uvs ? uvs[index][0] : 0, uvs ? uvs[index][1] : 0, finish, under);
+    });
+    for (const index of indices) triangles.indices.push(first + index);
+  }
+
+  /** A convex polygon. Unless `uvs` are given, its cells follow the plan's axes. */
+  face(points: readonly Vec3[], paint: Paint, uvs?: readonly Uv[]): void {
+    const indices: number[] = [];
+    for (let corner = 2; corner < points.length; corner++) indices.push(0, corner - 1, corner);
+    const { cellM } = paint;
+    this.mesh(
+      points,
+      indices,
+      paint,
+      uvs ?? (cellM && points.map(([x, , z]) => [x / cellM[0], z / cellM[1]])),
+    );
+  }
+
+  quad(quad: Quad, paint: Paint): void {
+    const { cellM } = paint;
+    const across = cellM ? Math.max(1, Math.round(widthOf(quad) / cellM[0])) : 1;
+    const up = cellM ? Math.max(1, Math.round(heightOf(quad) / cellM[1])) : 1;
+    this.face(quad, paint, [
+      [0, 0],
+      [across, 0],
+      [across, up],
+      [0, up],
+    ]);
+  }
+
+  prism(prism: Prism, sides: Paint, ends: Paint = sides): void {
+    for (const side of sidesOf(prism)) this.quad(side, sides);
+    this.ends(prism, ends);
+  }
+
+  /** A prism's top, and its bottom where that is off the ground. */
+  ends(prism: Prism, paint: Paint): void {
+    const isRaised = prism.some(([, , bottomY]) => bottomY > 0);
+    for (const end of isRaised ? [topOf(prism), bottomOf(prism)] : [topOf(prism)]) {
+      if (end.length === 4) this.quad([end[0], end[1], end[2], end[3]], paint);
+      else this.face(end, paint);
+    }
+  }
+}

@@ -1,0 +1,85 @@
+import { Box3, Matrix4, Vector3 } from 'three';
+import { centroidOf, edgesOf } from '../../domain/geometry/polygon';
+import type { Vec3 } from '../../domain/geometry/vector';
+import type { House } from '../../domain/venue/house';
+import type { Prism } from '../../domain/venue/model';
+import { massesOf } from './masses';
+import { raiseTo, type GridPoint } from './raster';
+
+export const SUN_MAP_SIZE = 768;
+export const SUN_MAP_TOP_Y = 76;
+
+/** The venue as the sun sees it: for each ray, the height at which it is stopped. */
+export interface SunMap {
+  /** From the world to the map's columns and rows. */
+  matrix: Matrix4;
+  /** Each texel holds a square of four neighbours, so that one fetch gives a soft edge. */
+  texels: Uint8Array;
+}
+
+function facesOf(prism: Prism): Vec3[][] {
+  const sides = prism.map(([x, z, bottomY, topY], index): Vec3[] => {
+    const next = prism[(index + 1) % prism.length];
+    return [
+      [x, bottomY, z],
+      [x, topY, z],
+      [next[0], next[3], next[1]],
+      [next[0], next[2], next[1]],
+    ];
+  });
+  return [prism.map(([x, z, , topY]) => [x, topY, z]), ...sides];
+}
+
+function shellOf({ venue, layout }: House): Vec3[][] {
+  const { roof, wallTopY } = venue.building;
+  const [middleX, middleZ] = centroidOf(layout.rim);
+  return edgesOf(layout.rim).flatMap(([[x0, z0], [x1, z1]]): Vec3[][] => {
+    const wall: Vec3[] = [
+      [x0, 0, z0],
+      [x0, wallTopY, z0],
+      [x1, wallTopY, z1],
+      [x1, 0, z1],
+    ];
+    return roof
+      ? [
+          wall,
+          [
+            [x0, roof.eaveY, z0],
+            [x1, roof.eaveY, z1],
+            [middleX, roof.apexY, middleZ],
+          ],
+        ]
+      : [wall];
+  });
+}
+
+/** Drawn on the CPU from the prisms that the sun answers use, so it needs no shadow pass. */
+export function sunMapOf(house: House, toSun: Vec3): SunMap {
+  const matrix = new Matrix4().lookAt(new Vector3(...toSun), new Vector3(), new Vector3(0, 1, 0)).invert();
+  const topY = Math.max(...house.blocks.map((block) => block.originY + block.rowCount * block.rowRise)) + 3;
+  const { min, max } = new Box3().setFromPoints(
+    house.layout.rim.flatMap(([x, z]) => [0, topY].map((y) => new Vector3(x, y, z).applyMatrix4(matrix))),
+  );
+  matrix
+    .premultiply(new Matrix4().makeTranslation(-min.x, -min.y, 0))
+    .premultiply(new Matrix4().makeScale(SUN_MAP_SIZE / (max.x - min.x), SUN_MAP_SIZE / (max.y - min.y), 1));
+
+  const heights = new Uint8Array(SUN_MAP_SIZE * (SUN_MAP_SIZE + 1) + 1);
+  const scratch = new Vector3();
+  for (const face of [...massesOf(house).flatMap(facesOf), ...shellOf(house)]) {
+    const corners = face.map((corner): GridPoint => {
+      scratch.set(...corner).applyMatrix4(matrix);
+      return [scratch.x, scratch.y, Math.min(254, (255 * corner[1]) / SUN_MAP_TOP_Y)];
+    });
+    raiseTo(heights, SUN_MAP_SIZE, corners);
+  }
+
+  const texels = new Uint8Array(4 * SUN_MAP_SIZE ** 2);
+  for (let cell = 0; cell < SUN_MAP_SIZE ** 2; cell++) {
+    texels[4 * cell] = heights[cell];
+    texels[4 * cell + 1] = heights[cell + 1];
+    texels[4 * cell + 2] = heights[cell + SUN_MAP_SIZE];
+    texels[4 * cell + 3] = heights[cell + SUN_MAP_SIZE + 1];
+  }
+  return { matrix, texels };
+}

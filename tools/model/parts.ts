@@ -1,0 +1,28 @@
+import type { House } from '../../src/domain/venue/house';
+import type { SolidKind } from '../../src/domain/venue/model';
+import { opennessOf, type Openness } from '../../src/scene/venue/openness';
+import { Shapes } from '../../src/scene/venue/shapes';
+
+/**
+ * What a node of the model is, as its `extras.kind`. `shell` is the wall round the rim, `floor` is whatever
+ * lies flat on the ground, and `decoration` is everything that the sightlines do not know of.
+ */
+export type PartKind = SolidKind | 'deck' | 'roof' | 'shell' | 'floor' | 'decoration';
+
+/** The rest have faces too large, or too high, for shade at their corners to mean anything. */
+const SHADED: PartKind[] = ['deck', 'decoration', 'rail', 'pillar'];
+
+export class Parts {
+  readonly byKind = new Map<PartKind, Shapes>();
+  private readonly opennessAt: Openness;
+
+  constructor(house: House) {
+    this.opennessAt = opennessOf(house);
+  }
+
+  of(kind: PartKind): Shapes {
+    const shapes = this.byKind.get(kind) ?? new Shapes(SHADED.includes(kind) ? this.opennessAt : undefined);
+    this.byKind.set(kind, shapes);
+    return shapes;
+  }
+}
