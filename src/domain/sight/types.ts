@@ -34,7 +34,8 @@ export interface Approach {
 }
 
 export interface Obstacle {
-  kind: SolidKind | 'deckAbove' | 'deck';
+  /** `deck` is the edge of a stand below or beside the seat; `platform` is a runway or small stage. */
+  kind: SolidKind | 'deckAbove' | 'deck' | 'platform';
   subject: 'stage' | 'screen' | 'field';
   hiddenPct: number;
 }
@@ -48,6 +49,8 @@ export interface Answers {
   /** Largest first. */
   obstacles: Obstacle[];
   throughNet: boolean;
+  /** The seat is behind the face of every main screen. */
+  screenFacesAway: boolean;
   /** 0 is straight in front of the stage and 180 behind it; null at a game or in the round. */
   offAxisDeg: number | null;
   /** 1 is the true front row of its tier, whatever its label. */

@@ -1,0 +1,61 @@
+import { contains } from '../geometry/polygon';
+import { cross, dot, forwardOf, move, onPlan, subtract, toDegrees, type Vec2 } from '../geometry/vector';
+import { floorAt, stretchesOf, type Place } from '../venue/block';
+import type { House } from '../venue/house';
+import type { Block } from '../venue/model';
+import type { Answers } from './types';
+
+/** How far ahead of a deck to look for the next one of its tier: at its edge, then across a walkway. */
+const PROBES_M = [0.2, 1.5, 3];
+
+/** Behind the plate and in dead centre, neither side's dugout is the nearer by much. */
+const NEUTRAL_HALF_WIDTH_M = 10;
+
+const behindFrontM = (block: Block, point: Vec2) =>
+  dot(subtract(block.deck.outline[0], point), forwardOf(block.facingDeg));
+
+/** The rows of the same tier that lie between this block and the tier's front, straight ahead of a point. */
+function rowsBefore(blocks: Block[], block: Block, point: Vec2): number {
+  const forward = forwardOf(block.facingDeg);
+  const lower = blocks.filter(
+    (other) => other !== block && other.floor === block.floor && other.originY <= block.originY,
+  );
+  for (const probeM of PROBES_M) {
+    const probe = move(point, forward, behindFrontM(block, point) + probeM);
+    const next = lower.find(
+      (other) => contains(other.deck.outline, probe) && dot(forwardOf(other.facingDeg), forward) > 0,
+    );
+    if (!next) continue;
+    const rows = Math.min(next.rowCount, Math.round(behindFrontM(next, probe) / next.rowDepth));
+    return rows + rowsBefore(lower, next, probe);
+  }
+  return 0;
+}
+
+export function rowFromFrontOf(house: House, place: Place): number {
+  const { block, rowIndex } = place;
+  return (
+    (block.floorPlace?.rowsBefore ?? rowsBefore(house.blocks, block, onPlan(floorAt(place)))) + rowIndex + 1
+  );
+}
+
+/** A gap in the row, such as a portal, counts as an aisle. */
+export function seatsToAisleOf({ block, rowIndex, column }: Place): number {
+  const ends = stretchesOf(block, rowIndex).flat();
+  return Math.min(...ends.map((end) => Math.abs(end - column)));
+}
+
+export function offAxisDegOf({ layout: { stage }, target }: House, place: Place): number | null {
+  if (!stage || stage.inTheRound) return null;
+  const axis = forwardOf(stage.facingDeg);
+  const toSeat = subtract(onPlan(floorAt(place)), onPlan(target));
+  return toDegrees(Math.atan2(Math.abs(cross(axis, toSeat)), dot(axis, toSeat)));
+}
+
+export function supportersOf({ layout, venue: { field } }: House, place: Place): Answers['supporters'] {
+  if (layout.type !== 'baseball' || !field) return null;
+  if (place.block.supporters) return place.block.supporters;
+  const [x] = floorAt(place);
+  if (Math.abs(x) < NEUTRAL_HALF_WIDTH_M) return null;
+  return (x > 0 ? 'first' : 'third') === field.homeDugout ? 'home' : 'visitor';
+}

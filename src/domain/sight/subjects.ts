@@ -1,0 +1,72 @@
+import { range } from 'remeda';
+import { boundsOf, contains } from '../geometry/polygon';
+import { dot, forwardOf, move, onPlan, rightOf, subtract, type Vec2, type Vec3 } from '../geometry/vector';
+import type { House } from '../venue/house';
+import type { Ballfield, Screen, Stage } from '../venue/model';
+import { perLayout } from './per-layout';
+import type { Obstacle } from './types';
+
+/** Something that fans come to see, as evenly spread points. */
+export interface Subject {
+  name: Obstacle['subject'];
+  points: Vec3[];
+}
+
+const STAGE_POINTS = 120;
+const SCREEN_POINTS = 100;
+/** Over the box round fair territory, about half of which is fair. */
+const FIELD_POINTS = 400;
+
+/** Performers and players are looked at 1 m above their feet, as the target is. */
+export const atWaist = (point: Vec2, floorY: number): Vec3 => [point[0], floorY + 1, point[1]];
+
+/** The middles of about `count` near-square cells of a rectangle, measured from its centre. */
+function spreadOver(width: number, height: number, count: number): Vec2[] {
+  const pitch = Math.sqrt((width * height) / count);
+  const middles = (length: number) => {
+    const cells = Math.max(1, Math.round(length / pitch));
+    return range(0, cells).map((cell) => ((cell + 0.5) / cells - 0.5) * length);
+  };
+  const ups = middles(height);
+  return middles(width).flatMap((across) => ups.map((up): Vec2 => [across, up]));
+}
+
+const stagePointsOf = ({ centre, facingDeg, widthM, depthM, deckY }: Stage) =>
+  spreadOver(widthM, depthM, STAGE_POINTS).map(([right, forward]) =>
+    atWaist(move(move(centre, rightOf(facingDeg), right), forwardOf(facingDeg), forward), deckY),
+  );
+
+function fieldPointsOf({ fence }: Ballfield): Vec3[] {
+  const fair: Vec2[] = [[0, 0], ...fence];
+  const { minX, maxX, minZ, maxZ } = boundsOf(fair);
+  return spreadOver(maxX - minX, maxZ - minZ, FIELD_POINTS)
+    .map(([x, z]): Vec2 => [x + (minX + maxX) / 2, z + (minZ + maxZ) / 2])
+    .filter((point) => contains(fair, point))
+    .map((point) => atWaist(point, 0));
+}
+
+const actionOf = perLayout(({ layout: { stage }, venue: { field } }): Subject[] => {
+  if (stage) return [{ name: 'stage', points: stagePointsOf(stage) }];
+  return field ? [{ name: 'field', points: fieldPointsOf(field) }] : [];
+});
+
+export const screensFacing = (house: House, eye: Vec3) =>
+  house.layout.screens.filter(
+    ({ centre, facingDeg }) => dot(subtract(onPlan(eye), onPlan(centre)), forwardOf(facingDeg)) > 0,
+  );
+
+function screenPointsOf(screens: Screen[]): Vec3[] {
+  const area = screens.reduce((sum, { widthM, heightM }) => sum + widthM * heightM, 0);
+  return screens.flatMap(({ centre, facingDeg, widthM, heightM }) =>
+    spreadOver(widthM, heightM, (SCREEN_POINTS * widthM * heightM) / area).map(([right, up]): Vec3 => {
+      const [x, z] = move(onPlan(centre), rightOf(facingDeg), right);
+      return [x, centre[1] + up, z];
+    }),
+  );
+}
+
+/** The stage or fair territory, then the main screens that face this eye, taken together. */
+export function subjectsOf(house: House, eye: Vec3): Subject[] {
+  const points = screenPointsOf(screensFacing(house, eye));
+  return points.length > 0 ? [...actionOf(house), { name: 'screen', points }] : actionOf(house);
+}
