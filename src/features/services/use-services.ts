@@ -1,0 +1,4 @@
+import { useContext } from 'react';
+import { AdaptersContext } from './adapters';
+
+export const useServices = () => useContext(AdaptersContext);

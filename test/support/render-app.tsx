@@ -1,0 +1,33 @@
+import { AdaptersContext, DEVICE_ADAPTERS, type Adapters } from '@/features/services/adapters';
+import type { Database } from '@/storage/database';
+import { expect } from '@jest/globals';
+import { renderRouter, screen, waitFor } from 'expo-router/testing-library';
+import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import { openMemoryDatabase } from '../../tools/sqlite';
+
+interface Options {
+  /** By default, that of a fresh install. */
+  user?: Database;
+  /** By default, the bundled venues. */
+  venues?: Database;
+  adapters?: Partial<Adapters>;
+}
+
+/** Opens the real routes at a link, on real SQLite, and waits until the app has started. */
+export async function renderApp(initialUrl: string, options: Options = {}) {
+  const user = options.user ?? (await openMemoryDatabase());
+  const venues = options.venues ?? (await openMemoryDatabase(readFileSync('generated/venues.db')));
+  const adapters: Adapters = {
+    ...DEVICE_ADAPTERS,
+    openDatabases: async () => ({ user, venues }),
+    newId: randomUUID,
+    ...options.adapters,
+  };
+  const app = renderRouter('src/app', {
+    initialUrl,
+    wrapper: ({ children }) => <AdaptersContext value={adapters}>{children}</AdaptersContext>,
+  });
+  await waitFor(() => expect(screen.queryByTestId('starting')).toBeNull());
+  return { ...app, user };
+}
