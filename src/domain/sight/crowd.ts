@@ -1,7 +1,7 @@
 import type { Place } from '../venue/block';
 import { isOccupied, type House } from '../venue/house';
 import { PANEL } from './blocks-ahead';
-import { rowsInView, type RowInView } from './rows-in-view';
+import { NEAREST_M, rowsInView, type RowInView } from './rows-in-view';
 import type { BodyInView } from './types';
 import { BODY, eyeAt, headTopM, type Viewer } from './viewer';
 
@@ -44,6 +44,11 @@ interface Outlook {
 function lookAlong(outlook: Outlook, leanM: number, stripM: number, clear: Float64Array): number {
   const { house, rows, rangeM, eyeY, lowestLevelY, shortestM, stepsAMetre } = outlook;
   const drift = (stripM - leanM) / rangeM;
+  // People are as wide from any side, so a slanting ray meets them over more of the way across.
+  const slant = Math.hypot(1, drift);
+  const halfHeadM = HALF_HEAD_M * slant;
+  const halfShouldersM = HALF_SHOULDERS_M * slant;
+  const alongPerMiss = drift / (slant * slant);
   const lowestSlope = (lowestLevelY - eyeY) / rangeM;
   const levelSteps = (LEVEL_M * stepsAMetre) / rangeM;
   let firstOpen = 0;
@@ -56,7 +61,7 @@ function lookAlong(outlook: Outlook, leanM: number, stripM: number, clear: Float
     // The ray misses column 0 by `missM`, and each further column by `missStepM` more.
     const missM = row.sideM - leanM - drift * row.alongM;
     const missStepM = row.sideStepM - drift * row.alongStepM;
-    const edgeM = missStepM < 0 ? -HALF_SHOULDERS_M : HALF_SHOULDERS_M;
+    const edgeM = missStepM < 0 ? -halfShouldersM : halfShouldersM;
     const to = (edgeM - missM) / missStepM;
     if (to < row.firstColumn) continue;
     const from = (-edgeM - missM) / missStepM;
@@ -64,9 +69,11 @@ function lookAlong(outlook: Outlook, leanM: number, stripM: number, clear: Float
 
     const first = from > row.firstColumn ? Math.ceil(from) : row.firstColumn;
     for (let column = first; column <= to && column <= row.lastColumn; column++) {
-      const alongM = row.alongM + column * row.alongStepM;
-      if (alongM <= 0 || alongM >= rangeM || column === row.ownColumn) continue;
-      const offCentre = (missM + column * missStepM) / HALF_HEAD_M;
+      const personM = row.alongM + column * row.alongStepM;
+      if (personM < NEAREST_M || personM >= rangeM) continue;
+      const asideM = missM + column * missStepM;
+      const alongM = personM + asideM * alongPerMiss;
+      const offCentre = asideM / halfHeadM;
       const onHead = 1 - offCentre * offCentre;
       const dropM = onHead > 0 ? (BODY.headHeightM / 2) * (1 - Math.sqrt(onHead)) : BODY.shoulderDropM;
       const stride = levelSteps * alongM;
@@ -99,7 +106,7 @@ function sharesInView(house: House, place: Place, viewer: Viewer, leanM: number,
   const spreadCm = SPREADS * BODY.statureSpreadCm;
   const shortestM = headTopM(viewer.frontHeightCm - spreadCm, viewer.posture);
   const tallestM = headTopM(viewer.frontHeightCm + spreadCm, viewer.posture);
-  const rows = rowsInView(house, place, eye, tallestM, leanM);
+  const rows = rowsInView(house, eye, tallestM, leanM);
   const shares = new Float64Array(LEVELS);
   const outlook: Outlook = {
     house,

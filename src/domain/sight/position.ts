@@ -5,8 +5,8 @@ import type { House } from '../venue/house';
 import type { Block } from '../venue/model';
 import type { Answers } from './types';
 
-/** How far ahead of a deck to look for the next one of its tier: at its edge, then across a walkway. */
-const PROBES_M = [0.2, 1.5, 3];
+/** Where to look for the tier's next deck: across the widest walkway, in steps shorter than a row. */
+const PROBES_M = [0.1, 0.7, 1.3, 1.9, 2.5, 3.1];
 
 /** Behind the plate and in dead centre, neither side's dugout is the nearer by much. */
 const NEUTRAL_HALF_WIDTH_M = 10;
@@ -26,7 +26,7 @@ function rowsBefore(blocks: Block[], block: Block, point: Vec2): number {
       (other) => contains(other.deck.outline, probe) && dot(forwardOf(other.facingDeg), forward) > 0,
     );
     if (!next) continue;
-    const rows = Math.min(next.rowCount, Math.round(behindFrontM(next, probe) / next.rowDepth));
+    const rows = Math.min(next.rowCount, Math.ceil(behindFrontM(next, probe) / next.rowDepth));
     return rows + rowsBefore(lower, next, probe);
   }
   return 0;

@@ -1,5 +1,5 @@
 import type { Vec3 } from '../geometry/vector';
-import { rowFloorY, type Place } from '../venue/block';
+import { rowFloorY } from '../venue/block';
 import type { House } from '../venue/house';
 import type { Block } from '../venue/model';
 import { blocksAhead, isOverhead, PANEL } from './blocks-ahead';
@@ -12,8 +12,6 @@ export interface RowInView {
   floorY: number;
   firstColumn: number;
   lastColumn: number;
-  /** The viewer's own column, or −1. */
-  ownColumn: number;
   /** Where column 0 is, and how far each further column moves. */
   alongM: number;
   alongStepM: number;
@@ -23,20 +21,14 @@ export interface RowInView {
   reachY: number;
 }
 
-/** Keeps the projection finite for someone level with the viewer. */
-const NEAREST_M = 0.01;
+/** Anyone less far ahead than this is abreast of the viewer, or is the viewer. */
+export const NEAREST_M = 0.01;
 
 /**
  * The rows that could hide part of the panel if their people stood `tallestM` high, highest reach first.
  * It runs for every patch of a coloured map, so it keeps to plain numbers.
  */
-export function rowsInView(
-  house: House,
-  place: Place,
-  eye: Vec3,
-  tallestM: number,
-  leanM: number,
-): RowInView[] {
+export function rowsInView(house: House, eye: Vec3, tallestM: number, leanM: number): RowInView[] {
   const eyeX = eye[0];
   const eyeY = eye[1];
   const eyeZ = eye[2];
@@ -46,7 +38,10 @@ export function rowsInView(
   const lowestSlope = (house.target[1] - PANEL.heightM / 2 - eyeY) / rangeM;
   // The wedge of view is `marginM` wide to each side at the eye, and widens by `flare` each metre.
   const flare = PANEL.widthM / 2 / rangeM;
-  const marginM = leanM + BODY.shoulderWidthM / 2;
+  const slant = Math.atan2(PANEL.widthM / 2 + leanM, rangeM);
+  const marginM = leanM + BODY.shoulderWidthM / 2 / Math.cos(slant);
+  // A slanting ray can pass a shoulder this much nearer or farther than its owner stands.
+  const slackM = (BODY.shoulderWidthM / 2) * Math.sin(slant);
 
   const rows: RowInView[] = [];
   const crowds = blocksAhead(house, eye);
@@ -92,7 +87,7 @@ export function rowsInView(
       // A head above the eye reaches highest from the row's near end, and one below it from the far end.
       const riseM = floorY + tallestM - eyeY;
       const endM = alongM + alongStepM * (riseM * alongStepM > 0 ? firstColumn : lastColumn);
-      const slope = riseM / Math.max(NEAREST_M, endM);
+      const slope = riseM / Math.max(NEAREST_M, riseM > 0 ? endM - slackM : endM + slackM);
       if (slope < lowestSlope) continue;
       rows.push({
         block,
@@ -100,7 +95,6 @@ export function rowsInView(
         floorY,
         firstColumn,
         lastColumn,
-        ownColumn: block === place.block && rowIndex === place.rowIndex ? place.column : -1,
         alongM,
         alongStepM,
         sideM,
