@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Icon, type IconName } from './icon';
+import { Text } from './text';
+import { SIZE, themedStyles } from './theme';
+import { Touchable, type TouchableProps } from './touchable';
+
+interface Props extends Omit<TouchableProps, 'children'> {
+  caption?: string;
+  /** A figure at the right, with its unit. */
+  figure?: string;
+  leading?: ReactNode;
+  /** What a tap does, shown at the right edge. */
+  icon?: IconName;
+}
+
+/** A ruled row that runs edge to edge. */
+export function ListRow({ label, caption, figure, leading, icon = 'chevronRight', style, ...rest }: Props) {
+  const styles = useStyles();
+  return (
+    <Touchable
+      {...rest}
+      label={[label, caption, figure].filter(Boolean).join(' ')}
+      style={[styles.row, style]}
+    >
+      {leading}
+      <View style={styles.words}>
+        <Text variant="label">{label}</Text>
+        {!!caption && (
+          <Text variant="caption" tone="inkSoft">
+            {caption}
+          </Text>
+        )}
+      </View>
+      {!!figure && (
+        <Text variant="figureSmall" tone="cobalt">
+          {figure}
+        </Text>
+      )}
+      <Icon name={icon} size={20} />
+    </Touchable>
+  );
+}
+
+/** Lets rows reach the edges from inside a padded screen or sheet. */
+export function RowGroup({ children }: { children: ReactNode }) {
+  return <View style={useStyles().group}>{children}</View>;
+}
+
+const useStyles = themedStyles((colours) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: SIZE.margin,
+    paddingVertical: 8,
+    borderBottomWidth: 1,
+    borderColor: colours.hairline,
+  },
+  words: { flex: 1 },
+  group: { marginHorizontal: -SIZE.margin, borderTopWidth: 1, borderColor: colours.hairline },
+}));

@@ -1,0 +1,70 @@
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { Text } from './text';
+import { SIZE, themedStyles } from './theme';
+import { Touchable } from './touchable';
+
+interface Props<Value> {
+  /** Names the group for screen readers; it is not drawn. */
+  label: string;
+  options: readonly { value: Value; label: string }[];
+  /** Null selects none. */
+  value: Value | null;
+  onChange: (value: Value) => void;
+  /** Sets the options in the figures' face. */
+  figures?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Segmented<Value extends string | number>(props: Props<Value>) {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={props.label} style={[styles.group, props.style]}>
+      {props.options.map(({ value, label }, index) => {
+        const selected = value === props.value;
+        return (
+          <Touchable
+            key={value}
+            role="radio"
+            label={label}
+            aria-checked={selected}
+            onPress={() => props.onChange(value)}
+            style={[styles.option, index > 0 && styles.joined, selected && styles.selected]}
+          >
+            <Text
+              variant={props.figures ? 'figureSmall' : selected ? 'label' : 'body'}
+              tone={selected ? 'ink' : 'inkSoft'}
+              style={styles.text}
+            >
+              {label}
+            </Text>
+            {selected && <View style={styles.underline} />}
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  group: { flexDirection: 'row', backgroundColor: colours.paper, borderRadius: SIZE.radius },
+  option: {
+    flexGrow: 1,
+    flexShrink: 1,
+    justifyContent: 'center',
+    paddingHorizontal: 8,
+    paddingVertical: 4,
+    borderWidth: 1,
+    borderColor: colours.hairline,
+  },
+  joined: { marginLeft: -1 },
+  selected: { zIndex: 1, backgroundColor: colours.tint, borderColor: colours.cobalt },
+  underline: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    height: 2,
+    backgroundColor: colours.cobalt,
+  },
+  text: { textAlign: 'center' },
+}));
