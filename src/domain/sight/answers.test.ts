@@ -27,6 +27,7 @@ const FIELD: Ballfield = {
   grassColour: '#008000',
   dirtColour: '#804000',
   homeDugout: 'third',
+  teamColour: '#000080',
 };
 const GAME: Options = { field: FIELD, target: [0, 1, 0], layout: { type: 'baseball', stage: null } };
 
@@ -64,6 +65,14 @@ describe('obstacles', () => {
   it('lets neither the stage nor a screen hide itself', () => {
     const solids = [box('stage', [-10, 0, -5], [10, 3, 5]), box('screen', [-5, 7, -5.5], [5, 17, -4.5])];
     expect(answersIn(seat, { solids, layout: { screens: [SCREEN] } }).obstacles).toEqual([]);
+  });
+
+  it('counts a wing only where it hides what the front of the house can see', () => {
+    const solids = [box('wing', [6, 1.5, -5], [10, 12, 1]), box('backdrop', [-10, 1.5, -3.5], [6, 12, -3])];
+    expect(answersIn(seat, { solids }).obstacles).toEqual([]);
+    expect(answersIn(seatAt(50, 0, 1), { solids }).obstacles).toEqual([
+      { kind: 'wing', subject: 'stage', hiddenPct: 50 },
+    ]);
   });
 
   it.each(['net', 'glass'] as const)('sees through %s, and says so', (kind) => {
@@ -123,9 +132,11 @@ describe('position', () => {
     expect(answersIn({ ...rear, floor: 'upper' }, options, { rowIndex: 2 }).rowFromFront).toBe(3);
   });
 
-  it('counts floor rows through the bands ahead', () => {
+  it('counts floor rows through the bands ahead, but from the stage where it is central', () => {
     const floorPlace = { rowsBefore: 30, seatsBefore: 0, seatsAcross: 41, numberedThrough: false };
     expect(answersIn(tinyBlock({ origin: [0, 0, 50], floorPlace })).rowFromFront).toBe(31);
+    const inTheRound: Options = { layout: { type: 'concertCenter' } };
+    expect(answersIn(tinyBlock({ origin: [0, 0, 8], floorPlace }), inTheRound).rowFromFront).toBe(1);
   });
 
   it('counts the seats to the nearer aisle or portal', () => {

@@ -32,11 +32,11 @@ function rowsBefore(blocks: Block[], block: Block, point: Vec2): number {
   return 0;
 }
 
-export function rowFromFrontOf(house: House, place: Place): number {
+export function rowFromFrontOf({ blocks, layout }: House, place: Place): number {
   const { block, rowIndex } = place;
-  return (
-    (block.floorPlace?.rowsBefore ?? rowsBefore(house.blocks, block, onPlan(floorAt(place)))) + rowIndex + 1
-  );
+  // Round a centre stage the chairs turn inward, and the front of the floor's grid is no one's front.
+  const floorPlace = layout.type === 'concertCenter' ? null : block.floorPlace;
+  return (floorPlace?.rowsBefore ?? rowsBefore(blocks, block, onPlan(floorAt(place)))) + rowIndex + 1;
 }
 
 /** A gap in the row, such as a portal, counts as an aisle. */

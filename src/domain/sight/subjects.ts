@@ -4,6 +4,7 @@ import { dot, forwardOf, move, onPlan, rightOf, subtract, type Vec2, type Vec3 }
 import type { House } from '../venue/house';
 import type { Ballfield, Screen, Stage } from '../venue/model';
 import { perLayout } from './per-layout';
+import { firstHit, type PartKind } from './structure';
 import type { Obstacle } from './types';
 
 /** Something that fans come to see, as evenly spread points. */
@@ -12,7 +13,7 @@ export interface Subject {
   points: Vec3[];
 }
 
-const STAGE_POINTS = 120;
+const STAGE_POINTS = 200;
 const SCREEN_POINTS = 100;
 /** Over the box round fair territory, about half of which is fair. */
 const FIELD_POINTS = 400;
@@ -31,10 +32,17 @@ function spreadOver(width: number, height: number, count: number): Vec2[] {
   return middles(width).flatMap((across) => ups.map((up): Vec2 => [across, up]));
 }
 
-const stagePointsOf = ({ centre, facingDeg, widthM, depthM, deckY }: Stage) =>
-  spreadOver(widthM, depthM, STAGE_POINTS).map(([right, forward]) =>
-    atWaist(move(move(centre, rightOf(facingDeg), right), forwardOf(facingDeg), forward), deckY),
-  );
+const isSet = (kind: PartKind) => kind === 'wing' || kind === 'backdrop';
+
+/** The playing area: the deck, less whatever the set screens off from straight in front. */
+function stagePointsOf(house: House, { centre, facingDeg, widthM, depthM, deckY }: Stage): Vec3[] {
+  const forward = forwardOf(facingDeg);
+  const upstage: Vec3 = [-forward[0], 0, -forward[1]];
+  return spreadOver(widthM, depthM, STAGE_POINTS)
+    .map(([rightM, forwardM]) => move(move(centre, rightOf(facingDeg), rightM), forward, forwardM))
+    .filter((point) => !firstHit(house, atWaist(move(point, forward, depthM), deckY), upstage, depthM, isSet))
+    .map((point) => atWaist(point, deckY));
+}
 
 function fieldPointsOf({ fence }: Ballfield): Vec3[] {
   const fair: Vec2[] = [[0, 0], ...fence];
@@ -45,8 +53,10 @@ function fieldPointsOf({ fence }: Ballfield): Vec3[] {
     .map((point) => atWaist(point, 0));
 }
 
-const actionOf = perLayout(({ layout: { stage }, venue: { field } }): Subject[] => {
-  if (stage) return [{ name: 'stage', points: stagePointsOf(stage) }];
+const actionOf = perLayout((house): Subject[] => {
+  const { stage } = house.layout;
+  const { field } = house.venue;
+  if (stage) return [{ name: 'stage', points: stagePointsOf(house, stage) }];
   return field ? [{ name: 'field', points: fieldPointsOf(field) }] : [];
 });
 
