@@ -1,0 +1,132 @@
+import { ShaderMaterial, type Texture } from 'three';
+import { LIGHTING_GLSL, type LightingUniforms } from '../venue/lighting';
+import { createBatch, markWritten } from './batch';
+import { STANCES } from './body';
+import type { Person } from './figure';
+import type { Piece } from './piece';
+import { PRINT_SIZE, printCorner } from './prints';
+
+const VERTEX = /* glsl */ `
+${LIGHTING_GLSL}
+attribute vec3 dye;
+attribute vec3 shading;
+varying vec2 vUv;
+varying vec3 vDye, vLight, vGlow;
+
+void main() {
+  float exposure = shading.x, openness = shading.y, spotlit = shading.z;
+  vec3 toEye = cameraPosition - position;
+  float distanceM = length(toEye);
+  toEye /= distanceM;
+
+  vec3 followSpot = vec3(0.6, 0.56, 0.62) + vec3(0.48, 0.5, 0.42) * max(dot(normal, normalize(toEye + vec3(0.25, 0.45, 0.0))), 0.0);
+  vec3 light = mix(lightAt(position, normal, openness), followSpot, spotlit);
+  float edge = 1.0 - abs(dot(normal, toEye));
+  // Against a bright stage, heads and shoulders are outlined in its light.
+  float backlit = max(dot(normalize(position - uSpillFrom.xyz), toEye), 0.0) * uDarkness;
+  vec3 rim = uSpill * backlit * edge * edge * edge * max(0.45 + 0.55 * normal.y, 0.0);
+
+  vec3 haze = hazed(vec3(0.0), distanceM);
+  vUv = uv;
+  vDye = dye;
+  vLight = hazed(light * exposure * (1.0 - 0.2 * edge), distanceM * (1.0 - spotlit)) - haze * (1.0 - spotlit);
+  vGlow = rim + haze * (1.0 - spotlit);
+  gl_Position = projectionMatrix * viewMatrix * vec4(position, 1.0);
+}`;
+
+const FRAGMENT = /* glsl */ `
+uniform sampler2D uPrints;
+uniform float uInk, uOpacity;
+varying vec2 vUv;
+varying vec3 vDye, vLight, vGlow;
+
+void main() {
+  vec4 print = texture2D(uPrints, vUv);
+  gl_FragColor = vec4((vDye * (1.0 - print.a) + print.rgb * uInk) * clamp(vLight, 0.0, 1.2) + clamp(vGlow, 0.0, 0.5), uOpacity);
+}`;
+
+/** Above this drop from the crown everyone is the same size; taller people are longer below it. */
+const RIGID_M = 0.5;
+
+/** People as true meshes, posed and dyed on the CPU. */
+export function createFigureBatch(
+  lights: LightingUniforms,
+  prints: Texture,
+  maxTriangles: number,
+  opacity = 1,
+) {
+  const ink = { value: 1 };
+  const material = new ShaderMaterial({
+    vertexShader: VERTEX,
+    fragmentShader: FRAGMENT,
+    uniforms: { ...lights.uniforms, uPrints: { value: prints }, uInk: ink, uOpacity: { value: opacity } },
+    transparent: opacity < 1,
+  });
+  const indices = new Uint32Array(3 * maxTriangles);
+  const maxVertices = maxTriangles;
+  const batch = createBatch(
+    material,
+    { position: 3, normal: 3, uv: 2, dye: 3, shading: 3 },
+    maxVertices,
+    indices,
+  );
+  const { vertices } = batch;
+  let floatCount = 0;
+  let vertexCount = 0;
+  let indexCount = 0;
+
+  function addPiece({ floor, facingRad, crownM, stance, look, openness, spotlit }: Person, piece: Piece) {
+    const { positions, normals, uvs, exposures, print = 'blank' } = piece;
+    const sin = Math.sin(facingRad);
+    const cos = Math.cos(facingRad);
+    const stretch = (crownM - RIGID_M) / (STANCES[stance].crownY - RIGID_M) - 1;
+    const [u, v] = printCorner(print === 'face' || print === 'shirt' ? look[print] : print);
+    const dye = look.colours[piece.material];
+
+    for (let at = 0; at < piece.indices.length; at++) indices[indexCount++] = vertexCount + piece.indices[at];
+    let to = floatCount;
+    for (let at = 0; at < exposures.length; at++) {
+      const y = positions[3 * at + 1];
+      vertices[to++] = floor[0] + positions[3 * at] * cos + positions[3 * at + 2] * sin;
+      vertices[to++] = floor[1] + crownM + y + Math.min(0, y + RIGID_M) * stretch;
+      vertices[to++] = floor[2] + positions[3 * at + 2] * cos - positions[3 * at] * sin;
+      vertices[to++] = normals[3 * at] * cos + normals[3 * at + 2] * sin;
+      vertices[to++] = normals[3 * at + 1];
+      vertices[to++] = normals[3 * at + 2] * cos - normals[3 * at] * sin;
+      vertices[to++] = u + uvs[2 * at] * PRINT_SIZE;
+      vertices[to++] = v + uvs[2 * at + 1] * PRINT_SIZE;
+      vertices[to++] = (dye >> 16) / 255;
+      vertices[to++] = ((dye >> 8) & 255) / 255;
+      vertices[to++] = (dye & 255) / 255;
+      vertices[to++] = exposures[at];
+      vertices[to++] = openness;
+      vertices[to++] = spotlit ? 1 : 0;
+    }
+    floatCount = to;
+    vertexCount += exposures.length;
+  }
+
+  return {
+    mesh: batch.mesh,
+    /** 1 prints in colour; 0 lets prints only darken. */
+    ink,
+    triangleCount: () => indexCount / 3,
+    clear() {
+      floatCount = vertexCount = indexCount = 0;
+    },
+    /** False where the batch has no room for this person. */
+    add(person: Person, pieces: Piece[]): boolean {
+      const fits =
+        indexCount + pieces.reduce((sum, piece) => sum + piece.indices.length, 0) <= indices.length &&
+        vertexCount + pieces.reduce((sum, piece) => sum + piece.exposures.length, 0) <= maxVertices;
+      if (fits) pieces.forEach((piece) => addPiece(person, piece));
+      return fits;
+    },
+    commit() {
+      batch.commit(floatCount, indexCount);
+      markWritten(batch.index, indexCount);
+    },
+  };
+}
+
+export type FigureBatch = ReturnType<typeof createFigureBatch>;

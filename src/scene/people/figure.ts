@@ -1,0 +1,55 @@
+import type { Vec3 } from '../../domain/geometry/vector';
+import { armsOf, STANCES, trunkOf, type GestureName, type StanceName } from './body';
+import { headOf, type Hairstyle } from './head';
+import type { Fineness, Material, Piece } from './piece';
+import type { Print } from './prints';
+import { shadowUnder, trolleyUnder } from './underfoot';
+
+/** `0xrrggbb`, in sRGB. */
+export type Hex = number;
+
+export interface Look {
+  hairstyle: Hairstyle;
+  gesture: GestureName;
+  skirted: boolean;
+  face: Print;
+  shirt: Print;
+  colours: Record<Material, Hex>;
+  /** What the penlight shines, where the gesture holds one. */
+  glow: Hex;
+}
+
+export interface Person {
+  /** The floor under the head. */
+  floor: Vec3;
+  facingRad: number;
+  /** The top of the head above that floor. */
+  crownM: number;
+  stance: StanceName;
+  look: Look;
+  openness: number;
+  spotlit: boolean;
+  onTrolley?: boolean;
+}
+
+export const FINENESS = { fine: 1, middling: 0.45, coarse: 0.25 };
+
+const made = new Map<string, Piece[]>();
+
+function once<Key extends (string | number | boolean)[]>(
+  make: (...key: Key) => Piece[],
+  ...key: Key
+): Piece[] {
+  const pieces = made.get(key.join()) ?? make(...key);
+  made.set(key.join(), pieces);
+  return pieces;
+}
+
+export const piecesOf = ({ look, stance, onTrolley }: Person, fineness: Fineness): Piece[] => [
+  ...once(headOf, look.hairstyle, fineness),
+  ...once(trunkOf, stance, look.skirted, fineness),
+  ...once(armsOf, look.gesture, fineness),
+  ...(onTrolley ? once(trolleyUnder, stance) : []),
+];
+
+export const shadowOf = ({ stance }: Person) => once(shadowUnder, STANCES[stance].crownY);

@@ -1,0 +1,152 @@
+import { CustomBlending, OneFactor, ShaderMaterial, type Texture } from 'three';
+import type { Vec3 } from '../../domain/geometry/vector';
+import { LIGHTING_GLSL, type LightingUniforms } from '../venue/lighting';
+import { createBatch } from './batch';
+import { PENLIGHT, STANCES } from './body';
+import type { Person } from './figure';
+import { CELL, columnOf, rowOf } from './sprite-sheet';
+
+// `dyes` holds three colours as 24-bit numbers. A glow has no openness, and its strength in that place, negated.
+const VERTEX = /* glsl */ `
+${LIGHTING_GLSL}
+attribute vec4 dyes;
+varying vec2 vUv;
+flat varying vec3 vSkin, vHair, vClothes;
+flat varying vec4 vHaze;
+
+vec3 unpacked(float hex) {
+  return vec3((ivec3(hex) >> ivec3(16, 8, 0)) & 255) / 255.0;
+}
+
+void main() {
+  vec3 toEye = cameraPosition - position;
+  float distanceM = length(toEye);
+  vec3 haze = hazed(vec3(0.0), distanceM);
+  vec3 light = hazed(lightAt(position, normalize(toEye / distanceM + vec3(0.0, 0.6, 0.0)), dyes.w), distanceM) - haze;
+  bool isGlow = dyes.w < 0.0;
+  vUv = uv;
+  vSkin = unpacked(dyes.x) * (isGlow ? vec3(1.0) : light);
+  vHair = unpacked(dyes.y) * light;
+  vClothes = unpacked(dyes.z) * light;
+  vHaze = vec4(haze, isGlow ? -dyes.w * (0.35 + 0.65 * uDarkness) : 0.0);
+  gl_Position = projectionMatrix * viewMatrix * vec4(position, 1.0);
+}`;
+
+const FRAGMENT = /* glsl */ `
+uniform sampler2D uSheet;
+varying vec2 vUv;
+flat varying vec3 vSkin, vHair, vClothes;
+flat varying vec4 vHaze;
+
+void main() {
+  vec4 shares = texture2D(uSheet, vUv);
+  gl_FragColor = vec4(shares.r * vSkin + shares.g * vHair + shares.b * vClothes + shares.a * vHaze.rgb, shares.a);
+  if (vHaze.a > 0.0) {
+    float fromTube = length(vec2(vUv.x, max(abs(vUv.y) - 1.0, 0.0)));
+    float halo = max(1.0 - fromTube, 0.0);
+    float tube = 1.0 - smoothstep(0.14, 0.24, fromTube);
+    gl_FragColor = vec4(vSkin * min((halo * halo * 0.8 + tube * 0.6) * vHaze.a, 1.2) + 0.3 * tube, 0.6 * tube);
+  }
+}`;
+
+const HALO_M = 0.075;
+/** A far penlight is smaller than a pixel, yet the eye sees it as a point of light. */
+const LEAST_HALO_PX = 1.3;
+
+/** Far people and all penlights, as upright quads that face the eye. Add them farthest first. */
+export function createSpriteBatch(lights: LightingUniforms, sheet: Texture, maxSprites: number) {
+  const material = new ShaderMaterial({
+    vertexShader: VERTEX,
+    fragmentShader: FRAGMENT,
+    uniforms: { ...lights.uniforms, uSheet: { value: sheet } },
+    transparent: true,
+    depthWrite: false,
+    blending: CustomBlending,
+    blendSrc: OneFactor,
+  });
+  const corners = [0, 1, 2, 1, 3, 2];
+  const indices = new Uint32Array(6 * maxSprites).map((_, at) => 4 * Math.floor(at / 6) + corners[at % 6]);
+  const batch = createBatch(material, { position: 3, uv: 2, dyes: 4 }, 4 * maxSprites, indices);
+  const { vertices } = batch;
+  let floatCount = 0;
+  let count = 0;
+
+  /** Reused for every sprite. */
+  const quad = {
+    x: 0,
+    z: 0,
+    bottomY: 0,
+    topY: 0,
+    halfWidthM: 0,
+    left: 0,
+    right: 0,
+    bottom: 0,
+    top: 0,
+    skin: 0,
+    hair: 0,
+    clothes: 0,
+    openness: 0,
+  };
+
+  function addQuad(eye: Vec3) {
+    const scale = quad.halfWidthM / Math.sqrt((quad.x - eye[0]) ** 2 + (quad.z - eye[2]) ** 2);
+    const rightX = (eye[2] - quad.z) * scale;
+    const rightZ = (quad.x - eye[0]) * scale;
+    let to = floatCount;
+    for (let corner = 0; corner < 4; corner++) {
+      const side = corner & 1 ? 1 : -1;
+      vertices[to++] = quad.x + side * rightX;
+      vertices[to++] = corner & 2 ? quad.topY : quad.bottomY;
+      vertices[to++] = quad.z + side * rightZ;
+      vertices[to++] = corner & 1 ? quad.right : quad.left;
+      vertices[to++] = corner & 2 ? quad.top : quad.bottom;
+      vertices[to++] = quad.skin;
+      vertices[to++] = quad.hair;
+      vertices[to++] = quad.clothes;
+      vertices[to++] = quad.openness;
+    }
+    floatCount = to;
+    count++;
+  }
+
+  return {
+    mesh: batch.mesh,
+    clear() {
+      floatCount = count = 0;
+    },
+    addPerson({ floor, facingRad, crownM, stance, look, openness }: Person, eye: Vec3) {
+      const column = columnOf(look, facingRad - Math.atan2(eye[0] - floor[0], eye[2] - floor[2]));
+      quad.x = floor[0];
+      quad.z = floor[2];
+      quad.bottomY = floor[1];
+      quad.topY = floor[1] + crownM + CELL.headroomM;
+      quad.halfWidthM = CELL.widthM / 2;
+      quad.left = column / CELL.columns;
+      quad.right = (column + 1) / CELL.columns;
+      quad.top = (rowOf(look) + 1) / CELL.rows;
+      quad.bottom = quad.top - (STANCES[stance].crownY + CELL.headroomM) / CELL.heightM / CELL.rows;
+      quad.skin = look.colours.skin;
+      quad.hair = look.colours.hair;
+      quad.clothes = look.colours.top;
+      quad.openness = openness;
+      addQuad(eye);
+    },
+    addPenlight({ floor, facingRad, crownM, look }: Person, eye: Vec3, pixelM: number) {
+      const [x, y, z] = PENLIGHT.centre;
+      const haloM = Math.max(HALO_M, LEAST_HALO_PX * pixelM);
+      quad.x = floor[0] + x * Math.cos(facingRad) + z * Math.sin(facingRad);
+      quad.z = floor[2] + z * Math.cos(facingRad) - x * Math.sin(facingRad);
+      quad.bottomY = floor[1] + crownM + y - PENLIGHT.lengthM / 2 - haloM;
+      quad.topY = quad.bottomY + PENLIGHT.lengthM + 2 * haloM;
+      quad.halfWidthM = haloM;
+      quad.left = -1;
+      quad.right = 1;
+      quad.bottom = -2;
+      quad.top = 2;
+      quad.skin = look.glow;
+      quad.openness = -1;
+      addQuad(eye);
+    },
+    commit: () => batch.commit(floatCount, 6 * count),
+  };
+}

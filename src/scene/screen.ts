@@ -1,0 +1,131 @@
+import { isDeepEqual } from 'remeda';
+import { toDegrees } from '../domain/geometry/vector';
+import { listenToControls } from './controls';
+import { aimedCamera, lensOf, STRAIGHT_AHEAD, turned, type Gaze } from './lens';
+import type { FromPage, PictureSize, Shot } from './messages';
+import type { Painter } from './painter';
+import { createPanorama } from './panorama';
+import type { World } from './world';
+
+/** Past these, more pixels cost memory and battery for nothing that shows. */
+const MAX_PIXEL_RATIO = 2.5;
+const MAX_PIXELS = 2_200_000;
+
+/** What the head's turn is measured from. The turn lasts for as long as this stays the same. */
+const aimOf = (world: World, { blockId, rowIndex, column, lookAt }: Shot) =>
+  [world.house.layout.modelAsset, blockId, rowIndex, column, lookAt].join();
+
+/** The live view. It draws only after a change: cached pictures while it turns, one sharp frame at rest. */
+export function createScreen(painter: Painter, post: (message: FromPage) => void) {
+  const { renderer } = painter;
+  const canvas = renderer.domElement;
+  const panorama = createPanorama(painter);
+  let showing: { world: World; shot: Shot; id: number } | null = null;
+  let aim = '';
+  let gaze = STRAIGHT_AHEAD;
+  let isTurning = false;
+  let isStale = false;
+  let isBusy = false;
+
+  function sizeOnScreen(): PictureSize {
+    const { innerWidth, innerHeight, devicePixelRatio } = window;
+    const ratio = Math.min(
+      devicePixelRatio,
+      MAX_PIXEL_RATIO,
+      Math.sqrt(MAX_PIXELS / (innerWidth * innerHeight)),
+    );
+    return {
+      widthPx: Math.max(1, Math.round(innerWidth * ratio)),
+      heightPx: Math.max(1, Math.round(innerHeight * ratio)),
+    };
+  }
+
+  function draw(world: World, shot: Shot) {
+    const size = sizeOnScreen();
+    if (canvas.width !== size.widthPx || canvas.height !== size.heightPx) {
+      renderer.setSize(size.widthPx, size.heightPx, false);
+      panorama.forget();
+    }
+    const lens = lensOf(shot.optics, size);
+    const outlook = world.outlookOf(shot);
+    renderer.setViewport(lens.leftPx, lens.bottomPx, lens.widthPx, lens.heightPx);
+    if (!isTurning) return painter.drawSharp(outlook, lens, gaze, null);
+    panorama.draw(outlook, lens, aimedCamera(outlook, lens, gaze));
+    painter.drawVignette(lens);
+  }
+
+  // Changes that arrive while the GPU works on a sharp frame merge into one next frame.
+  async function catchUp() {
+    isBusy = true;
+    while (isStale) {
+      await new Promise(requestAnimationFrame);
+      isStale = false;
+      if (!showing) continue;
+      const { world, shot, id } = showing;
+      draw(world, shot);
+      if (isTurning) continue;
+      await painter.finished();
+      if (!renderer.getContext().isContextLost()) post({ type: 'drawn', id });
+    }
+    isBusy = false;
+  }
+
+  function redraw() {
+    isStale = true;
+    if (!isBusy) void catchUp();
+  }
+
+  function rest(at: Gaze) {
+    if (isTurning || !isDeepEqual(at, gaze)) redraw();
+    gaze = at;
+    isTurning = false;
+  }
+
+  const recentre = () => rest(STRAIGHT_AHEAD);
+
+  listenToControls(canvas, {
+    recentre,
+    release: () => rest(gaze),
+    zoom: (step) => post({ type: 'zoom', step }),
+    pull(rightPx, downPx) {
+      if (!showing || (rightPx === 0 && downPx === 0)) return;
+      const { focalPx } = lensOf(showing.shot.optics, {
+        widthPx: window.innerWidth,
+        heightPx: window.innerHeight,
+      });
+      gaze = turned(gaze, { yawDeg: toDegrees(-rightPx / focalPx), pitchDeg: toDegrees(downPx / focalPx) });
+      isTurning = true;
+      redraw();
+    },
+  });
+  window.addEventListener('resize', redraw);
+  canvas.addEventListener('webglcontextrestored', () => {
+    panorama.forget();
+    redraw();
+  });
+
+  const gazeFor = (world: World, shot: Shot) => (aimOf(world, shot) === aim ? gaze : STRAIGHT_AHEAD);
+
+  return {
+    recentre,
+    /** Where the user has turned to, if this is the seat on screen. */
+    gazeFor,
+    show(world: World, shot: Shot, id: number) {
+      gaze = gazeFor(world, shot);
+      aim = aimOf(world, shot);
+      showing = { world, shot, id };
+      panorama.forget();
+      redraw();
+    },
+    /** Drivers finish a shader only when it first draws, so this draws a frame and wipes it. */
+    warmUp(world: World, shot: Shot) {
+      draw(world, shot);
+      renderer.getContext().flush();
+      renderer.clear();
+    },
+    /** Keeps the last frame, but lets go of its world. */
+    freeze() {
+      showing = null;
+    },
+  };
+}

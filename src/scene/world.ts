@@ -1,0 +1,116 @@
+import { isDeepEqual, partition } from 'remeda';
+import type { Object3D } from 'three';
+import {
+  distance,
+  dot,
+  facingOf,
+  move,
+  onPlan,
+  rightOf,
+  subtract,
+  unit,
+  type Vec3,
+} from '../domain/geometry/vector';
+import { eyeAt } from '../domain/sight/viewer';
+import { floorAt, type Place } from '../domain/venue/block';
+import { openHouse } from '../domain/venue/house';
+import type { Venue } from '../domain/venue/model';
+import type { Shot } from './messages';
+import { castOf } from './people/cast';
+import { crowdOf, othersFrom, poseCrowd, rangeTo } from './people/crowd';
+import type { Person } from './people/figure';
+import { unhidden } from './people/occlusion';
+import type { Gathering } from './people/people';
+import { lightingOf, type Lighting } from './venue/lighting';
+import { loadVenueModel } from './venue/venue-model';
+
+/** All that there is to see from one eye, whichever way it turns. */
+export interface Outlook {
+  eye: Vec3;
+  lookAt: Vec3;
+  structure: Object3D;
+  lighting: Lighting;
+  gathering: Gathering;
+}
+
+/** Keeps a result for as long as its key stays equal. */
+function createMemo<Value>() {
+  let kept: { key: unknown; value: Value } | null = null;
+  return (key: unknown, make: () => Value): Value => {
+    if (!kept || !isDeepEqual(kept.key, key)) kept = { key, value: make() };
+    return kept.value;
+  };
+}
+
+/** See-through clears the view down to this far below the point looked at. */
+const CLEARED_BELOW_M = 2;
+/** Glass behind glass adds up to a wall, so those in the way beyond this range are left out. */
+const GHOST_RANGE_M = 3;
+
+function isInTheWayOf(eye: Vec3, lookAt: Vec3): (person: Person) => boolean {
+  const rangeM = distance(onPlan(eye), onPlan(lookAt));
+  const ahead = unit(subtract(onPlan(lookAt), onPlan(eye)));
+  const slope = (lookAt[1] - CLEARED_BELOW_M - eye[1]) / rangeM;
+  return (person) => {
+    const aheadM = dot(subtract(onPlan(person.floor), onPlan(eye)), ahead);
+    const awayM = rangeTo(person, eye);
+    if (aheadM < awayM / 2 || awayM > rangeM || person.floor[1] > eye[1]) return false;
+    const lineY = eye[1] + slope * aheadM;
+    return (
+      awayM < GHOST_RANGE_M ||
+      (aheadM > 0.85 * awayM && person.floor[1] < lineY && person.floor[1] + person.crownM > lineY)
+    );
+  };
+}
+
+function leaningEyeAt(place: Place, { viewer, leanM }: Shot, lookAt: Vec3): Vec3 {
+  const upright = eyeAt(place, viewer);
+  const [x, z] = move(onPlan(upright), rightOf(facingOf(subtract(onPlan(lookAt), onPlan(upright)))), leanM);
+  return [x, upright[1], z];
+}
+
+/** One layout with its model. Each step from shot to outlook is redone only when its own inputs change. */
+export async function loadWorld(venue: Venue, model: ArrayBuffer) {
+  const [layout] = venue.layouts;
+  const plain = openHouse(venue, layout);
+  const venueModel = await loadVenueModel(model, plain);
+  const memos = {
+    house: createMemo<typeof plain>(),
+    lighting: createMemo<Lighting>(),
+    crowd: createMemo<ReturnType<typeof crowdOf>>(),
+    others: createMemo<Person[]>(),
+    gathering: createMemo<Gathering>(),
+  };
+
+  /** The outlook holds until the next call, which may move the same model and people. */
+  function outlookOf(shot: Shot): Outlook {
+    const { setup, atMs, crowdSeed, viewer, seeThrough } = shot;
+    const block = plain.blocks.find(({ id }) => id === shot.blockId);
+    if (!block) throw new Error(`${layout.id} has no block ${shot.blockId}`);
+    const place = { block, rowIndex: shot.rowIndex, column: shot.column };
+    const floor = floorAt(place);
+    const lookAt = shot.lookAt ?? plain.target;
+    const eye = leaningEyeAt(place, shot, lookAt);
+
+    const house = memos.house(setup, () => openHouse(venue, layout, setup));
+    const lighting = memos.lighting(atMs, () => lightingOf(plain, atMs === null ? null : new Date(atMs)));
+    const crowd = memos.crowd([setup, crowdSeed], () => crowdOf(house, lighting, crowdSeed));
+    const others = memos.others([setup, crowdSeed, floor], () => othersFrom(crowd, floor));
+    const gathering = memos.gathering([setup, crowdSeed, eye, viewer, seeThrough && lookAt], () => {
+      poseCrowd(crowd, viewer);
+      const [inTheWay, rest] = seeThrough ? partition(others, isInTheWayOf(eye, lookAt)) : [[], others];
+      return {
+        cast: castOf(house, eye),
+        spectators: unhidden(rest, eye),
+        ghosts: inTheWay.filter((person) => rangeTo(person, eye) < GHOST_RANGE_M),
+        posture: viewer.posture,
+      };
+    });
+    venueModel.update(house, eye, lighting);
+    return { eye, lookAt, structure: venueModel.object, lighting, gathering };
+  }
+
+  return { house: plain, outlookOf, dispose: () => venueModel.dispose() };
+}
+
+export type World = Awaited<ReturnType<typeof loadWorld>>;
