@@ -70,8 +70,9 @@ describe('obstacles', () => {
   it('counts a wing only where it hides what the front of the house can see', () => {
     const solids = [box('wing', [6, 1.5, -5], [10, 12, 1]), box('backdrop', [-10, 1.5, -3.5], [6, 12, -3])];
     expect(answersIn(seat, { solids }).obstacles).toEqual([]);
+    // Of 144 m² in play, 64 lie upstage of the wing's face.
     expect(answersIn(seatAt(50, 0, 1), { solids }).obstacles).toEqual([
-      { kind: 'wing', subject: 'stage', hiddenPct: 50 },
+      { kind: 'wing', subject: 'stage', hiddenPct: (100 * 64) / 144 },
     ]);
   });
 
