@@ -70,6 +70,7 @@ export function rayToSegment(origin: Vec2, along: Vec2, from: Vec2, to: Vec2): n
   const edge = subtract(to, from);
   const offset = subtract(from, origin);
   const turn = cross(along, edge);
+  if (Math.abs(turn) < 1e-9) return Infinity;
   const travel = cross(offset, edge) / turn;
   const share = cross(offset, along) / turn;
   // The slack keeps a ray from slipping between two segments at their shared corner.

@@ -96,6 +96,8 @@ export interface Ballfield {
   grassColour: Colour;
   dirtColour: Colour;
   homeDugout: 'first' | 'third';
+  /** What the home supporters wear. */
+  teamColour: Colour;
 }
 
 export interface Building {

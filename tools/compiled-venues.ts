@@ -1,0 +1,22 @@
+import type { Venue } from '@/domain/venue/model';
+import { readdirSync, readFileSync } from 'node:fs';
+import { basename } from 'node:path';
+
+/** The venues that `npm run assets` compiled, as plain data: `node --jitless` cannot run SQLite's WebAssembly. */
+
+const venues = new Map<string, Venue>();
+
+export const venueIds = () =>
+  readdirSync('venues')
+    .filter((file) => file.endsWith('.yaml'))
+    .map((file) => basename(file, '.yaml'))
+    .sort();
+
+export const sourcePathOf = (id: string) => `venues/${id}.yaml`;
+export const compiledPathOf = (id: string) => `generated/venues/${id}.json`;
+
+export function compiledVenue(id: string): Venue {
+  const venue: Venue = venues.get(id) ?? JSON.parse(readFileSync(compiledPathOf(id), 'utf8'));
+  venues.set(id, venue);
+  return venue;
+}
