@@ -8,6 +8,9 @@ import type { Obstacle } from './types';
 /** Less than this is one stray point of a subject. */
 const LEAST_PCT = 1.5;
 
+/** From the back rows of a tier, the lip of the deck above can hang this far below the eye. */
+const LIP_BELOW_EYE_M = 1;
+
 const toward = (eye: Vec3, point: Vec3): Vec3 => [point[0] - eye[0], point[1] - eye[1], point[2] - eye[2]];
 
 function obstaclesTo(house: House, eye: Vec3, { name, points }: Subject): Obstacle[] {
@@ -22,7 +25,7 @@ function obstaclesTo(house: House, eye: Vec3, { name, points }: Subject): Obstac
     const hit = firstHit(house, eye, along, 1, hides);
     if (platforms.some((hull) => rayToHull(hull, eye, along) < (hit?.travel ?? 1))) return 'platform';
     if (!hit) return null;
-    return hit.kind === 'deck' && hit.hull.minY > eye[1] ? 'deckAbove' : hit.kind;
+    return hit.kind === 'deck' && hit.hull.minY > eye[1] - LIP_BELOW_EYE_M ? 'deckAbove' : hit.kind;
   }
 
   const counts = new Map<Obstacle['kind'], number>();

@@ -12,8 +12,8 @@ export const USUAL_POWERS = [1, 2, 4, 6, 8, 10, 12];
 /** From here the hands' shake blurs what the power adds. */
 export const STABILISED_FROM_POWER = 10;
 
-/** About 12 m: published advice for dome stands (8× at 100 m, 12× at 150 m) works out to this. */
-export const COMFORTABLE_DISTANCE_M = 12.5;
+/** Published advice for dome stands (8–10× at 100 m, 12× at 150 m) works out to about this. */
+const COMFORTABLE_DISTANCE_M = 12;
 
 /** How far the naked eye reads an expression, and tells who someone is. */
 const EXPRESSION_WITHIN_M = 25;

@@ -1,5 +1,15 @@
 import { contains } from '../geometry/polygon';
-import { cross, dot, forwardOf, move, onPlan, subtract, toDegrees, type Vec2 } from '../geometry/vector';
+import {
+  between,
+  cross,
+  dot,
+  forwardOf,
+  move,
+  onPlan,
+  subtract,
+  toDegrees,
+  type Vec2,
+} from '../geometry/vector';
 import { floorAt, stretchesOf, type Place } from '../venue/block';
 import type { House } from '../venue/house';
 import type { Block } from '../venue/model';
@@ -14,29 +24,29 @@ const NEUTRAL_HALF_WIDTH_M = 10;
 const behindFrontM = (block: Block, point: Vec2) =>
   dot(subtract(block.deck.outline[0], point), forwardOf(block.facingDeg));
 
-/** The rows of the same tier that lie between this block and the tier's front, straight ahead of a point. */
-function rowsBefore(blocks: Block[], block: Block, point: Vec2): number {
+/** The rows of the same tier that lie between this block and the tier's front. */
+function rowsBefore(blocks: Block[], block: Block): number {
+  const front = between(block.deck.outline[0], block.deck.outline[1]);
   const forward = forwardOf(block.facingDeg);
   const lower = blocks.filter(
     (other) => other !== block && other.floor === block.floor && other.originY <= block.originY,
   );
   for (const probeM of PROBES_M) {
-    const probe = move(point, forward, behindFrontM(block, point) + probeM);
+    const probe = move(front, forward, probeM);
     const next = lower.find(
       (other) => contains(other.deck.outline, probe) && dot(forwardOf(other.facingDeg), forward) > 0,
     );
     if (!next) continue;
     const rows = Math.min(next.rowCount, Math.ceil(behindFrontM(next, probe) / next.rowDepth));
-    return rows + rowsBefore(lower, next, probe);
+    return rows + rowsBefore(lower, next);
   }
   return 0;
 }
 
-export function rowFromFrontOf({ blocks, layout }: House, place: Place): number {
-  const { block, rowIndex } = place;
+export function rowFromFrontOf({ blocks, layout }: House, { block, rowIndex }: Place): number {
   // Round a centre stage the chairs turn inward, and the front of the floor's grid is no one's front.
   const floorPlace = layout.type === 'concertCenter' ? null : block.floorPlace;
-  return (floorPlace?.rowsBefore ?? rowsBefore(blocks, block, onPlan(floorAt(place)))) + rowIndex + 1;
+  return (floorPlace?.rowsBefore ?? rowsBefore(blocks, block)) + rowIndex + 1;
 }
 
 /** A gap in the row, such as a portal, counts as an aisle. */
