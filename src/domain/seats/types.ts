@@ -11,10 +11,14 @@ export interface SeatQuery {
   levels?: string[];
   /** Null stands for blocks that have no side. */
   sides?: (string | null)[];
+  /** The empty label stands for seats whose tickets name no block. */
   blocks?: string[];
   rows?: string[];
   numbers?: Span[];
-  /** The model's own numbers, for a place picked where the printed numbering is unknown. */
+  /**
+   * The model's own numbers, for a place picked where the printed numbering is unknown. With them, `rows`
+   * are the model's too.
+   */
   spots?: Span[];
   /** Rows counted from the front, or from the back, of their block; 1 is the first. */
   fromFront?: Span;
@@ -22,6 +26,8 @@ export interface SeatQuery {
   zones?: string[];
   gates?: string[];
   aisles?: string[];
+  /** By position, at a ballpark whose own terms do not say. */
+  ground?: 'infield' | 'outfield';
 }
 
 /** A chair with the address by which it was asked for. On the floor one chair can have several. */

@@ -1,0 +1,71 @@
+import { firstBy, unique } from 'remeda';
+import { codeOf, codesOf, type Code } from '../seats/codes';
+import type { SeatQuery, SeatRun, Span } from '../seats/types';
+import type { Layout, Venue, Words } from '../venue/model';
+import type { Clue } from './clue';
+import { blockElsewhere, FIELD_ERRORS, noSuchNumber, noSuchRow } from './messages';
+import type { DeadEnd } from './narrow';
+import { placesFor } from './places';
+import type { FieldName } from './types';
+import { gapTo, inShort, numbersNear, rowRangesOf } from './valid-values';
+
+export interface Fault {
+  field: FieldName | 'text';
+  message: Words;
+  nearest: SeatQuery | null;
+}
+
+const ANY_NUMBER: Span[] = [[0, Infinity]];
+
+const firstCodeOf = (clue: Clue) => codeOf(clue.text.split(/[〜・]/)[0]);
+const spanOf = ({ number, count }: SeatRun): Span => [number, number + count - 1];
+
+function rowGap(row: Code, wanted: Code): number {
+  if (row.number === null && wanted.number === null) {
+    return Math.abs(row.prefix.charCodeAt(0) - wanted.prefix.charCodeAt(0));
+  }
+  return row.number === null || wanted.number === null || row.prefix !== wanted.prefix
+    ? Infinity
+    : Math.abs(row.number - wanted.number);
+}
+
+/** Names the field that left no seats, with the values that would have done and the closest seat. */
+export function explain(venue: Venue, { clue, before }: DeadEnd, clues: Clue[], preferred?: Layout): Fault {
+  const field = clue.field === 'zone' ? 'level' : clue.field;
+  if (field !== 'row' && field !== 'number') {
+    const isElsewhere = field === 'block' && clue.meanings.length > 0 && !clue.meanings[0][0].rows;
+    return { field, message: isElsewhere ? blockElsewhere(clue.text) : FIELD_ERRORS[field], nearest: null };
+  }
+
+  const placesOf = (query: SeatQuery) => placesFor(venue, [{ ...before, query }], preferred);
+  const runsOf = (query: SeatQuery) => placesOf(query).flatMap(({ seats }) => seats.runs);
+  const numberClue = field === 'number' ? clue : clues.find((other) => other.field === 'number');
+  const wanted = numberClue?.meanings[0]?.[0].numbers;
+
+  function nearestIn(query: SeatQuery): SeatQuery | null {
+    let nearest = wanted ? { ...query, numbers: wanted } : query;
+    if (wanted && placesOf(nearest).length === 0) {
+      const spans = runsOf({ ...query, numbers: ANY_NUMBER }).map(spanOf);
+      const span = firstBy(spans, (run) => Math.min(gapTo(run, wanted[0][0]), gapTo(run, wanted[0][1])));
+      if (!span) return null;
+      const number = Math.max(span[0], Math.min(span[1], wanted[0][0]));
+      nearest = { ...query, numbers: [[number, number]] };
+    }
+    return placesOf(nearest).length === 1 ? nearest : null;
+  }
+
+  if (field === 'number') {
+    const runs = runsOf({ numbers: ANY_NUMBER, ...before.query });
+    if (!wanted || runs.length === 0) return { field, message: FIELD_ERRORS.number, nearest: null };
+    const message = noSuchNumber(clue.text, numbersNear(runs, wanted[0][0]));
+    return { field, message, nearest: nearestIn(before.query) };
+  }
+  const { sides } = clue.meanings.at(-1)?.[0] ?? {};
+  const area = sides && !before.query.sides ? { ...before.query, sides } : before.query;
+  const runs = runsOf({ rows: codesOf(venue).rows.map(({ label }) => label), ...area });
+  const row = firstBy(unique(runs.map((run) => run.row)), (label) =>
+    rowGap(codeOf(label), firstCodeOf(clue)),
+  );
+  const message = noSuchRow(clue.text, inShort(rowRangesOf(venue, runs)), venue.ticket.rowWord);
+  return { field, message, nearest: row ? nearestIn({ ...area, rows: [row] }) : null };
+}

@@ -1,0 +1,109 @@
+import type { Clue } from './clue';
+
+/** What the values beside a unit are. An `amount` is a count if it is small, and otherwise a seat number. */
+export type Quantity =
+  | 'level'
+  | 'block'
+  | 'row'
+  | 'number'
+  | 'spot'
+  | 'gate'
+  | 'aisle'
+  | 'fromFront'
+  | 'fromBack'
+  | 'amount'
+  | 'other';
+
+/** How a word after the values widens them. */
+export type Shape = 'decade' | 'upTo' | 'onward' | 'about' | 'firstHalf' | 'secondHalf';
+
+export interface Unit {
+  kind: 'unit';
+  quantity: Quantity;
+  /** Where it stands, seen from its values. */
+  stands: 'before' | 'after' | 'either';
+  /** It has other uses: 3列目 may count from the front, and Aエリア may be no block. */
+  doubtful?: boolean;
+}
+
+export type Sense =
+  | Unit
+  | { kind: 'word'; clues: Clue[]; takesClass: boolean }
+  | { kind: 'shape'; shape: Shape }
+  | { kind: 'origin'; quantity: 'fromFront' | 'fromBack' }
+  | { kind: 'priceLabel'; role: 'reference' | 'fee' }
+  | { kind: 'value' | 'price' | 'to' | 'dash' | 'and' | 'comma' | 'colon' | 'line' | 'open' | 'close' }
+  /** `text` is a word that means nothing here; a `mark` (symbols, particles) does not even part its neighbours. */
+  | { kind: 'class' | 'near' | 'denial' | 'seatless' | 'suffix' | 'text' | 'mark' };
+
+const unit = (quantity: Quantity, stands: Unit['stands'], doubtful = false): Unit => ({
+  kind: 'unit',
+  quantity,
+  stands,
+  doubtful,
+});
+
+const shape = (name: Shape): Sense => ({ kind: 'shape', shape: name });
+
+const DIRECTIONS = ['東', '西', '南', '北'].flatMap((point) => [`${point}ゲート`, `${point}入口`]).join('|');
+
+/** The words that mean the same at every venue, with `|` between spellings. The longest match wins. */
+export const KEYWORDS: [spellings: string, sense: Sense][] = [
+  ['ブロック|ブロ|BLOCK|BLK|セクション', unit('block', 'either')],
+  ['BLOCKS|SEC|SEC.|SECTION|SECTIONS|ブロック番号|ブロック名', unit('block', 'before')],
+  ['エリア|AREA', unit('block', 'either', true)],
+  ['列|段', unit('row', 'either')],
+  ['れつ', unit('row', 'after')],
+  ['列目|段目', unit('row', 'after', true)],
+  ['ROW|ROWS', unit('row', 'before')],
+  ['番', unit('number', 'either')],
+  ['番席|号席|ばん', unit('number', 'after')],
+  ['座席番号|席番号|席番|座番|番号|SEAT|SEATS|SEAT NO|SEAT NO.|SEAT NUMBER|NO.', unit('number', 'before')],
+  ['席|連番|連', unit('amount', 'after')],
+  ['推定位置|EST. SPOT|EST. SPOTS|≈', unit('spot', 'before')],
+  ['ゲート|入場ゲート|入口|入場口|扉|GATE|DOOR|ENTRANCE', unit('gate', 'either')],
+  ['番ゲート|番入口|番扉|号門|番口', unit('gate', 'after')],
+  ['通路', unit('aisle', 'either')],
+  ['番通路', unit('aisle', 'after')],
+  ['AISLE|AISLES|通路番号', unit('aisle', 'before')],
+  ['階', unit('level', 'after')],
+  ['枚|名|人|組|つ|個|桁|席目|番目|番手|部|次|回|歳|才|年|月|日|時|分|%|割', unit('other', 'after')],
+
+  ['台|代', shape('decade')],
+  ['以内|まで|迄|以下|以前|より前', shape('upTo')],
+  ['以降|以上|以後|より後', shape('onward')],
+  ['前後|あたり|辺り|くらい|ぐらい|程度|付近|近辺|周辺', shape('about')],
+  ['前半', shape('firstHalf')],
+  ['後半', shape('secondHalf')],
+  [
+    '前から|前より|前方から|前方より|前列から|下から|フェンスから|グラウンドから|実質',
+    { kind: 'origin', quantity: 'fromFront' },
+  ],
+  ['後ろから|後から|後方から|後列から|うしろから|上から', { kind: 'origin', quantity: 'fromBack' }],
+
+  ['~|から|TO', { kind: 'to' }],
+  ['-', { kind: 'dash' }],
+  ['・|&|と|か|または|AND|OR', { kind: 'and' }],
+  [',|、|.|/', { kind: 'comma' }],
+  [':|=|#', { kind: 'colon' }],
+  ['\n', { kind: 'line' }],
+  ['【', { kind: 'open' }],
+  ['】', { kind: 'close' }],
+
+  ['指定席|指定|自由席|シート|席種|ランク|ホール|ボックス|パターン|CLASS|HALL', { kind: 'class' }],
+  ['寄り|より|近く|方面|方向|向き|隣|横|ポール|ベンチ', { kind: 'near' }],
+  [
+    'ではありません|ではございません|ではない|ではなく|では無|じゃない|じゃありません|でない|以外',
+    { kind: 'denial' },
+  ],
+  ['立見|立ち見|立ち席|スタンディング|STANDING|駐車券|駐車場|入場券', { kind: 'seatless' }],
+  ['定価|合計|総額|TOTAL|FACE VALUE', { kind: 'priceLabel', role: 'reference' }],
+  ['手数料|送料|利用料|ドリンク代|FEE|FEES', { kind: 'priceLabel', role: 'fee' }],
+  ['側|SIDE', { kind: 'suffix' }],
+  ['座席|ホーム|ホーム側|ビジター|ビジター側|推定|EST.', { kind: 'mark' }],
+  [
+    '通路側|通路席|通路横|通路沿|通路近|通路寄|通路隣|通路から|前通路|大通路|前列|後列|階段|×|…',
+    { kind: 'text' },
+  ],
+  [`駐車券付|駐車場付|駐車場券付|入場券付|${DIRECTIONS}`, { kind: 'text' }],
+];

@@ -1,0 +1,62 @@
+import { cached } from '../seats/cached';
+import { codesOf } from '../seats/codes';
+import type { Venue } from '../venue/model';
+import { KEYWORDS, type Sense } from './keywords';
+import { INFIELD, isNumberedLevel, OUTFIELD, spellingKeyOf } from './spellings';
+import { venueWordsOf } from './venue-words';
+
+/** A trie of spellings. */
+export interface Branch {
+  next: Map<string, Branch>;
+  sense: Sense | null;
+  /** Whether it may be written with spaces inside. 番ゲート may not: 130番 ゲート22. */
+  spaced: boolean;
+}
+
+export interface Lexicon {
+  root: Branch;
+  /** Codes of several letters and no digit, which would otherwise pass for English words. */
+  letterCodes: Set<string>;
+  hasNumberedLevels: boolean;
+}
+
+function add(root: Branch, key: string, sense: Sense, spaced: boolean) {
+  if (!key) return;
+  let branch = root;
+  for (let index = 0; index < key.length; index++) {
+    let next = branch.next.get(key[index]);
+    if (!next) branch.next.set(key[index], (next = { next: new Map(), sense: null, spaced }));
+    branch = next;
+  }
+  branch.sense = sense;
+  branch.spaced = spaced;
+}
+
+/** Later entries replace earlier ones, so a venue's own word wins over a keyword. */
+export const lexiconOf = cached((venue: Venue): Lexicon => {
+  const root: Branch = { next: new Map(), sense: null, spaced: false };
+  // The venue's name may hold a word of its tickets, as 〇〇アリーナ and ホールA do.
+  for (const name of [venue.name, venue.nameEn, ...venue.aliases]) {
+    add(root, spellingKeyOf(name), { kind: 'mark' }, true);
+  }
+  for (const quantity of ['block', 'gate'] as const) {
+    for (const format of Object.values(venue.ticket[`${quantity}Format`])) {
+      const [before, after] = format.split('{}').map(spellingKeyOf);
+      add(root, before, { kind: 'unit', quantity, stands: 'before' }, false);
+      add(root, after, { kind: 'unit', quantity, stands: 'after' }, false);
+    }
+  }
+  for (const [spellings, sense] of KEYWORDS) {
+    for (const key of spellingKeyOf(spellings).split('|')) add(root, key, sense, /^[A-Z.]{6}/.test(key));
+  }
+
+  let hasNumberedLevels = false;
+  for (const [key, clues] of venueWordsOf(venue)) {
+    const takesClass = clues[0].field === 'zone' || [INFIELD, OUTFIELD].some(([word]) => key.includes(word));
+    add(root, key, { kind: 'word', clues, takesClass }, !/^\d+[A-Z]$|^[A-Z]{2}$/.test(key));
+    hasNumberedLevels ||= clues[0].field === 'level' && isNumberedLevel(key);
+  }
+  const codes = Object.values(codesOf(venue)).flat();
+  const letterCodes = new Set(codes.filter(({ number }) => number === null).map(({ prefix }) => prefix));
+  return { root, letterCodes, hasNumberedLevels };
+});

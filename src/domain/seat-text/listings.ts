@@ -1,0 +1,113 @@
+import type { Mention } from './mentions';
+
+const ADDRESS = ['block', 'row', 'number'];
+
+/** What a mention tells. Hearing the same thing a second time is the sign of another listing. */
+function topicOf(mention: Mention): string {
+  if (mention.kind === 'word') return mention.clues[0].field;
+  if (mention.kind === 'price') return mention.role;
+  if (mention.kind === 'seatless') return mention.kind;
+  return mention.quantity === 'row' && mention.doubtful ? 'ordinal' : (mention.quantity ?? 'bare');
+}
+
+const isAddress = (mention: Mention) => ADDRESS.includes(topicOf(mention));
+
+/** The 【…】 in which a resale site repeats the seat. Other brackets hold sales talk and labels. */
+export const tagsIn = (mentions: Mention[]) =>
+  new Set(
+    mentions.filter((mention) => mention.bracket > 0 && isAddress(mention)).map(({ bracket }) => bracket),
+  );
+
+/** A line, or as much of one as holds a single seat. */
+interface Passage {
+  mentions: Mention[];
+  topics: Set<string>;
+  /** The parts of an address that it gives outside a tag; a tag, or a short form with no units, as a whole. */
+  places: string[];
+  followsBlank: boolean;
+}
+
+function passageOf(mentions: Mention[], previous: Passage | undefined): Passage {
+  const topics = mentions.map(topicOf);
+  const places = mentions.filter(isAddress).map((mention) => (mention.bracket ? 'tag' : topicOf(mention)));
+  if (topics.indexOf('bare') !== topics.lastIndexOf('bare')) places.push('bare');
+  const followsBlank = previous !== undefined && mentions[0].line > previous.mentions[0].line + 1;
+  return { mentions, topics: new Set(topics), places, followsBlank };
+}
+
+/** How far ahead on a line a second seat's row and number are looked for. */
+const SEAT_LENGTH = 8;
+
+function startsSeat(mentions: Mention[], index: number): boolean {
+  const { line, bracket } = mentions[index];
+  const ahead = mentions
+    .slice(index, index + SEAT_LENGTH)
+    .filter((next) => next.line === line && !next.bracket);
+  const topics = ahead.map(topicOf);
+  return !bracket && topics.includes('row') && topics.indexOf('number') > topics.indexOf('row');
+}
+
+function* passagesOf(mentions: Mention[]): Generator<Passage> {
+  let passage: Passage | undefined;
+  let start = 0;
+  let heard = new Set<string>();
+  for (let index = 0; index < mentions.length; index++) {
+    heard.add(topicOf(mentions[index]));
+    const next = mentions[index + 1];
+    const isComplete = heard.has('row') && heard.has('number');
+    const goesOn = () => next.kind === 'price' && !heard.has(topicOf(next));
+    if (next?.line === mentions[index].line && !(isComplete && !goesOn() && startsSeat(mentions, index + 1)))
+      continue;
+    yield (passage = passageOf(mentions.slice(start, index + 1), passage));
+    start = index + 1;
+    heard = new Set();
+  }
+}
+
+/**
+ * Where the next listing begins among the lines since the last address: at the first that repeats a topic,
+ * or else after the last break in the text.
+ */
+function boundaryIn(passages: Passage[]): number {
+  const heard = new Set<string>();
+  const lastPlaced = passages.map(({ places }) => places.length > 0).lastIndexOf(true, -2);
+  let boundary = passages.length - 1;
+  for (const [index, { topics, followsBlank }] of passages.entries()) {
+    if (index > Math.max(lastPlaced, 0)) {
+      if (followsBlank) boundary = index;
+      if ([...topics].some((topic) => heard.has(topic))) return Math.min(boundary, index);
+    }
+    topics.forEach((topic) => heard.add(topic));
+  }
+  return boundary;
+}
+
+/** Parts a paste into its tickets or listings. There is always at least one. */
+export function* listingsOf(mentions: Mention[]): Generator<Mention[]> {
+  let passages: Passage[] = [];
+  let places = new Set<string>();
+  let isPriced = false;
+  for (const passage of passagesOf(mentions)) {
+    passages.push(passage);
+    const isOffer = passage.topics.has('asking') && passage.topics.size > 1 && !passage.topics.has('fee');
+    const followsTag = places.size === 1 && places.has('tag') && passage.places.includes('block');
+    if (passage.places.some((place) => places.has(place)) || followsTag || (isOffer && isPriced)) {
+      const boundary = boundaryIn(passages);
+      yield passages.slice(0, boundary).flatMap((done) => done.mentions);
+      passages = passages.slice(boundary);
+      places = new Set();
+      isPriced = false;
+    }
+    for (const place of passage.places) places.add(place);
+    isPriced ||= isOffer;
+  }
+  yield passages.flatMap((passage) => passage.mentions);
+}
+
+/** The asking price, or failing that the face value or total. */
+export function priceIn(mentions: Mention[]): number | null {
+  const prices = mentions.filter((mention) => mention.kind === 'price');
+  const price =
+    prices.find(({ role }) => role === 'asking') ?? prices.find(({ role }) => role === 'reference');
+  return price?.yen ?? null;
+}

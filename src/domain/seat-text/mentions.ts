@@ -1,0 +1,183 @@
+import type { Clue } from './clue';
+import { groupValues, type Piece, type ValueRange } from './groups';
+import type { Quantity, Sense, Shape, Unit } from './keywords';
+import type { Token } from './tokenise';
+import { unitIndexesOf } from './units';
+
+interface Position {
+  line: number;
+  /** Which 【…】 it stands in, counted from 1; 0 for none. */
+  bracket: number;
+  /** Nothing but spaces and marks parts it from the mention before. */
+  adjoins: boolean;
+}
+
+export interface Values {
+  kind: 'values';
+  /** Null where no unit says what they are. */
+  quantity: Exclude<Quantity, 'amount' | 'other'> | null;
+  ranges: ValueRange[];
+  shapes: Shape[];
+  doubtful: boolean;
+  /** The unit as written. */
+  unit: string;
+}
+
+type Content =
+  | Values
+  | { kind: 'word'; clues: Clue[]; listed: boolean }
+  | { kind: 'price'; yen: number; role: 'asking' | 'reference' | 'fee' }
+  | { kind: 'seatless' };
+
+/** Something that the text says: values with their unit, a word of the venue, or a price. */
+export type Mention = Content & Position;
+
+/** Nobody sells more seats together than this, so 620~640連番 gives seat numbers. */
+const MAX_PARTY = 10;
+
+const PASSED_OVER: Sense['kind'][] = ['mark', 'suffix', 'comma', 'and', 'dash', 'colon', 'open', 'close'];
+
+const isDigits = (text: string) => /^\d+$/.test(text);
+
+/** What is said of the thing that ends before `index`: that the seat is only near it, or is not in it. */
+function remarkAt(pieces: Piece[], index: number): 'near' | 'denial' | null {
+  for (let at = index; at < index + 3 && pieces[at]?.glued; at++) {
+    const { sense, text } = pieces[at];
+    if (sense.kind === 'near' || sense.kind === 'denial') return sense.kind;
+    if (sense.kind === 'shape' && sense.shape === 'about') return 'near';
+    if (sense.kind !== 'suffix' && sense.kind !== 'class' && text !== '席') break;
+  }
+  return null;
+}
+
+/** 3塁側寄り is still on that side, but 外野寄り is not in the outfield. */
+function wordAt(pieces: Piece[], index: number, clues: Clue[]): Content | null {
+  const remark = remarkAt(pieces, index + 1);
+  if (!remark) return { kind: 'word', clues, listed: pieces[index - 1]?.sense.kind === 'and' };
+  const side = remark === 'near' && clues.find(({ field }) => field === 'side');
+  if (!side) return null;
+  const meanings = side.loosely ? [[side.loosely]] : side.meanings;
+  return {
+    kind: 'word',
+    clues: [{ field: 'side', text: side.text, force: 'hint', meanings }],
+    listed: false,
+  };
+}
+
+function priceAt(pieces: Piece[], index: number): Content {
+  const yen = Number(pieces[index].text.slice(1));
+  for (let at = index - 1; at >= Math.max(0, index - 4); at--) {
+    const { sense } = pieces[at];
+    if (sense.kind === 'priceLabel') return { kind: 'price', yen, role: sense.role };
+    if (sense.kind === 'line' || sense.kind === 'price') break;
+  }
+  return { kind: 'price', yen, role: 'asking' };
+}
+
+/** Whether values with no unit can be part of a seat, and not a class (内野A), a count (大人2) or a year. */
+function mayBeSeat(pieces: Piece[], index: number, isIntroduced: boolean): boolean {
+  const { ranges = [], text, glued } = pieces[index];
+  const [before, after] = [pieces[index - 1]?.sense, pieces[index + 1]];
+  if (after?.sense.kind === 'class' && after.glued) return false;
+  if (after?.sense.kind === 'text' && (after.glued || !/\d/.test(text))) return false;
+  if (ranges.some((range) => /\d{4}/.test(range.join()))) return false;
+  if (isDigits(text)) return isIntroduced || (ranges[0][1] !== text && Number(text) > MAX_PARTY);
+
+  const followsClass = before?.kind === 'class' || (before?.kind === 'word' && before.takesClass && glued);
+  if (followsClass) return /\d\d/.test(text);
+  return isIntroduced || (/\d/.test(text) && !(glued && before?.kind === 'text'));
+}
+
+function quantityOf(pieces: Piece[], index: number, unit: Unit): Values['quantity'] | 'other' {
+  const { text } = pieces[index];
+  const origin = pieces[index - 1]?.sense;
+  if (origin?.kind === 'origin' && (unit.quantity === 'row' || pieces[index + 1].text === '番目')) {
+    return origin.quantity;
+  }
+  if (unit.quantity === 'amount') return Number(text) > MAX_PARTY ? 'number' : 'other';
+  // "Seat" also heads a whole address.
+  if (unit.quantity === 'number' && unit.stands === 'before' && !isDigits(text)) return null;
+  return unit.quantity;
+}
+
+/** The values at `index` with their unit and shapes, and the index after them. */
+function valuesAt(pieces: Piece[], index: number, units: Map<number, number>): [Values | null, number] {
+  const unitIndex = units.get(index);
+  const unitPiece = unitIndex === undefined ? null : pieces[unitIndex];
+  const unit = unitPiece?.sense.kind === 'unit' ? unitPiece.sense : null;
+  const quantity = unit && quantityOf(pieces, index, unit);
+  const ranges = [...pieces[index].ranges!];
+  const shapes: Shape[] = [];
+  let end = Math.max(index, unitIndex ?? 0) + 1;
+  if (quantity === 'other') return [null, end];
+
+  const takeShapes = () => {
+    for (
+      let sense = pieces[end]?.sense;
+      sense?.kind === 'shape' && pieces[end].glued;
+      sense = pieces[++end]?.sense
+    ) {
+      shapes.push(sense.shape);
+    }
+  };
+  takeShapes();
+  // The unit may be written on both ends of a range, or only on the first: 16列~19列, 10列~15.
+  const joint = pieces[end]?.sense.kind;
+  const last = pieces[end + 1]?.ranges;
+  const lastUnit = pieces[units.get(end + 1) ?? -1]?.sense;
+  const sameUnit = lastUnit?.kind === 'unit' && lastUnit.quantity === unit?.quantity;
+  if (unit && last && (joint === 'to' ? sameUnit || !lastUnit : joint === 'dash' && sameUnit)) {
+    ranges.push([ranges.pop()![0], last[0][1]]);
+    end += sameUnit ? 3 : 2;
+    takeShapes();
+  } else if (unit && !last && pieces[end]?.text === '~' && pieces[end].glued) {
+    shapes.push('onward');
+    end++;
+  }
+
+  const isVague = quantity?.startsWith('from') && (shapes.includes('about') || remarkAt(pieces, end));
+  if (isVague || remarkAt(pieces, end) === 'denial') return [null, end];
+  const doubtful = unit?.doubtful ?? false;
+  return [{ kind: 'values', quantity, ranges, shapes, doubtful, unit: unitPiece?.text ?? '' }, end];
+}
+
+/** What comes straight after a row is its number: 14列369, and the 列 of 12段125列. */
+const isNumberAfter = (row: Values, values: Values) =>
+  row.quantity === 'row' &&
+  (values.quantity === null
+    ? /^[LR]?\d+$/.test(values.ranges[0][0])
+    : row.unit === '段' && values.unit === '列');
+
+export function mentionsOf(tokens: Token[]): Mention[] {
+  const pieces = groupValues(tokens);
+  const units = unitIndexesOf(pieces);
+  const mentions: Mention[] = [];
+  let [line, bracket, brackets] = [0, 0, 0];
+  let behind: 'start' | 'mention' | 'text' = 'start';
+
+  for (let index = 0, end = 1; index < pieces.length; index = end++) {
+    const { sense } = pieces[index];
+    const adjoins: boolean = behind === 'mention';
+    let content: Content | null = null;
+    if (sense.kind === 'word') content = wordAt(pieces, index, sense.clues);
+    else if (sense.kind === 'price') content = priceAt(pieces, index);
+    else if (sense.kind === 'seatless' && !remarkAt(pieces, end)) content = { kind: 'seatless' };
+    else if (sense.kind === 'value') {
+      [content, end] = valuesAt(pieces, index, units);
+      const previous = mentions[mentions.length - 1];
+      const isIntroduced = behind !== 'text' || units.has(index);
+      if (content?.quantity === null && !mayBeSeat(pieces, index, isIntroduced)) content = null;
+      if (content && adjoins && previous.kind === 'values' && previous.bracket === bracket) {
+        if (isNumberAfter(previous, content)) content.quantity = 'number';
+      }
+    } else if (sense.kind === 'open') bracket = ++brackets;
+    else if (sense.kind === 'close') bracket = 0;
+    else if (sense.kind === 'line') [line, bracket] = [line + 1, 0];
+
+    if (content) mentions.push(Object.assign(content, { line, bracket, adjoins }));
+    if (content && content.kind !== 'price') behind = 'mention';
+    else if (sense.kind === 'line' || (sense.kind === 'open' && !adjoins)) behind = 'start';
+    else if (!PASSED_OVER.includes(sense.kind)) behind = 'text';
+  }
+  return mentions;
+}

@@ -1,0 +1,62 @@
+import { keyOf } from '../seats/key';
+import type { Layout, Venue, Words } from '../venue/model';
+import { cluesOf } from './clues';
+import { EMPTY_FIELDS } from './field-values';
+import { fold } from './fold';
+import { lexiconOf } from './lexicon';
+import { MAX_LISTINGS, MAX_PASTE_CHARS } from './limits';
+import { listingsOf, priceIn } from './listings';
+import { mentionsOf, type Mention } from './mentions';
+import { ERRORS, NOTES } from './messages';
+import { refusal, resolve } from './resolve';
+import { rewrite } from './rewrites';
+import { tokenise } from './tokenise';
+import type { Listing, Reading } from './types';
+
+export { MAX_PASTE_CHARS };
+
+const refuseText = (message: Words) => refusal(EMPTY_FIELDS, 'text', message);
+
+function readListing(venue: Venue, mentions: Mention[], layout?: Layout): Reading {
+  const clues = cluesOf(venue, mentions);
+  if (!clues) return refuseText(ERRORS.tooMuch);
+  const isSeated = clues.some(({ field, force, tagged }) => tagged || (field === 'row' && force === 'firm'));
+  if (!isSeated && mentions.some(({ kind }) => kind === 'seatless')) return refuseText(ERRORS.seatless);
+  return resolve(venue, clues, 'text', layout);
+}
+
+/** A ticket's stub repeats its seat. Two offers of one range at different prices are two listings. */
+function repeats(earlier: Listing, { reading, priceYen }: Listing): boolean {
+  if (priceYen !== null && earlier.priceYen !== null && priceYen !== earlier.priceYen) return false;
+  if (reading.status !== 'found' || earlier.reading.status !== 'found') return false;
+  const [a, b] = [earlier.reading.seats, reading.seats];
+  return a.count === b.count && a.blocks[0] === b.blocks[0] && keyOf(a) === keyOf(b);
+}
+
+/** Every ticket or listing in a paste, in order; never none. Seats are found in `layout` if it has them. */
+export function readPaste(venue: Venue, text: string, layout?: Layout): Listing[] {
+  // NFKC can make one character many, so the limit holds after folding too.
+  const folded = text.length > MAX_PASTE_CHARS ? null : fold(text);
+  if (folded === null || folded.length > 2 * MAX_PASTE_CHARS) {
+    return [{ reading: refuseText(ERRORS.tooLong), priceYen: null }];
+  }
+  if (folded.trim() === '') return [{ reading: refuseText(ERRORS.empty), priceYen: null }];
+
+  const listings: Listing[] = [];
+  let count = 0;
+  for (const mentions of listingsOf(mentionsOf(tokenise(lexiconOf(venue), rewrite(folded))))) {
+    if (++count > MAX_LISTINGS) {
+      const { reading } = listings[0];
+      if (reading.status === 'found') reading.notes.push(NOTES.moreListings);
+      break;
+    }
+    const listing = { reading: readListing(venue, mentions, layout), priceYen: priceIn(mentions) };
+    const earlier = listings.find((other) => repeats(other, listing));
+    if (earlier) earlier.priceYen ??= listing.priceYen;
+    else listings.push(listing);
+  }
+  return listings;
+}
+
+export const readSeat = (venue: Venue, text: string, layout?: Layout): Reading =>
+  readPaste(venue, text, layout)[0].reading;

@@ -1,0 +1,162 @@
+import { labelOf } from '../seats/label';
+import type { SeatSet } from '../seats/types';
+import type { Layout, Venue, Words } from '../venue/model';
+import { both, type Clue } from './clue';
+import { explain } from './dead-end';
+import { fieldsOf, fieldsSaidBy } from './field-values';
+import { MAX_CHOICES } from './limits';
+import { ERRORS, FIELD_ERRORS, NOTES, QUESTIONS } from './messages';
+import { applyHints, loosen, meetAll, type DeadEnd } from './narrow';
+import { placesFor } from './places';
+import type { FieldName, Found, Reading, SeatFields } from './types';
+
+const ADDRESS_ORDER: Clue['field'][] = ['level', 'side', 'block', 'row', 'number'];
+
+export const refusal = (fields: SeatFields, field: FieldName | 'text', message: Words): Reading => ({
+  status: 'error',
+  fields,
+  field,
+  message,
+  nearest: null,
+});
+
+const firmOf = (clues: Clue[]) =>
+  ADDRESS_ORDER.flatMap((field) => clues.filter((clue) => clue.force === 'firm' && clue.field === field));
+
+function hintsOf(clues: Clue[]): Clue[] {
+  const namesArea = clues.some(
+    ({ field, force }) => force !== 'implied' && (field === 'level' || field === 'zone'),
+  );
+  return clues.filter(({ force }) => force === 'hint' || (force === 'implied' && !namesArea));
+}
+
+interface Outcome {
+  places: Found[];
+  setAside: Clue[];
+}
+
+function search(venue: Venue, clues: Clue[], preferred?: Layout): Outcome | DeadEnd {
+  const addressed = meetAll(venue, firmOf(clues));
+  if (!Array.isArray(addressed)) return addressed;
+  const { candidates, setAside } = applyHints(venue, addressed, hintsOf(clues));
+  const placed = candidates.filter(({ query }) => Object.keys(query).length > 0);
+  return { places: placesFor(venue, placed, preferred), setAside };
+}
+
+/** Where アリーナ names a stand, a ticket with a floor block still means the floor. */
+function searchOnFloor(venue: Venue, clues: Clue[], preferred?: Layout): Outcome | null {
+  const level = clues.find(({ loosely, field }) => loosely && field === 'level');
+  if (!level || !clues.some(({ field }) => field === 'block')) return null;
+  const outcome = search(
+    venue,
+    [{ ...level, meanings: [[level.loosely!]] }, ...clues.filter((clue) => clue !== level)],
+    preferred,
+  );
+  const isOnFloor = 'places' in outcome && outcome.places[0]?.seats.blocks[0].floorPlace;
+  return isOnFloor ? { ...outcome, setAside: [level, ...outcome.setAside] } : null;
+}
+
+/** A clue as a message quotes it. */
+function quote({ ticket }: Venue, { field, text, force }: Clue): Words {
+  const formats: Partial<Record<Clue['field'], Words>> = {
+    gate: ticket.gateFormat,
+    aisle: { ja: '{}通路', en: 'Aisle {}' },
+    block: ticket.blockFormat,
+    row: { ja: force === 'firm' ? `{}${ticket.rowWord}` : '{}列目', en: 'Row {}' },
+    number: { ja: '{}番', en: 'Seat {}' },
+  };
+  const { ja, en } = formats[field] ?? { ja: '{}', en: '{}' };
+  return { ja: ja.replace('{}', text), en: en.replace('{}', text) };
+}
+
+function notesOn({ query, runs, blocks }: SeatSet): Words[] {
+  const notes = runs.some((run) => run.approximate) ? [NOTES.folded] : [];
+  if (query.spots) return notes;
+  if ((query.rows || query.numbers) && blocks.some((block) => block.knownTo === 'block'))
+    notes.push(NOTES.knownToBlock);
+  else if (query.numbers && blocks.some((block) => block.knownTo === 'row')) notes.push(NOTES.knownToRow);
+  return notes;
+}
+
+function question(venue: Venue, fields: SeatFields, message: Words, places: Found[]): Reading {
+  const choices = places.map((place) => ({
+    ...place,
+    label: { ja: labelOf(venue, place.seats, 'ja'), en: labelOf(venue, place.seats, 'en') },
+  }));
+  return { status: 'choose', fields, message, choices };
+}
+
+/** The earlier clue that cannot be true together with the one that failed. A missing seat has none. */
+function rivalOf(venue: Venue, { clue }: DeadEnd, firm: Clue[]): Clue | undefined {
+  if (clue.meanings.length === 0) return undefined;
+  const isSeat = clue.field === 'row' || clue.field === 'number';
+  return firm
+    .slice(0, firm.indexOf(clue))
+    .find((other) =>
+      isSeat
+        ? !both(other.meanings[0][0], clue.meanings[0][0])
+        : !Array.isArray(meetAll(venue, [other, clue])),
+    );
+}
+
+/** Offers the seats that each side of a contradiction gives. */
+function eitherWay(venue: Venue, deadEnd: DeadEnd, clues: Clue[], preferred?: Layout): Reading | null {
+  const rival = rivalOf(venue, deadEnd, firmOf(clues));
+  if (!rival) return null;
+  const pair = [rival, deadEnd.clue];
+  const places = pair.flatMap((kept, index) => {
+    const dropped = pair[1 - index];
+    const opposes = (clue: Clue) =>
+      clue.field === dropped.field &&
+      clue.force === 'firm' &&
+      !Array.isArray(meetAll(venue, firmOf([kept, clue])));
+    const outcome = search(
+      venue,
+      clues.filter((clue) => clue === kept || !opposes(clue)),
+      preferred,
+    );
+    return 'places' in outcome && outcome.places.length === 1 ? outcome.places : [];
+  });
+  if (places.length === 0) return null;
+  const [a, b] = pair.map((clue) => quote(venue, clue));
+  return question(venue, fieldsSaidBy(venue, clues), QUESTIONS.contradiction(a, b), places);
+}
+
+/** Intersects the clues with the venue's real seats. In a form, a contradiction is the later field's error. */
+export function resolve(venue: Venue, said: Clue[], source: 'text' | 'form', preferred?: Layout): Reading {
+  const clues = loosen(venue, said);
+  let outcome = search(venue, clues, preferred);
+  if ('clue' in outcome) outcome = searchOnFloor(venue, clues, preferred) ?? outcome;
+  if ('clue' in outcome) {
+    const choice = source === 'text' ? eitherWay(venue, outcome, clues, preferred) : null;
+    return (
+      choice ?? {
+        status: 'error',
+        fields: fieldsSaidBy(venue, clues),
+        ...explain(venue, outcome, clues, preferred),
+      }
+    );
+  }
+
+  const { places, setAside } = outcome;
+  const fields = fieldsSaidBy(
+    venue,
+    clues.filter((clue) => !setAside.includes(clue)),
+  );
+  if (places.length === 0) {
+    const way = setAside.map(({ field }) => field).find((field) => field === 'gate' || field === 'aisle');
+    return way ? refusal(fields, way, FIELD_ERRORS[way]) : refusal(fields, 'text', ERRORS.noSeat);
+  }
+  if (places.length > MAX_CHOICES) return refusal(fields, 'block', ERRORS.blockNeeded);
+  if (places.length > 1) return question(venue, fields, QUESTIONS.severalPlaces, places);
+
+  const [{ layout, seats }] = places;
+  const own = fieldsOf(venue, seats);
+  return {
+    status: 'found',
+    layout,
+    seats,
+    fields: { ...own, gate: own.gate || fields.gate, aisle: own.aisle || fields.aisle },
+    notes: [...notesOn(seats), ...setAside.map((clue) => NOTES.setAside(quote(venue, clue)))],
+  };
+}

@@ -1,0 +1,178 @@
+import { unique } from 'remeda';
+import { codeOf, codesOf, compareCodes, type Code, type CodeField } from '../seats/codes';
+import { writeRanges } from '../seats/label';
+import type { SeatQuery, Span } from '../seats/types';
+import type { Venue } from '../venue/model';
+import { joinSpans, type Clue } from './clue';
+import type { Shape } from './keywords';
+import type { Values } from './mentions';
+
+type CodeRange = [first: Code, last: Code];
+
+/** 30列前後 is rows 27 to 33. */
+const ABOUT = 3;
+/** Above every row and seat number. */
+const OPEN_END = 9999;
+
+const decadeEndOf = (value: number) =>
+  value < 2 ? 9 : value % 100 === 0 ? value + 99 : value % 10 === 0 ? value + 9 : value;
+
+function halfOf([min, last]: Span, half: 0 | 1): Span {
+  const max = min === last ? decadeEndOf(last) : last;
+  const middle = Math.ceil((min + max) / 2);
+  return half === 0 ? [min, middle] : [middle, max];
+}
+
+/** A bound says nothing more about a range that has both its ends: 10~15列まで. */
+const SHAPES: Record<Shape, (span: Span) => Span> = {
+  decade: ([min, max]) => [min, decadeEndOf(max)],
+  upTo: ([min, max]) => [min === max ? Math.min(1, min) : min, max],
+  onward: ([min, max]) => [min, min === max ? OPEN_END : max],
+  about: ([min, max]) => (min === max ? [Math.max(1, min - ABOUT), max + ABOUT] : [min, max]),
+  firstHalf: (span) => halfOf(span, 0),
+  secondHalf: (span) => halfOf(span, 1),
+};
+
+const withNumber = ({ prefix, suffix }: Code, number: number) => codeOf(`${prefix}${number}${suffix}`);
+
+function codeRangesIn({ ranges, shapes, quantity }: Values): CodeRange[] {
+  const isPlace = quantity === 'block' || quantity === 'gate' || quantity === 'aisle';
+  const widenings = unique(shapes).filter((shape) => !isPlace || shape === 'decade');
+  return ranges.map((range) => {
+    const [from, to] = range.map(codeOf);
+    // A1~5 leaves out the second letter, and O~N runs backwards.
+    const end = from.prefix && !to.prefix ? codeOf(from.prefix + to.label) : to;
+    const [first, last] = compareCodes(from, end) <= 0 ? [from, end] : [end, from];
+    if (widenings.length === 0 || first.number === null || last.number === null) return [first, last];
+    const span = widenings.reduce<Span>((wide, shape) => SHAPES[shape](wide), [first.number, last.number]);
+    return [withNumber(first, span[0]), withNumber(last, span[1])];
+  });
+}
+
+const lettersOf = (code: Code): Code => ({ ...code, number: null, suffix: '' });
+const digitsOf = (code: Code): Code => ({ ...code, prefix: '' });
+const withoutSuffix = (code: Code): Code => ({ ...code, suffix: '' });
+const isBetween = (code: Code, first: Code, last: Code) =>
+  compareCodes(first, code) <= 0 && compareCodes(code, last) <= 0;
+
+/** A1~B3 is a rectangle of floor blocks: letters A to B, numbers 1 to 3. */
+function isWithin(code: Code, [first, last]: CodeRange): boolean {
+  if (first.prefix === last.prefix) return code.prefix === first.prefix && isBetween(code, first, last);
+  if (code.number === null || first.number === null || last.number === null)
+    return isBetween(code, first, last);
+  return (
+    isBetween(lettersOf(code), lettersOf(first), lettersOf(last)) &&
+    (code.number - first.number) * (code.number - last.number) <= 0
+  );
+}
+
+function labelsIn(venue: Venue, field: CodeField, ranges: CodeRange[], seenAs = (code: Code) => code) {
+  return codesOf(venue)
+    [field].filter((code) => ranges.some((range) => isWithin(seenAs(code), range)))
+    .map(({ label }) => label);
+}
+
+const mapRanges = (ranges: CodeRange[], change: (code: Code) => Code) =>
+  ranges.map(([first, last]): CodeRange => [change(first), change(last)]);
+
+/** Letters alone name a whole band of blocks, B1 to B12; and 321 names 321A and 321B. */
+const bandOf = (venue: Venue, ranges: CodeRange[]) =>
+  labelsIn(venue, 'blocks', ranges, ranges[0][0].number === null ? lettersOf : withoutSuffix);
+
+/** A12 as block A, row 12. */
+function blockAndRow(venue: Venue, ranges: CodeRange[]): SeatQuery[] {
+  if (!ranges[0][0].prefix || ranges[0][0].number === null) return [];
+  const blocks = labelsIn(venue, 'blocks', mapRanges(ranges, lettersOf));
+  return blocks.length > 0 ? [{ blocks, rows: labelsIn(venue, 'rows', mapRanges(ranges, digitsOf)) }] : [];
+}
+
+function blockMeanings(venue: Venue, ranges: CodeRange[], values: Values): SeatQuery[][] {
+  const exact = { blocks: labelsIn(venue, 'blocks', ranges) };
+  const { prefix, number } = ranges[0][0];
+  if (!prefix || number === null) return [[exact], [{ blocks: bandOf(venue, ranges) }]];
+  const isShortForm = !values.unit && values.ranges[0][0].includes('-');
+  return isShortForm ? [[exact, ...blockAndRow(venue, ranges)]] : [[exact], blockAndRow(venue, ranges)];
+}
+
+const sidesWith = (venue: Venue, affix: 'rowSuffix' | 'numberPrefix', letter: string) =>
+  venue.sides.filter((side) => side[affix] === letter).map(({ id }) => id);
+
+function rowMeanings(venue: Venue, ranges: CodeRange[]): SeatQuery[][] {
+  const exact = [{ rows: labelsIn(venue, 'rows', ranges) }];
+  const { prefix, number } = ranges[0][0];
+  const suffix = ranges[0][1].suffix;
+  if (suffix) {
+    const rows = labelsIn(venue, 'rows', mapRanges(ranges, withoutSuffix));
+    return [exact, [{ rows, sides: sidesWith(venue, 'rowSuffix', suffix) }]];
+  }
+  if (!prefix || number === null) return [exact];
+  if (codesOf(venue).rows.some((row) => row.prefix === prefix && row.number !== null)) return [exact];
+  // The letter is a block's, or else belongs to a seat class: 内野指定B44列.
+  const asBlock = blockAndRow(venue, ranges);
+  return [asBlock.length > 0 ? asBlock : [{ rows: labelsIn(venue, 'rows', mapRanges(ranges, digitsOf)) }]];
+}
+
+const spansOf = (ranges: CodeRange[]) =>
+  joinSpans(
+    ranges.flatMap(([first, last]): Span[] =>
+      first.number === null || last.number === null || last.suffix ? [] : [[first.number, last.number]],
+    ),
+  );
+
+function numberMeanings(venue: Venue, ranges: CodeRange[]): SeatQuery[][] {
+  const numbers = spansOf(ranges);
+  const { prefix } = ranges[0][0];
+  return [[prefix ? { numbers, sides: sidesWith(venue, 'numberPrefix', prefix) } : { numbers }]];
+}
+
+/** A way in that is not the seat's own still tells its stand, or at least its level. */
+function wayMeanings(venue: Venue, field: 'gates' | 'aisles', ranges: CodeRange[]): SeatQuery[][] {
+  const labels = labelsIn(venue, field, ranges);
+  const served = venue.blocks.filter((block) => block[field].some((label) => labels.includes(label)));
+  const levels = unique(served.map((block) => block.floor));
+  return [
+    [{ [field]: labels }],
+    [{ levels, sides: unique(served.map((block) => block.side)) }],
+    [{ levels }],
+  ];
+}
+
+const canMatch = (query: SeatQuery) => Object.values(query).every((values) => values.length > 0);
+
+/** What some values say, taken as `quantity`. It has no meanings where the venue has nothing so named. */
+export function clueOf(venue: Venue, values: Values, quantity: NonNullable<Values['quantity']>): Clue {
+  const ranges = codeRangesIn({ ...values, quantity });
+  const text = writeRanges(
+    ranges.map(([first, last]) => [first.label, last.number === OPEN_END ? '' : last.label]),
+    '〜',
+    '・',
+  );
+  const clue = (field: Clue['field'], force: Clue['force'], meanings: SeatQuery[][]): Clue => ({
+    field,
+    text,
+    force,
+    meanings: meanings.map((group) => group.filter(canMatch)).filter((group) => group.length > 0),
+  });
+  switch (quantity) {
+    case 'level':
+      return { ...clue('level', 'firm', []), text: text + values.unit };
+    case 'block':
+      return clue('block', 'firm', blockMeanings(venue, ranges, values));
+    case 'row':
+      return clue('row', 'firm', rowMeanings(venue, ranges));
+    case 'number':
+      return clue('number', 'firm', numberMeanings(venue, ranges));
+    case 'spot':
+      return { ...clue('number', 'firm', [[{ spots: spansOf(ranges) }]]), text: `≈${text}` };
+    case 'gate':
+    case 'aisle':
+      return clue(quantity, 'hint', wayMeanings(venue, `${quantity}s`, ranges));
+    case 'fromFront':
+    case 'fromBack':
+      return clue('row', 'hint', [
+        spansOf(ranges)
+          .slice(0, 1)
+          .map((span) => ({ [quantity]: span })),
+      ]);
+  }
+}

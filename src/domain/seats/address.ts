@@ -1,0 +1,108 @@
+import { sameSpellingsOf, spellingKeyOf } from '../seat-text/spellings';
+import type { Side, Term, Venue } from '../venue/model';
+import { cached } from './cached';
+import { codeRangesOf, codesOf, type CodeField } from './codes';
+import { blocksWithSeats } from './select';
+import type { SeatQuery, SeatRun, SeatSet, Span } from './types';
+
+export type Ranges = [first: string | number, last: string | number][];
+
+/** A set as a ticket would print it: what was asked for, cut to the seats that exist. */
+export interface Address {
+  levels: Term[];
+  sides: Side[];
+  blocks: Ranges;
+  rows: Ranges;
+  numbers: Span[];
+  spots: Span[];
+  gates: Ranges;
+  aisles: Ranges;
+}
+
+/** The printed blocks, rows and numbers that occur in some runs. */
+export function extentOf(runs: SeatRun[]): { blocks: string[]; rows: string[]; numbers: Span } {
+  const blocks = new Set<string>();
+  const rows = new Set<string>();
+  const numbers: Span = [runs[0].number, runs[0].number];
+  for (const { blockLabel, row, number, count } of runs) {
+    blocks.add(blockLabel);
+    rows.add(row);
+    if (number < numbers[0]) numbers[0] = number;
+    if (number + count - 1 > numbers[1]) numbers[1] = number + count - 1;
+  }
+  return { blocks: [...blocks], rows: [...rows], numbers };
+}
+
+const clip = (spans: Span[], [min, max]: Span) =>
+  spans
+    .map((span): Span => [Math.max(span[0], min), Math.min(span[1], max)])
+    .filter((span) => span[0] <= span[1]);
+
+/** For each level and side, the ids of all the terms that its printed name can mean. */
+const namesakesIn = cached(({ levels, sides }: Venue) => {
+  const namesakes = new Map<Term, string[]>();
+  for (const terms of [levels, sides]) {
+    const spellings = terms.map(
+      ({ ja, en, aliases }) => new Set([ja, en, ...aliases].flatMap(sameSpellingsOf)),
+    );
+    for (const term of terms) {
+      const names = [term.ja, term.en].map(spellingKeyOf);
+      const sharers = terms.filter((_, index) => names.some((name) => spellings[index].has(name)));
+      namesakes.set(
+        term,
+        sharers.map(({ id }) => id),
+      );
+    }
+  }
+  return namesakes;
+});
+
+/** Whether the names of these levels and sides take in other seats too, as 1階 may take in the outfield. */
+function namesMore(venue: Venue, query: SeatQuery, levels: Term[], sides: Term[]): boolean {
+  const [wideLevels, wideSides] = [levels, sides].map((terms) =>
+    terms.flatMap((term) => namesakesIn(venue).get(term)!),
+  );
+  if (wideLevels.length + wideSides.length === levels.length + sides.length) return false;
+  const wide = { ...query, levels: wideLevels, sides: sides.length > 0 ? wideSides : undefined };
+  const isAmong = (terms: Term[], id: string | null) =>
+    terms.length === 0 || terms.some((term) => term.id === id);
+  return blocksWithSeats(venue, venue.blocks, wide).some(
+    (block) => !isAmong(levels, block.floor) || !isAmong(sides, block.side),
+  );
+}
+
+export function addressOf(venue: Venue, { query, runs, blocks, count }: SeatSet): Address {
+  const extent = extentOf(runs);
+  const rangesOf = (field: CodeField, labels: string[] = []): Ranges =>
+    labels.length > 1
+      ? codeRangesOf(codesOf(venue)[field], labels, query[field])
+      : labels.filter(Boolean).map((label) => [label, label]);
+
+  const knowsRows = query.spots || blocks.every((block) => block.knownTo !== 'block');
+  const knowsNumbers = blocks.every((block) => block.knownTo === 'seat');
+  const hasSides = blocks.every((block) => block.side !== null);
+  const levels = venue.levels.filter(({ id }) => blocks.some((block) => block.floor === id));
+  const sides = hasSides ? venue.sides.filter(({ id }) => blocks.some((block) => block.side === id)) : [];
+  // Words alone cannot say "on neither side", or "on this level and not its namesake".
+  const needsMore =
+    count > 1 &&
+    !query.blocks &&
+    ((query.sides && !hasSides && !blocks[0].floorPlace) || namesMore(venue, query, levels, sides));
+  const isLabelled = !extent.blocks.includes('');
+  const namesBlocks = query.blocks || extent.blocks.length === 1 || (needsMore && isLabelled);
+  const namesRows = query.rows || extent.rows.length === 1;
+  const numbers =
+    count === 1 || (needsMore && !isLabelled && !query.numbers)
+      ? [extent.numbers]
+      : clip(query.numbers ?? [], extent.numbers);
+  return {
+    levels,
+    sides,
+    blocks: rangesOf('blocks', namesBlocks ? extent.blocks : []),
+    rows: rangesOf('rows', knowsRows && namesRows ? extent.rows : query.rows),
+    numbers: knowsNumbers ? numbers : (query.numbers ?? []),
+    spots: clip(query.spots ?? [], extent.numbers),
+    gates: rangesOf('gates', query.gates),
+    aisles: rangesOf('aisles', query.aisles),
+  };
+}
