@@ -1,4 +1,4 @@
-import { contains } from '@/domain/geometry/polygon';
+import { boundsOf, contains, overlaps } from '@/domain/geometry/polygon';
 import { cross, onPlan, subtract, type Vec2, type Vec3 } from '@/domain/geometry/vector';
 import { deckPrismOf, floorAt, placesOf, seatCountOf, type Place } from '@/domain/venue/block';
 import { isOnFloor, openHouse, type House } from '@/domain/venue/house';
@@ -6,7 +6,7 @@ import type { Block, Prism, Venue } from '@/domain/venue/model';
 import { ceilingOf } from '@/domain/venue/roof';
 import { sumBy, unique } from 'remeda';
 import { hashOf } from '../build-cache';
-import { mayOverlap } from './outlines';
+import { footprintOf } from './prisms';
 import { MIN_SEAT_WIDTH_M } from './rows';
 
 /** Above the eye of the tallest spectator that the app allows, standing. */
@@ -58,7 +58,10 @@ function houseFaultsOf(house: House, chairsOf: (block: Block) => Chair[]): strin
     ...house.blocks
       .filter((block) => !isOnFloor(block))
       .map((block) => ({ name: `the deck of ${block.id}`, prism: deckPrismOf(block), block })),
-  ].map((mass) => ({ ...mass, outline: mass.prism.map(([x, z]): Vec2 => [x, z]) }));
+  ].map((mass) => {
+    const outline = footprintOf(mass.prism);
+    return { ...mass, outline, bounds: boundsOf(outline) };
+  });
   const fairGround: Vec2[] | null =
     layout.type === 'baseball' && venue.field ? [[0, 0], ...venue.field.fence] : null;
   const { roof } = venue.building;
@@ -66,8 +69,9 @@ function houseFaultsOf(house: House, chairsOf: (block: Block) => Chair[]): strin
 
   const open = house.blocks.filter((block) => !house.closedBlocks.has(block));
   const misplaced = open.flatMap((block) => {
+    const bounds = boundsOf(block.deck.outline);
     const rules: [string, (floor: Vec3) => boolean][] = masses
-      .filter((mass) => mass.block !== block && mayOverlap(mass.outline, block.deck.outline))
+      .filter((mass) => mass.block !== block && overlaps(mass.bounds, bounds))
       .map(({ name, prism, outline }) => [
         `is in or just under ${name}`,
         (floor) => crowds(prism, outline, floor),

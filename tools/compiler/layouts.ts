@@ -1,4 +1,4 @@
-import { centroidOf, contains, type Polygon } from '@/domain/geometry/polygon';
+import { boundsOf, centroidOf, contains, overlaps, type Polygon } from '@/domain/geometry/polygon';
 import { dot, forwardOf, move, onPlan, subtract, toDegrees, unit, type Vec2 } from '@/domain/geometry/vector';
 import { floorAt, placesOf } from '@/domain/venue/block';
 import { existsIn } from '@/domain/venue/house';
@@ -7,7 +7,8 @@ import { fault } from './fault';
 import { floorBlocksOf } from './floor-blocks';
 import type { Frame } from './frame';
 import { bothLanguagesIn } from './notation/words';
-import { floorWithin, mayOverlap, rimAround } from './outlines';
+import { floorWithin, rimAround } from './outlines';
+import { footprintOf } from './prisms';
 import type { LayoutSource } from './schema';
 import { screenOn } from './solids';
 import { performerSpotOf, stageOf } from './stage';
@@ -56,7 +57,7 @@ function closedIdsOf(
     block.originY < stage.trussY &&
     footprints.some(
       (outline) =>
-        mayOverlap(outline, block.deck.outline) &&
+        overlaps(boundsOf(outline), boundsOf(block.deck.outline)) &&
         placesOf(block).some((place) => contains(outline, onPlan(floorAt(place)))),
     );
   return stands
@@ -105,7 +106,7 @@ export function layoutOf(
   const footprints = solids
     .flatMap(({ prisms }) => prisms)
     .filter(([[, , bottomY]]) => bottomY === 0)
-    .map((prism) => prism.map(([x, z]): Vec2 => [x, z]));
+    .map(footprintOf);
   const [targetX, targetZ] = performerSpotOf(stage);
   const layout = {
     ...bare,

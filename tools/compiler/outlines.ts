@@ -1,11 +1,4 @@
-import {
-  boundsOf,
-  closestOnSegment,
-  edgesOf,
-  hullOf,
-  rayToSegment,
-  type Polygon,
-} from '@/domain/geometry/polygon';
+import { closestOnSegment, edgesOf, hullOf, rayToSegment, type Polygon } from '@/domain/geometry/polygon';
 import { distance, forwardOf, move, subtract, unit, type Vec2 } from '@/domain/geometry/vector';
 import { isOnFloor } from '@/domain/venue/house';
 import type { Block } from '@/domain/venue/model';
@@ -16,12 +9,6 @@ const CRACK_DEG = 3;
 /** The floor reaches a little under what surrounds it, so that no bare ground shows between them. */
 const TUCK_M = 0.15;
 const RIM_MARGIN_M = 1;
-
-/** Whether the boxes round two outlines meet. */
-export function mayOverlap(one: Polygon, other: Polygon): boolean {
-  const [a, b] = [boundsOf(one), boundsOf(other)];
-  return a.minX <= b.maxX && b.minX <= a.maxX && a.minZ <= b.maxZ && b.minZ <= a.maxZ;
-}
 
 /** Drops the corners that lie within `toleranceM` of the outline without them. */
 export function simplified(outline: Polygon, toleranceM: number): Vec2[] {

@@ -6,6 +6,7 @@ import { floorAt, stretchesOf } from '@/domain/venue/block';
 import type { House } from '@/domain/venue/house';
 import type { Block } from '@/domain/venue/model';
 import { range } from 'remeda';
+import { footprintOf } from './prisms';
 
 export const PLAN_SIZE_PX = 2000;
 const GRID_M = 10;
@@ -62,9 +63,7 @@ export function planDrawingOf(house: House, levelIds?: string[]): string {
     `<path d="${path}" fill="${fill}" stroke="${stroke}" stroke-width="${pixelM}"/>`;
   const ticksFrom = (start: number) =>
     range(Math.ceil(start / GRID_M), Math.ceil((start + sizeM) / GRID_M)).map((tick) => tick * GRID_M);
-  const solids = house.solids.flatMap(({ prisms }) =>
-    prisms.map((prism) => prism.map(([x, z]): Vec2 => [x, z])),
-  );
+  const solids = house.solids.flatMap(({ prisms }) => prisms.map(footprintOf));
   const hueOf = (block: Block) => 215 + 97 * house.venue.levels.findIndex(({ id }) => id === block.floor);
 
   return [

@@ -6,6 +6,8 @@ import { times } from 'remeda';
 export const uprightOn = (outline: Polygon, bottomY: number, topY: number): Prism =>
   outline.map(([x, z]) => [x, z, bottomY, topY]);
 
+export const footprintOf = (prism: Prism) => prism.map(([x, z]): Vec2 => [x, z]);
+
 /** Something that stands at one point of the plan. */
 export interface Post {
   at: Vec2;

@@ -29,6 +29,9 @@ export function boundsOf(points: readonly Vec2[]): Bounds {
   return bounds;
 }
 
+export const overlaps = (a: Bounds, b: Bounds, marginM = 0) =>
+  Math.max(a.minX - b.maxX, b.minX - a.maxX, a.minZ - b.maxZ, b.minZ - a.maxZ) <= marginM;
+
 export const edgesOf = (polygon: Polygon) =>
   polygon.map((corner, index): [Vec2, Vec2] => [corner, polygon[(index + 1) % polygon.length]]);
 

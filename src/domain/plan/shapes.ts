@@ -26,6 +26,16 @@ export function runOutlineOf({ block, rowIndex, column, count }: Place & { count
 export const seatsPathOf = (runs: readonly (Place & { count: number })[]) =>
   outlinesPathOf(runs.map(runOutlineOf));
 
+/** A line along each stretch of a block's rows. Dashed at the seats' pitch, it draws the chairs. */
+export const rowsPathOf = (block: Block) =>
+  block.rowLabels
+    .flatMap((_, rowIndex) =>
+      stretchesOf(block, rowIndex).map(([first, last]) =>
+        lineOf([first - 0.5, last + 0.5].map((column) => onPlan(floorAt({ block, rowIndex, column })))),
+      ),
+    )
+    .join('');
+
 function fieldPathsOf({ venue, layout }: House): Partial<Record<PlanRole, string>> {
   if (layout.type !== 'baseball' || !venue.field) return { floor: outlinesPathOf([layout.floor]) };
   const { dirt, grass, circles, lines } = fieldMarkingsOf(venue.field);

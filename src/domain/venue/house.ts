@@ -1,4 +1,4 @@
-import { boundsOf, closestOnSegment, contains, edgesOf, type Bounds } from '../geometry/polygon';
+import { boundsOf, closestOnSegment, contains, edgesOf, overlaps } from '../geometry/polygon';
 import { distance, onPlan, type Vec2, type Vec3 } from '../geometry/vector';
 import { floorAt, hasSeat, type Place } from './block';
 import type { Block, Layout, Solid, Venue } from './model';
@@ -60,9 +60,6 @@ function plainHouseOf(venue: Venue, layout: Layout): House {
 /** Level with the floor: loose chairs, or a hall's fixed flat rows. */
 export const isOnFloor = (block: Block) => block.rowRise === 0 && block.originY === 0;
 
-const areNear = (a: Bounds, b: Bounds) =>
-  Math.max(a.minX - b.maxX, b.minX - a.maxX, a.minZ - b.maxZ, b.minZ - a.maxZ) < CLEARANCE_M;
-
 function cutsOf(blocks: Block[], platforms: Platform[], route: Vec2[]) {
   const shapes = [
     ...platforms.map(({ outline }) => edgesOf(outline)),
@@ -71,7 +68,7 @@ function cutsOf(blocks: Block[], platforms: Platform[], route: Vec2[]) {
   const cuts = new Map<Block, [Vec2, Vec2][]>();
   for (const block of blocks.filter(isOnFloor)) {
     const bounds = boundsOf(block.deck.outline);
-    const edges = shapes.flatMap((shape) => (areNear(bounds, shape.bounds) ? shape.edges : []));
+    const edges = shapes.flatMap((shape) => (overlaps(bounds, shape.bounds, CLEARANCE_M) ? shape.edges : []));
     if (edges.length > 0) cuts.set(block, edges);
   }
   return cuts;

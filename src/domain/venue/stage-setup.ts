@@ -1,6 +1,6 @@
-import { closestOnOutline, rectangle, type Polygon } from '../geometry/polygon';
+import { closestOnOutline, contains, rectangle, type Polygon } from '../geometry/polygon';
 import { between, distance, facingOf, subtract, type Vec2 } from '../geometry/vector';
-import type { Stage } from './model';
+import type { Layout, Stage } from './model';
 
 /** What a show adds to the layout's main stage. A small stage is on where it has a place. */
 export interface StageSetup {
@@ -16,13 +16,23 @@ export const TROLLEY_DECK_Y = 2.5;
 export const TROLLEY_WIDTH_M = 2;
 
 export interface Platform {
-  kind: 'runway' | 'centreStage' | 'backStage';
+  kind: 'runway' | SmallStage;
   outline: Polygon;
   deckY: number;
 }
 
 export const stageOutlineOf = (stage: Stage) =>
   rectangle(stage.centre, stage.facingDeg, stage.widthM, stage.depthM);
+
+export const SMALL_STAGES = ['centreStage', 'backStage'] as const;
+export type SmallStage = (typeof SMALL_STAGES)[number];
+
+/** Whether a small stage with its middle there lies wholly on the floor, and off the main stage. */
+export function smallStageFits({ stage, floor }: Layout, centre: Vec2): boolean {
+  if (!stage?.extras) return false;
+  const corners = rectangle(centre, stage.facingDeg, stage.extras.sizeM, stage.extras.sizeM);
+  return corners.every((corner) => contains(floor, corner) && !contains(stageOutlineOf(stage), corner));
+}
 
 /** The runway leads from the main stage to the centre stage, or to where that usually stands. */
 export function platformsOf(stage: Stage | null, setup: StageSetup): Platform[] {
@@ -36,7 +46,7 @@ export function platformsOf(stage: Stage | null, setup: StageSetup): Platform[] 
     const outline = rectangle(between(root, tip), facingDeg, extras.runwayWidthM, distance(root, tip));
     platforms.push({ kind: 'runway', outline, deckY });
   }
-  for (const kind of ['centreStage', 'backStage'] as const) {
+  for (const kind of SMALL_STAGES) {
     const centre = setup[kind];
     if (centre) {
       platforms.push({
