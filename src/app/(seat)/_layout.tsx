@@ -1,0 +1,1 @@
+export { SeatLayout as default } from '@/features/seat-flow/seat-layout';

@@ -1,0 +1,64 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { formatYen } from '@/domain/format';
+import type { Listing } from '@/domain/seat-text/types';
+import { labelOf } from '@/domain/seats/label';
+import type { Venue } from '@/domain/venue/model';
+import { useLanguage } from '@/i18n/language';
+import { Icon } from '@/ui/icon';
+import { Text } from '@/ui/text';
+
+interface Props {
+  venue: Venue;
+  listing: Listing | undefined;
+  isInvalid: boolean;
+}
+
+/** Sits over the main button, to say which seats it will show or why it cannot. */
+export function Understood({ venue, listing, isInvalid }: Props) {
+  const { t } = useTranslation('entry');
+  const language = useLanguage();
+  const seats = listing?.reading.status === 'found' ? listing.reading.seats : null;
+  const label = useMemo(() => seats && labelOf(venue, seats, language), [venue, seats, language]);
+  if (!listing) return null;
+
+  const { reading, priceYen } = listing;
+  if (reading.status !== 'found') {
+    if (!isInvalid) return null;
+    return (
+      <Text variant="caption" tone="inkSoft" aria-live="polite" style={styles.reason}>
+        {reading.status === 'choose'
+          ? t('choosePlace')
+          : t('checkField', { field: t(reading.field === 'text' ? 'text' : `field.${reading.field}`) })}
+      </Text>
+    );
+  }
+
+  const facts = [t('seats', { count: reading.seats.count }), reading.layout.name[language]];
+  if (priceYen !== null) facts.push(formatYen(priceYen));
+  return (
+    <View testID="understood" accessible aria-live="polite" style={styles.understood}>
+      <Icon name="pin" tone="marker" />
+      <View style={styles.words}>
+        <Text variant="label" maxFontSizeMultiplier={1.4}>
+          {label}
+        </Text>
+        <Text variant="caption" tone="inkSoft" maxFontSizeMultiplier={1.4}>
+          {facts.join(' · ')}
+        </Text>
+        {reading.notes.map((note) => (
+          <Text key={note.en} variant="caption" tone="caution" maxFontSizeMultiplier={1.4}>
+            {note[language]}
+          </Text>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  understood: { flexDirection: 'row', gap: 8 },
+  words: { flex: 1 },
+  reason: { textAlign: 'center' },
+});

@@ -1,0 +1,50 @@
+import { EMPTY_FIELDS, fieldsOf, readFields } from '@/domain/seat-text/fields';
+import { readPaste } from '@/domain/seat-text/read';
+import type { FieldName, Found, Listing, Reading, SeatFields } from '@/domain/seat-text/types';
+import type { Venue } from '@/domain/venue/model';
+
+/** What the entry screen holds. `text` and `fields` stay exactly as typed, so composition is never cut short. */
+export interface Entry {
+  venue: Venue;
+  text: string;
+  fields: SeatFields;
+  /** Empty until something is entered. */
+  listings: Listing[];
+  /** Which of them the fields show. */
+  listingIndex: number;
+  /** Which of the two the reading came from. */
+  source: 'text' | 'fields';
+}
+
+export function entryOf(venue: Venue, text = ''): Entry {
+  const listings = text.trim() ? readPaste(venue, text) : [];
+  return {
+    venue,
+    text,
+    fields: listings.at(0)?.reading.fields ?? EMPTY_FIELDS,
+    listings,
+    listingIndex: 0,
+    source: 'text',
+  };
+}
+
+export const listingOf = (entry: Entry | null) => entry?.listings.at(entry.listingIndex);
+
+function withReading(entry: Entry, fields: SeatFields, reading: Reading): Entry {
+  const listings = [...entry.listings];
+  listings[entry.listingIndex] = { reading, priceYen: listingOf(entry)?.priceYen ?? null };
+  return { ...entry, fields, listings, source: 'fields' };
+}
+
+export function withField(entry: Entry, name: FieldName, value: string): Entry {
+  const fields = { ...entry.fields, [name]: value };
+  const isBlank = entry.listings.length <= 1 && Object.values(fields).every((typed) => !typed.trim());
+  return isBlank
+    ? { ...entry, fields, listings: [] }
+    : withReading(entry, fields, readFields(entry.venue, fields));
+}
+
+export function withChoice(entry: Entry, { layout, seats }: Found): Entry {
+  const fields = fieldsOf(entry.venue, seats);
+  return withReading(entry, fields, { status: 'found', fields, notes: [], layout, seats });
+}
