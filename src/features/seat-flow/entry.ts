@@ -1,4 +1,4 @@
-import { EMPTY_FIELDS, fieldsOf, readFields } from '@/domain/seat-text/fields';
+import { EMPTY_FIELDS, fieldsOf, guidesFor, readFields } from '@/domain/seat-text/fields';
 import { readPaste } from '@/domain/seat-text/read';
 import type { FieldName, Found, Listing, Reading, SeatFields } from '@/domain/seat-text/types';
 import type { Venue } from '@/domain/venue/model';
@@ -36,8 +36,14 @@ function withReading(entry: Entry, fields: SeatFields, reading: Reading): Entry 
   return { ...entry, fields, listings, source: 'fields' };
 }
 
+const offersSide = (venue: Venue, fields: SeatFields) =>
+  guidesFor(venue, fields).some(
+    ({ name, options }) => name === 'side' && options.some(({ value }) => value === fields.side),
+  );
+
 export function withField(entry: Entry, name: FieldName, value: string): Entry {
   const fields = { ...entry.fields, [name]: value };
+  if (name === 'level' && !offersSide(entry.venue, fields)) fields.side = '';
   const isBlank = entry.listings.length <= 1 && Object.values(fields).every((typed) => !typed.trim());
   return isBlank
     ? { ...entry, fields, listings: [] }

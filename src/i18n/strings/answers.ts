@@ -24,7 +24,11 @@ export const answers = defineStrings({
       cover: 'Rain',
     },
     power: { none: 'Not needed', plain: '{{power}}×', stabilised: '{{power}}×, stabilised' },
-    detail: { expression: 'Expressions', identity: 'Who it is', movement: 'Movement only' },
+    detail: {
+      expression: 'You can read expressions',
+      identity: 'You can tell who it is',
+      movement: 'You can see movement only',
+    },
     body: {
       whole: 'Visible from head to toe',
       waistUp: 'Visible from the waist up',

@@ -1,0 +1,1 @@
+export { ViewScreen as default } from '@/features/view/view-screen';

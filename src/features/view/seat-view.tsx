@@ -1,0 +1,142 @@
+import { useLayoutEffect, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { Seat, SeatSet } from '@/domain/seats/types';
+import { answersOf } from '@/domain/sight/answers';
+import type { Approach } from '@/domain/sight/types';
+import { useLanguage, venueNameOf } from '@/i18n/language';
+import { Header } from '@/ui/header';
+import { IconButton } from '@/ui/icon-button';
+import { Screen } from '@/ui/screen';
+import { Text } from '@/ui/text';
+import { SIZE, themedStyles } from '@/ui/theme';
+import { summaryOf } from '../answers/summary';
+import { SaveSheet } from '../saved/save-sheet';
+import { useScene } from '../scene/use-scene';
+import { Flow } from '../seat-flow/flow-provider';
+import { ReadoutBlock } from '../seat-flow/readout-block';
+import { useSeatFlow } from '../seat-flow/use-seat-flow';
+import { ShareSheet } from '../share/share-sheet';
+import { ActionBar } from './action-bar';
+import { BinocularsSheet } from './binoculars-sheet';
+import { CrowdSheet, UPRIGHT } from './crowd-sheet';
+import { DetailsSheet } from './details-sheet';
+import { MagnificationBar } from './magnification-bar';
+import { MapFallback } from './map-fallback';
+import { Picture } from './picture';
+import { SummaryRow } from './summary-row';
+
+/** A sheet whose effect shows in the picture takes this much of the window, and the picture makes room. */
+const PEEK = { share: 0.52, mostPoints: 480 };
+
+interface Props {
+  seats: SeatSet;
+  seat: Seat;
+  label: string;
+  distanceM: number;
+}
+
+export function SeatView({ seats, seat, label, distanceM }: Props) {
+  const { t } = useTranslation(['view', 'common']);
+  const language = useLanguage();
+  const styles = useStyles();
+  const { venue, house, ticket, viewer, optics, at, openMap } = useSeatFlow();
+  const { send } = Flow.useActorRef();
+  const step = Flow.useSelector(({ value }) => value);
+  const { status, show, recentre } = useScene(house);
+
+  const [sheet, setSheet] = useState<'crowd' | 'binoculars' | 'details' | null>(null);
+  const [stance, setStance] = useState(UPRIGHT);
+  const [facedKind, setFacedKind] = useState<Approach['kind'] | null>(null);
+
+  // The answers cast many rays, and lie under the Crowd sheet, so they wait until it closes.
+  const [settledViewer, settleViewer] = useState(viewer);
+  if (sheet !== 'crowd' && settledViewer !== viewer) settleViewer(viewer);
+  const answers = useMemo(() => answersOf(house, seat, settledViewer), [house, seat, settledViewer]);
+  const summary = summaryOf(useTranslation('answers').t, house.layout.type, answers);
+  const faced = answers.approaches.find(({ kind }) => kind === facedKind);
+
+  const view = useMemo(
+    () => ({ place: seat, viewer, optics, at, lookAt: faced?.point, ...stance }),
+    [seat, viewer, optics, at, faced, stance],
+  );
+  useLayoutEffect(() => show(view), [show, view]);
+
+  function face(kind: Approach['kind'] | null) {
+    setFacedKind(kind);
+    setSheet(null);
+    recentre();
+  }
+
+  const peekHeight = Math.min(PEEK.mostPoints, Math.round(PEEK.share * useWindowDimensions().height));
+  const underSheet = { height: peekHeight - useSafeAreaInsets().bottom };
+  const peek = { peekHeight, onClose: () => setSheet(null) };
+  const closeStep = () => send({ type: 'sheet.closed' });
+  const hasScene = status !== 'failed';
+
+  return (
+    <Screen
+      title={t('title', { seat: label })}
+      layout="wide"
+      header={
+        <View style={sheet && styles.hidden}>
+          <Header
+            title={label}
+            caption={`${venueNameOf(venue, language)} · ${house.layout.name[language]}`}
+            actions={<IconButton icon="map" label={t('map')} onPress={openMap} />}
+          />
+        </View>
+      }
+    >
+      <View style={styles.picture}>
+        {hasScene ? (
+          <Picture summary={summary} faced={faced} onRecentre={() => face(null)} isBare={sheet !== null} />
+        ) : (
+          <MapFallback seats={seats} />
+        )}
+      </View>
+      <Text variant="caption" tone="inkSoft" maxFontSizeMultiplier={1.4} style={styles.estimate}>
+        {t('common:estimate')}
+      </Text>
+      <ScrollView bounces={false} style={styles.panel}>
+        <ReadoutBlock />
+        <View style={[styles.controls, sheet && underSheet]}>
+          <SummaryRow summary={summary} onPress={() => setSheet('details')} />
+          {hasScene && <MagnificationBar onEditBinoculars={() => setSheet('binoculars')} />}
+          <ActionBar
+            onCrowd={() => setSheet('crowd')}
+            onShare={hasScene ? () => send({ type: 'share.requested' }) : null}
+            onSave={() => send({ type: 'save.requested' })}
+          />
+        </View>
+      </ScrollView>
+
+      {sheet === 'crowd' && (
+        <CrowdSheet {...peek} seat={seat} stance={hasScene ? stance : null} onStance={setStance} />
+      )}
+      {sheet === 'binoculars' && <BinocularsSheet {...peek} distanceM={distanceM} />}
+      {sheet === 'details' && (
+        <DetailsSheet {...peek} seat={seat} distanceM={distanceM} answers={answers} onFace={face} />
+      )}
+      {step === 'saving' && (
+        <SaveSheet
+          house={house}
+          seats={seats}
+          viewer={viewer}
+          priceYen={ticket?.priceYen}
+          onClose={closeStep}
+        />
+      )}
+      {step === 'sharing' && <ShareSheet house={house} seats={seats} view={view} onClose={closeStep} />}
+    </Screen>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  hidden: { display: 'none' },
+  picture: { flexGrow: 1, flexBasis: '30%', backgroundColor: colours.wash },
+  estimate: { paddingHorizontal: 8, paddingVertical: 4, fontSize: 11, textAlign: 'center' },
+  panel: { flexGrow: 0, width: '100%', maxWidth: SIZE.column, alignSelf: 'center', paddingHorizontal: 8 },
+  controls: { gap: 8, paddingBottom: 8, overflow: 'hidden' },
+}));
