@@ -13,8 +13,8 @@ export interface SceneView {
   place: Place;
   viewer: Viewer;
   optics: Optics;
-  /** Sideways from upright; positive is to the viewer's right. */
-  leanM?: number;
+  /** Sideways from upright; positive is to the right. With none, the viewer leans to a gap between heads. */
+  leanM?: number | null;
   /** Turns the people ahead to glass. */
   seeThrough?: boolean;
   /** The layout's target where there is none. */
@@ -99,7 +99,7 @@ export function shotOf(house: House, view: SceneView): Shot {
     setup: house.setup,
     viewer: view.viewer,
     optics: view.optics,
-    leanM: view.leanM ?? 0,
+    leanM: view.leanM ?? null,
     seeThrough: view.seeThrough ?? false,
     lookAt: view.lookAt ?? null,
     atMs: view.at?.getTime() ?? null,

@@ -1,23 +1,14 @@
 import { isDeepEqual, partition } from 'remeda';
 import type { Object3D } from 'three';
-import {
-  distance,
-  dot,
-  facingOf,
-  move,
-  onPlan,
-  rightOf,
-  subtract,
-  unit,
-  type Vec3,
-} from '../domain/geometry/vector';
+import { distance, dot, onPlan, subtract, unit, type Vec3 } from '../domain/geometry/vector';
 import { eyeAt } from '../domain/sight/viewer';
 import { floorAt, type Place } from '../domain/venue/block';
 import { openHouse } from '../domain/venue/house';
 import type { Venue } from '../domain/venue/model';
+import { leaned, naturalLeanM } from './lean';
 import type { Shot } from './messages';
 import { castOf } from './people/cast';
-import { crowdOf, othersFrom, poseCrowd, rangeTo } from './people/crowd';
+import { crowdOf, othersFrom, poseCrowd, rangeTo, type Spectator } from './people/crowd';
 import type { Person } from './people/figure';
 import { unhidden } from './people/occlusion';
 import type { Gathering } from './people/people';
@@ -63,12 +54,6 @@ function isInTheWayOf(eye: Vec3, lookAt: Vec3): (person: Person) => boolean {
   };
 }
 
-function leaningEyeAt(place: Place, { viewer, leanM }: Shot, lookAt: Vec3): Vec3 {
-  const upright = eyeAt(place, viewer);
-  const [x, z] = move(onPlan(upright), rightOf(facingOf(subtract(onPlan(lookAt), onPlan(upright)))), leanM);
-  return [x, upright[1], z];
-}
-
 /** One layout with its model. Each step from shot to outlook is redone only when its own inputs change. */
 export async function loadWorld(venue: Venue, model: ArrayBuffer) {
   const [layout] = venue.layouts;
@@ -77,8 +62,9 @@ export async function loadWorld(venue: Venue, model: ArrayBuffer) {
   const memos = {
     house: createMemo<typeof plain>(),
     lighting: createMemo<Lighting>(),
-    crowd: createMemo<ReturnType<typeof crowdOf>>(),
-    others: createMemo<Person[]>(),
+    crowd: createMemo<Spectator[]>(),
+    others: createMemo<Spectator[]>(),
+    lean: createMemo<number>(),
     gathering: createMemo<Gathering>(),
   };
 
@@ -90,12 +76,17 @@ export async function loadWorld(venue: Venue, model: ArrayBuffer) {
     const place = { block, rowIndex: shot.rowIndex, column: shot.column };
     const floor = floorAt(place);
     const lookAt = shot.lookAt ?? plain.target;
-    const eye = leaningEyeAt(place, shot, lookAt);
 
     const house = memos.house(setup, () => openHouse(venue, layout, setup));
     const lighting = memos.lighting(atMs, () => lightingOf(plain, atMs === null ? null : new Date(atMs)));
     const crowd = memos.crowd([setup, crowdSeed], () => crowdOf(house, lighting, crowdSeed));
     const others = memos.others([setup, crowdSeed, floor], () => othersFrom(crowd, floor));
+    const leanM =
+      shot.leanM ??
+      memos.lean([setup, crowdSeed, floor, viewer.posture, lookAt], () =>
+        naturalLeanM(others, place, viewer.posture, lookAt),
+      );
+    const eye = leaned(eyeAt(place, viewer), lookAt, leanM);
     const gathering = memos.gathering([setup, crowdSeed, eye, viewer, seeThrough && lookAt], () => {
       poseCrowd(crowd, viewer);
       const [inTheWay, rest] = seeThrough ? partition(others, isInTheWayOf(eye, lookAt)) : [[], others];

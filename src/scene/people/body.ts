@@ -1,7 +1,7 @@
 import { MathUtils } from 'three';
 import type { Vec3 } from '../../domain/geometry/vector';
 import { BODY, headTopM } from '../../domain/sight/viewer';
-import { ellipsoid, limb, profileOf, segments, wrap, type Fineness, type Piece } from './piece';
+import { ellipsoid, limb, profileOf, segments, SKETCHY, wrap, type Fineness, type Piece } from './piece';
 
 const { lerp } = MathUtils;
 
@@ -33,7 +33,7 @@ const ARMS = {
   down: { elbow: [0.182, -0.61, -0.02], wrist: [0.165, -0.82, 0.09] },
   folded: { elbow: [0.18, -0.61, 0.02], wrist: [0.05, -0.54, 0.2] },
   raised: { elbow: [0.185, -0.58, 0.09], wrist: [0.175, -0.41, 0.24] },
-  toMouth: { elbow: [0.21, -0.54, 0.13], wrist: [0.065, -0.35, 0.19] },
+  toMouth: { elbow: [0.21, -0.54, 0.13], wrist: [0.05, -0.36, 0.205] },
   waving: { elbow: [0.35, -0.2, 0.04], wrist: [0.44, 0.02, 0.08] },
   flung: { elbow: [0.37, -0.5, 0.06], wrist: [0.56, -0.52, 0.2] },
   onHip: { elbow: [0.32, -0.57, -0.04], wrist: [0.18, -0.73, 0.04] },
@@ -62,7 +62,7 @@ const PROPS = {
     limb(
       PROP,
       [
-        [-0.05, -0.36, 0.215],
+        [-0.01, -0.33, 0.25],
         [-0.015, -0.245, 0.15],
       ],
       [0.011, 0.016],
@@ -118,31 +118,23 @@ function armOf(name: ArmName, side: number, fineness: Fineness): Piece[] {
   const [shoulder, elbow, wrist] = [SHOULDER, ARMS[name].elbow, ARMS[name].wrist].map((joint) =>
     mirrored(joint, side),
   );
-  const socket: Vec3 = [shoulder[0] * 0.55, shoulder[1] + 0.025, shoulder[2]];
-  const sleeve = { material: 'sleeve', print: 'folds', exposure: (at: number) => 1 - 0.15 * at } as const;
-  return [
-    limb(
-      sleeve,
-      [socket, along(shoulder, elbow, 0.04), along(shoulder, elbow, 0.45), elbow],
-      [0.04, ARM_RADIUS_M, 0.047, 0.045, 0.041],
+  const sleeve = { material: 'sleeve', print: 'folds', exposure: (at: number) => 1 - 0.1 * at } as const;
+  const ball = (centre: Vec3, radiusM: number, exposure: number) =>
+    ellipsoid(
+      { material: 'sleeve', exposure: () => exposure },
+      centre,
+      [radiusM, radiusM, radiusM],
       fineness,
-    ),
-    ...(fineness > 0.3
-      ? [
-          ellipsoid(
-            { material: 'sleeve', exposure: () => 0.85 },
-            elbow,
-            [0.041, 0.041, 0.041],
-            fineness * 0.8,
-          ),
-        ]
-      : []),
-    limb({ material: 'forearm', exposure: () => 0.88 }, [elbow, wrist], [0.037, 0.035, 0.025], fineness),
+    );
+  return [
+    ...(fineness > SKETCHY ? [ball(shoulder, ARM_RADIUS_M, 1), ball(elbow, 0.041, 0.9)] : []),
+    limb(sleeve, [shoulder, elbow], [ARM_RADIUS_M, 0.041], fineness),
+    limb({ material: 'forearm' }, [elbow, wrist], [0.037, 0.035, 0.025], fineness),
     limb(
       { material: 'skin' },
-      [along(elbow, wrist, 0.96), along(elbow, wrist, 1.46)],
-      [0.021, 0.035, 0.033, 0.008],
-      fineness * 0.8,
+      [along(elbow, wrist, 0.96), along(elbow, wrist, 1.44)],
+      [0.023, 0.033, 0.034, 0.008],
+      fineness,
     ),
   ];
 }
@@ -157,7 +149,7 @@ const boxy = (value: number) => value * (1.18 - 0.18 * value * value);
 
 function torsoOf(hip: Vec3, fineness: Fineness): Piece {
   const yAt = profileOf([-0.262, -BODY.shoulderDropM, -0.37, -0.5, lerp(-0.5, hip[1], 0.55), hip[1] - 0.03]);
-  const halfWidthAt = profileOf([0.052, 0.145, 0.168, 0.158, 0.148, 0.172]);
+  const halfWidthAt = profileOf([0.052, 0.158, 0.174, 0.157, 0.142, 0.17]);
   const halfDepthAt = profileOf([0.05, 0.07, 0.096, 0.108, 0.098, 0.112]);
   const finish = { material: 'top', print: 'shirt', exposure: (at: number) => 1.03 - 0.3 * at ** 2 } as const;
   return wrap(finish, [2 * segments(10, fineness, 3), 5 * segments(2, fineness, 1)], (turn, at) => {

@@ -19,7 +19,7 @@ void main() {
   float distanceM = length(toEye);
   toEye /= distanceM;
 
-  vec3 followSpot = vec3(0.6, 0.56, 0.62) + vec3(0.48, 0.5, 0.42) * max(dot(normal, normalize(toEye + vec3(0.25, 0.45, 0.0))), 0.0);
+  vec3 followSpot = vec3(0.74, 0.63, 0.68) + vec3(0.34, 0.42, 0.37) * max(dot(normal, normalize(toEye + vec3(0.25, 0.45, 0.0))), 0.0);
   vec3 light = mix(lightAt(position, normal, openness), followSpot, spotlit);
   float edge = 1.0 - abs(dot(normal, toEye));
   // Against a bright stage, heads and shoulders are outlined in its light.
@@ -41,7 +41,7 @@ varying vec2 vUv;
 varying vec3 vDye, vLight, vGlow;
 
 void main() {
-  vec4 print = texture2D(uPrints, vUv);
+  vec4 print = texture2D(uPrints, vUv, -1.0);
   gl_FragColor = vec4((vDye * (1.0 - print.a) + print.rgb * uInk) * clamp(vLight, 0.0, 1.2) + clamp(vGlow, 0.0, 0.5), uOpacity);
 }`;
 

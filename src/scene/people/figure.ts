@@ -1,7 +1,7 @@
 import type { Vec3 } from '../../domain/geometry/vector';
 import { armsOf, STANCES, trunkOf, type GestureName, type StanceName } from './body';
 import { headOf, type Hairstyle } from './head';
-import type { Fineness, Material, Piece } from './piece';
+import { SKETCHY, type Fineness, type Material, type Piece } from './piece';
 import type { Print } from './prints';
 import { shadowUnder, trolleyUnder } from './underfoot';
 
@@ -32,7 +32,7 @@ export interface Person {
   onTrolley?: boolean;
 }
 
-export const FINENESS = { fine: 1, middling: 0.45, coarse: 0.25 };
+export const FINENESS = { fine: 0.9, middling: 0.45, coarse: SKETCHY };
 
 const made = new Map<string, Piece[]>();
 

@@ -1,7 +1,17 @@
 import { MathUtils } from 'three';
 import type { Vec3 } from '../../domain/geometry/vector';
 import { BODY } from '../../domain/sight/viewer';
-import { ellipsoid, limb, profileOf, segments, wrap, type Fineness, type Finish, type Piece } from './piece';
+import {
+  ellipsoid,
+  limb,
+  profileOf,
+  segments,
+  SKETCHY,
+  wrap,
+  type Fineness,
+  type Finish,
+  type Piece,
+} from './piece';
 
 export type Hairstyle = 'short' | 'mop' | 'bob' | 'long' | 'ponytail' | 'bun' | 'cap';
 
@@ -22,6 +32,8 @@ const HEMS_M: Record<Hairstyle, number[]> = {
   bun: [0.055, 0.07, 0.1, 0.135, 0.11, 0.15, 0.172, 0.182, 0.185],
   cap: [0.07, 0.07, 0.08, 0.13, 0.11, 0.15, 0.18, 0.19, 0.192],
 };
+
+const hangs = (style: Hairstyle) => style === 'bob' || style === 'long';
 
 const domeAt = (dropM: number) => Math.sqrt(1 - (1 - Math.min(1, dropM / DOME_M)) ** 2);
 
@@ -52,13 +64,13 @@ const HAIR: Finish = { material: 'hair', print: 'strands', exposure: (along) => 
 
 function hair(style: Hairstyle, fineness: Fineness): Piece {
   const hemAt = profileOf(HEMS_M[style]);
-  const hangs = style === 'bob' || style === 'long';
+
   const around = 2 * segments(20, fineness, 4);
   return wrap(HAIR, [around, segments(12, fineness, 4)], (turn, along) => {
     const locks = 0.005 * fineness * Math.cos((turn * around) / 2) + 0.004 * Math.sin(turn * 5);
     const dropM = dropAt(along, hemAt(Math.min(1, Math.abs(turn) / Math.PI)) + locks * along ** 4);
-    const tuck = smoothstep(dropM, DOME_M, hangs ? 0.27 : 0.23);
-    const girth = domeAt(dropM) * (1 - tuck * (hangs ? 0.2 : 0.36)) * (style === 'cap' ? 0.95 : 1);
+    const tuck = smoothstep(dropM, DOME_M, hangs(style) ? 0.27 : 0.23);
+    const girth = domeAt(dropM) * (1 - tuck * (hangs(style) ? 0.2 : 0.36)) * (style === 'cap' ? 0.95 : 1);
     const overBackM = 0.045 * smoothstep(dropM, 0.2, 0.36) * Math.max(0, -Math.cos(turn));
     return [
       HALF_WIDTH_M * girth * Math.sin(turn),
@@ -89,12 +101,22 @@ const PONYTAIL: Vec3[] = [
 
 function dressingOf(style: Hairstyle, fineness: Fineness): Piece[] {
   if (style === 'cap') return cap(fineness);
+  // Hanging hair is a shell with no inside, so this fills it behind the neck.
+  if (hangs(style))
+    return [
+      ellipsoid(
+        { ...HAIR, exposure: () => 0.6 },
+        [0, -0.175, -0.03],
+        [0.074, HEMS_M[style][3] - 0.15, 0.045],
+        fineness,
+      ),
+    ];
   if (style === 'ponytail') return [limb(HAIR, PONYTAIL, [0.016, 0.026, 0.036, 0.026, 0.004], fineness)];
   return style === 'bun' ? [ellipsoid(HAIR, [0, -0.075, -0.115], [0.046, 0.044, 0.04], fineness)] : [];
 }
 
 export function headOf(style: Hairstyle, fineness: Fineness): Piece[] {
-  const showsEars = style !== 'bob' && style !== 'long' && fineness > 0.3;
+  const showsEars = !hangs(style) && fineness > SKETCHY;
   const ears = (showsEars ? [-1, 1] : []).map((side) =>
     ellipsoid(
       { material: 'skin', exposure: () => 0.88 },

@@ -1,13 +1,13 @@
-import { Frustum, Group, Matrix4, Sphere, type PerspectiveCamera, type WebGLRenderer } from 'three';
+import { Box3, Frustum, Group, Matrix4, type PerspectiveCamera, type WebGLRenderer } from 'three';
 import type { Vec3 } from '../../domain/geometry/vector';
 import { BODY, type Posture } from '../../domain/sight/viewer';
 import { createLightingUniforms, type Lighting } from '../venue/lighting';
 import { rangeTo } from './crowd';
-import { FINENESS, piecesOf, type Person } from './figure';
+import { FINENESS, piecesOf, shadowOf, type Person } from './figure';
 import { createFigureBatch } from './figure-batch';
 import { createPrintSheet } from './prints';
 import { createSpriteBatch } from './sprite-batch';
-import { createSpriteSheet } from './sprite-sheet';
+import { CELL, createSpriteSheet } from './sprite-sheet';
 
 /** Everyone who can be seen from one eye. Spectators come nearest first. */
 export interface Gathering {
@@ -19,15 +19,25 @@ export interface Gathering {
 }
 
 /** With the venue's 130,000, a frame stays within 300,000 triangles. */
-const TRIANGLES = { all: 168_000, figures: 64_000, ghosts: 16_000, leastForFigures: 24_000 };
+const TRIANGLES = { all: 164_000, figures: 64_000, ghosts: 16_000, leastForFigures: 24_000 };
 const MAX_SPRITES = (TRIANGLES.all - TRIANGLES.leastForFigures) / 2;
-const GHOST_OPACITY = 0.2;
+const GHOST_OPACITY = 0.25;
 
-/** How tall a head must be in the picture to get each mesh; below the last it is a sprite. */
-const HEAD_PX = { fine: 44, middling: 20, coarse: 13 };
+/**
+ * A mesh is used where a head is at least so tall in the picture, until the figures have so many triangles.
+ * Those left over are sprites.
+ */
+const MESHES = [
+  { fineness: FINENESS.fine, headPx: 70, untilTriangles: 20_000 },
+  { fineness: FINENESS.middling, headPx: 28, untilTriangles: 44_000 },
+  { fineness: FINENESS.coarse, headPx: 20, untilTriangles: TRIANGLES.figures },
+];
 
-const finenessFor = (headPx: number) =>
-  FINENESS[headPx >= HEAD_PX.fine ? 'fine' : headPx >= HEAD_PX.middling ? 'middling' : 'coarse'];
+const finenessFor = (headPx: number, triangles: number) =>
+  MESHES.find((mesh) => headPx >= mesh.headPx && triangles < mesh.untilTriangles)?.fineness;
+
+/** Takes in outstretched arms and a trolley. */
+const PERFORMER_REACH_M = 3;
 
 /** People look at the cast more closely than at the crowd. */
 const CAST_ATTENTION = 3;
@@ -46,11 +56,12 @@ export function createPeople(renderer: WebGLRenderer) {
   renderer.domElement.addEventListener('webglcontextrestored', () => (sheetPosture = null));
 
   const frustum = new Frustum();
-  const reach = new Sphere(undefined, 1.1);
-  function isInView({ floor, crownM }: Person) {
-    reach.center.set(floor[0], floor[1] + crownM / 2, floor[2]);
-    reach.radius = crownM / 2 + 0.3;
-    return frustum.intersectsSphere(reach);
+  const box = new Box3();
+  function isInView({ floor, crownM, spotlit }: Person) {
+    const reachM = spotlit ? PERFORMER_REACH_M : CELL.widthM / 2;
+    box.min.set(floor[0] - reachM, floor[1] - reachM, floor[2] - reachM);
+    box.max.set(floor[0] + reachM, floor[1] + crownM + reachM, floor[2] + reachM);
+    return frustum.intersectsBox(box);
   }
 
   /** Fills the batches for one camera, which shows a metre at a metre's distance as `focalPx` pixels. */
@@ -60,9 +71,7 @@ export function createPeople(renderer: WebGLRenderer) {
     sheetPosture = gathering.posture;
 
     const eye: Vec3 = camera.position.toArray();
-    const headPxOf = (person: Person) =>
-      (BODY.headHeightM * focalPx) /
-      Math.hypot(rangeTo(person, eye), person.floor[1] + person.crownM - eye[1]);
+    const headPxOf = (person: Person) => (BODY.headHeightM * focalPx) / rangeTo(person, eye);
     frustum.setFromProjectionMatrix(
       new Matrix4().multiplyMatrices(camera.projectionMatrix, camera.matrixWorldInverse),
     );
@@ -72,17 +81,22 @@ export function createPeople(renderer: WebGLRenderer) {
     for (const ghost of gathering.ghosts.filter(isInView))
       glass.add(ghost, piecesOf(ghost, FINENESS.middling));
     for (const actor of gathering.cast.filter(isInView)) {
-      figures.add(actor, piecesOf(actor, finenessFor(CAST_ATTENTION * headPxOf(actor))));
+      figures.add(
+        actor,
+        piecesOf(
+          actor,
+          finenessFor(CAST_ATTENTION * headPxOf(actor), figures.triangleCount()) ?? FINENESS.coarse,
+        ),
+      );
       glass.add(actor, shadowOf(actor));
     }
 
     const inView = gathering.spectators.filter(isInView).slice(0, MAX_SPRITES - TRIANGLES.ghosts / 2);
     const spare = () => TRIANGLES.all - figures.triangleCount() - glass.triangleCount() - 2 * inView.length;
-    const meshRangeM = (BODY.headHeightM * focalPx) / HEAD_PX.coarse;
     let meshCount = 0;
     for (const person of inView) {
-      if (rangeTo(person, eye) > meshRangeM || spare() < 0) break;
-      if (!figures.add(person, piecesOf(person, finenessFor(headPxOf(person))))) break;
+      const fineness = finenessFor(headPxOf(person), figures.triangleCount());
+      if (!fineness || spare() < 0 || !figures.add(person, piecesOf(person, fineness))) break;
       meshCount++;
     }
 

@@ -24,6 +24,9 @@ export interface Piece extends Omit<Finish, 'exposure'> {
 /** The share of the finest mesh's segments to use. */
 export type Fineness = number;
 
+/** At or below this, small parts such as ears and joints are left out. */
+export const SKETCHY: Fineness = 0.25;
+
 export const segments = (most: number, fineness: Fineness, least = 2) =>
   Math.max(least, Math.round(most * fineness));
 

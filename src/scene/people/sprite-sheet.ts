@@ -48,8 +48,12 @@ export function createSpriteSheet(renderer: WebGLRenderer, figures: FigureBatch)
 
   function draw(stance: Posture) {
     const crownM = STANCES[stance].crownY;
-    figures.clear();
+    renderer.setRenderTarget(target);
+    renderer.setClearAlpha(0);
+    renderer.clear();
+    figures.ink.value = 0;
     HAIRSTYLES.forEach((hairstyle, row) => {
+      figures.clear();
       for (let column = 0; column < CELL.columns; column++) {
         const gesture = GESTURES[Math.floor(column / TURNS)];
         const sitter: Person = {
@@ -71,13 +75,9 @@ export function createSpriteSheet(renderer: WebGLRenderer, figures: FigureBatch)
         };
         figures.add(sitter, piecesOf(sitter, FINENESS.middling));
       }
+      figures.commit();
+      renderer.render(figures.mesh, camera);
     });
-    figures.commit();
-    figures.ink.value = 0;
-    renderer.setRenderTarget(target);
-    renderer.setClearAlpha(0);
-    renderer.clear();
-    renderer.render(figures.mesh, camera);
     figures.ink.value = 1;
   }
 
