@@ -28,7 +28,7 @@ it('covers the open blocks exactly, in several batches', () => {
 
 it('worsens from front to back', () => {
   expect(frontToBack('distance')).toEqual([20, 40, 60, 80]);
-  expect(frontToBack('power')).toEqual([1, 2, 4, 6]);
+  expect(frontToBack('power')).toEqual([1, 2, 4, 6, 8]);
   expect(frontToBack('blocking')).toEqual([10, 30, 50, 70, 100]);
 });
 
