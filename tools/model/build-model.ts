@@ -1,16 +1,28 @@
-import { deckPrismOf } from '../../src/domain/venue/block';
-import type { House } from '../../src/domain/venue/house';
-import { rgbOf } from '../../src/scene/venue/shapes';
+import { isOnFloor, type House } from '@/domain/venue/house';
+import { addDeckBack } from './deck-backs';
+import { addDeckEdges } from './deck-edges';
+import { addTreads } from './decks';
 import { glbOf } from './glb';
+import { addGround } from './ground';
 import { Parts } from './parts';
+import { addRoof } from './roof';
+import { addShell } from './shell';
+import { addSolids } from './solids';
+import { surroundingsOf } from './surroundings';
 
+/** A layout's GLB, from the same blocks and prisms that the sightlines test. */
 export function buildModel(house: House): Promise<Uint8Array> {
   const parts = new Parts(house);
-  for (const block of house.blocks)
-    parts.of('deck').prism(deckPrismOf(block), { colour: [0.6, 0.6, 0.6], finish: 'concrete' });
-  for (const { kind, colour, prisms } of house.solids) {
-    for (const prism of prisms)
-      parts.of(kind).prism(prism, { colour: rgbOf(colour), finish: kind === 'net' ? 'net' : 'plain' });
+  const site = { house, parts, layersAt: surroundingsOf(house) };
+  for (const block of house.blocks) {
+    if (isOnFloor(block)) continue;
+    addTreads(parts, block);
+    addDeckEdges(site, block);
+    addDeckBack(site, block);
   }
+  addSolids(parts, house);
+  addRoof(parts, house);
+  addShell(parts.of('shell'), house);
+  addGround(parts.of('floor'), house);
   return glbOf(parts);
 }

@@ -1,7 +1,7 @@
-import type { House } from '../../src/domain/venue/house';
-import type { SolidKind } from '../../src/domain/venue/model';
-import { opennessOf, type Openness } from '../../src/scene/venue/openness';
-import { Shapes } from '../../src/scene/venue/shapes';
+import type { House } from '@/domain/venue/house';
+import type { SolidKind } from '@/domain/venue/model';
+import { opennessOf, type Openness } from '@/scene/venue/openness';
+import { Shapes } from '@/scene/venue/shapes';
 
 /**
  * What a node of the model is, as its `extras.kind`. `shell` is the wall round the rim, `floor` is whatever

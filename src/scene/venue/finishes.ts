@@ -1,3 +1,4 @@
+import type { Roof } from '../../domain/venue/model';
 import type { Rgb } from './moods';
 
 /**
@@ -7,11 +8,10 @@ import type { Rgb } from './moods';
 export interface Finish {
   /** Lines across u, across v, and along each diagonal. */
   lines?: readonly [number, number, number?, number?];
-  lineTint?: number | Rgb;
+  lineTint?: number;
   cellTint?: number;
   /** Set where what is behind shows through the cells. */
   cellAlpha?: number;
-  lineAlpha?: number;
   /** How much each cell's brightness differs from the next. */
   variety?: number;
   /** How much darker a cell is at its edges, as if padded. */
@@ -38,17 +38,19 @@ const TABLE = {
   windows: { lines: [0.3, 0.5], cellTint: 0.3, glow: [0.17, 0.19, 0.2], variety: 1.1 },
   lamps: { lines: [0.22, 0.22], lineTint: 0.45, glow: [1.5, 1.47, 1.35], swell: 0.55 },
   lit: { shine: 1 },
+  lightWall: { lines: [0.04, 0.06], lineTint: 0.3, variety: 0.2, swell: 0.3, shine: 0.4 },
+  lightBars: { lines: [0.12, 0], cellTint: 0.12, swell: -0.9, shine: 1 },
   chairs: { lines: [0.12, 0], lineTint: 0.35, variety: 0.08, swell: 0.22 },
   plastic: { swell: 0.16 },
   cabinets: { lines: [0.04, 0.14], lineTint: 2.2, swell: 0.5, glow: [0.03, 0.03, 0.04] },
   drapes: { lines: [0.4, 0], lineTint: 0.65, variety: 0.35 },
   boards: { lines: [0.015, 0.015], lineTint: 0.6, variety: 0.12, glow: [0.13, 0.11, 0.2] },
   sheeting: { lines: [0.012, 0.012], lineTint: 0.8, variety: 0.05, grain: 0.08 },
-  grass: { lines: [0.5, 0.5], lineTint: 0.87, cellTint: 1.07, grain: 0.13 },
+  grass: { lines: [0.5, 0], lineTint: 0.93, cellTint: 1.05, grain: 0.13 },
   earth: { grain: 0.17 },
   foliage: { grain: 0.7 },
   chalk: { lines: [0.125, 0], cellAlpha: 0 },
-  net: { lines: [0.05, 0.05], cellAlpha: 0, lineAlpha: 0.85 },
+  net: { lines: [0.045, 0.045], cellAlpha: 0 },
   railing: { lines: [0.022, 0.07], cellAlpha: 0 },
   glazing: { lines: [0.04, 0.03], lineTint: 0.3, cellAlpha: 0.16 },
   lattice: { lines: [0.16, 0.16, 0.09, 0.09], cellAlpha: 0 },
@@ -66,3 +68,5 @@ export const FINISHES: Record<FinishName, Finish> = TABLE;
 
 /** A vertex names its finish by its place in this list. */
 export const FINISH_NAMES = Object.keys(TABLE) as FinishName[];
+
+export const roofFinishOf = ({ pattern }: Roof): FinishName => (pattern === 'panels' ? 'coffers' : pattern);

@@ -15,8 +15,9 @@ export type Uv = readonly [u: number, v: number];
 export type Quad = readonly [Vec3, Vec3, Vec3, Vec3];
 
 export interface Paint {
-  colour: Rgb;
-  finish: FinishName | 'picture' | 'glow';
+  colour: Rgb | ((point: Vec3, index: number) => Rgb);
+  /** Besides the finishes, a part of the atlas: solid, veiling what is behind it, or adding light to it. */
+  finish: FinishName | 'picture' | 'mist' | 'glow';
   /** The size of the finish's cells. A quad takes a whole number of them; without this, one. */
   cellM?: Uv;
   /** For sheets that lie on the ground: how many others may cover this one. */
@@ -28,7 +29,7 @@ export interface Triangles {
   positions: number[];
   /** sRGB and baked openness, as bytes. */
   paints: number[];
-  /** u, v, the finish's index, and `Paint.under`. */
+  /** u, v, the finish's index (for a part of the atlas, its opacity), and `Paint.under`. */
   patterns: number[];
   indices: number[];
 }
@@ -78,11 +79,23 @@ export function sidesOf(prism: Prism): Quad[] {
   });
 }
 
+/** The triangles of a sheet whose points are listed row by row. */
+export function gridIndices(rows: number, columns: number): number[] {
+  const indices: number[] = [];
+  for (let row = 1; row < rows; row++) {
+    for (let corner = row * columns + 1; corner < (row + 1) * columns; corner++) {
+      indices.push(corner - columns - 1, corner - columns, corner - 1, corner - 1, corner - columns, corner);
+    }
+  }
+  return indices;
+}
+
 const FINISH_INDICES = new Map<Paint['finish'], number>(FINISH_NAMES.map((name, index) => [name, index]));
 const byteOf = (share: number) => Math.min(255, Math.round(share * 255));
 
 function passOf({ finish }: Paint): Pass {
-  if (finish === 'picture' || finish === 'glow') return finish;
+  if (finish === 'picture') return finish;
+  if (finish === 'mist' || finish === 'glow') return 'glow';
   return FINISHES[finish].cellAlpha === undefined ? 'opaque' : 'sheer';
 }
 
@@ -100,9 +113,10 @@ export class Shapes {
     const triangles = this.passes.get(pass) ?? { positions: [], paints: [], patterns: [], indices: [] };
     this.passes.set(pass, triangles);
     const first = triangles.positions.length / 3;
-    const finish = FINISH_INDICES.get(paint.finish) ?? 0;
-    const { colour, under = 0 } = paint;
+    const finish = FINISH_INDICES.get(paint.finish) ?? (paint.finish === 'glow' ? 0 : 1);
+    const { under = 0 } = paint;
     points.forEach((point, index) => {
+      const colour = typeof paint.colour === 'function' ? paint.colour(point, index) : paint.colour;
       triangles.positions.push(point[0], point[1], point[2]);
       triangles.paints.push(
         byteOf(colour[0]),

@@ -1,0 +1,77 @@
+import { chanceOf } from '../chance';
+import { box, linear, oval, radial, shape, stroke, type Context } from './brush';
+import { drawFace, HAIR, SKIN } from './portrait';
+
+function drawSparks(context: Context, width: number, count: number, largest: number): void {
+  for (let index = 0; index < count; index++) {
+    const colour = ['#ffffff55', '#ff8fd655', '#7fe3ff55'][index % 3];
+    oval(context, colour, [
+      width * chanceOf(index, 1),
+      288 * chanceOf(index, 2),
+      largest * (0.3 + chanceOf(index, 3)),
+    ]);
+  }
+}
+
+export function drawSinger(context: Context): void {
+  box(
+    context,
+    radial(context, [256, 120, 320], ['#ff9fdc', '#8a3fe0', '#27208c', '#120f45']),
+    [0, 0, 512, 288],
+  );
+  drawSparks(context, 512, 26, 13);
+  context.translate(256, 0);
+  const hair = 'M-62 110c-10-104 134-104 124 0q6 44-8 76q-54 12-108 0q-14-32-8-76z';
+  stroke(context, '#bff1ff', 5, hair);
+  shape(context, HAIR, hair);
+  const jacket = linear(context, [-110, 0, 220, 0], ['#ffffff', '#f1ecff', '#b9b4ec']);
+  shape(context, jacket, 'M-116 288q4-58 42-68l54-18h40l54 18q38 10 42 68z');
+  shape(context, '#23204a', 'M-26 204h52l-14 84h-24z');
+  stroke(context, '#e6b84c', 5, 'M-29 206l-16 30l29 52M29 206l16 30l-29 52M-92 232l32-13M92 232l-32-13');
+  drawFace(context);
+  shape(context, '#8f2c3a', 'M-14 159q14 3 28 0q-3 17-14 17t-14-17z');
+  shape(context, '#fff', 'M-12 160q12 3 24 0l-2 5h-20z');
+  shape(
+    context,
+    HAIR,
+    'M-55 128c-16-112 126-112 110 0q-8-22-17-38l-3 13q-14-10-22-28q-10 22-30 29l2-15q-24 12-40 39z',
+  );
+  stroke(context, '#7a5560', 3, 'M-36 64q14-16 34-17M12 48q16 3 26 16');
+  stroke(context, '#15151c', 12, 'M22 194l28 50');
+  oval(context, radial(context, [13, 182, 16], ['#f4f6ff', '#5c6075']), [17, 186, 12]);
+  stroke(context, '#dcd8f6', 36, 'M62 256l22 40');
+  stroke(context, SKIN, 27, 'M38 220l9 17');
+  stroke(context, '#d7a183', 1.5, 'M27 222l16-8M31 230l16-8M35 238l16-8');
+}
+
+export function drawBackdrop(context: Context): void {
+  box(
+    context,
+    radial(context, [512, 150, 520], ['#ff62c0', '#7327d8', '#1c1f96', '#0b0d3d']),
+    [0, 0, 1024, 288],
+  );
+  const rays = radial(context, [512, 150, 520], ['#ffffff70', '#62d9ff40', '#62d9ff08']);
+  for (let ray = 0; ray < 28; ray++) {
+    const [from, to] = [ray, ray + 0.35].map((turn) => (turn * Math.PI) / 14);
+    const end = (angle: number) => `${512 + 600 * Math.cos(angle)} ${150 + 600 * Math.sin(angle)}`;
+    shape(context, rays, `M512 150L${end(from)}L${end(to)}z`);
+  }
+  [58, 104, 168, 250, 350].forEach((size, index) => {
+    const diamond = `M${512 - size} 135l${size}-${size}l${size} ${size}l-${size} ${size}z`;
+    stroke(context, index % 2 ? '#ff7ad955' : '#6fe6ff55', 11, diamond);
+    stroke(context, index % 2 ? '#ffe0f6' : '#e0faff', 3, diamond);
+  });
+  oval(context, radial(context, [512, 135, 70], ['#ffffff', '#ffd9f488', '#ffd9f400']), [512, 135, 70]);
+  drawSparks(context, 1024, 90, 3);
+  // Performers stand against the foot of this picture, and show best on a dark ground.
+  box(context, linear(context, [0, 190, 0, 98], ['#0b0a2e00', '#0b0a2ee0']), [0, 190, 1024, 98]);
+}
+
+export function drawEqualiser(context: Context): void {
+  box(context, '#0d0c2c', [0, 0, 512, 288]);
+  const bars = linear(context, [0, 30, 0, 228], ['#b8479c', '#3f6fd0', '#b8479c']);
+  for (let bar = 0; bar < 32; bar++) {
+    const height = 30 + 190 * chanceOf(bar) * Math.sin(((bar + 0.5) * Math.PI) / 32);
+    box(context, bars, [bar * 16 + 3, 144 - height / 2, 10, height]);
+  }
+}

@@ -1,0 +1,42 @@
+import type { Uv } from '../shapes';
+
+export const ATLAS = { width: 1024, height: 768 };
+
+export type Region = readonly [left: number, top: number, width: number, height: number];
+
+/** Where each picture lies in the atlas, in pixels. The first three differ between a game and a concert. */
+export const REGIONS = {
+  closeUp: [0, 0, 512, 288],
+  graphic: [512, 0, 512, 288],
+  wide: [0, 288, 1024, 288],
+  ribbon: [0, 584, 1024, 40],
+  halo: [0, 640, 128, 128],
+  beam: [128, 640, 128, 128],
+  cloud: [256, 640, 256, 128],
+  wisp: [512, 640, 256, 128],
+  flag: [768, 640, 192, 128],
+  white: [960, 640, 64, 128],
+} satisfies Record<string, Region>;
+
+export type RegionName = keyof typeof REGIONS;
+
+/** Keeps filtering from reaching the neighbouring picture. */
+const MARGIN_PX = 2;
+
+export const aspectOf = (name: RegionName) => REGIONS[name][2] / REGIONS[name][3];
+
+/** For a quad's corners: the part of a picture between two shares of its width and two of its height. */
+export function uvsOf(name: RegionName, [left, right]: Uv = [0, 1], [bottom, top]: Uv = [0, 1]): Uv[] {
+  const [x, y, width, height] = REGIONS[name];
+  const uv = (across: number, up: number): Uv => [
+    (x + MARGIN_PX + across * (width - 2 * MARGIN_PX)) / ATLAS.width,
+    (y + MARGIN_PX + (1 - up) * (height - 2 * MARGIN_PX)) / ATLAS.height,
+  ];
+  return [uv(left, bottom), uv(right, bottom), uv(right, top), uv(left, top)];
+}
+
+/** The middle of a picture, cut to fill a face of that aspect. */
+export function croppedUvsOf(name: RegionName, aspect: number): Uv[] {
+  const middle = (share: number): Uv => [0.5 - Math.min(1, share) / 2, 0.5 + Math.min(1, share) / 2];
+  return uvsOf(name, middle(aspect / aspectOf(name)), middle(aspectOf(name) / aspect));
+}

@@ -1,0 +1,86 @@
+import { range } from 'remeda';
+import { centroidOf } from '../../domain/geometry/polygon';
+import { dot, forwardOf, move, onPlan, rightOf, subtract, type Vec3 } from '../../domain/geometry/vector';
+import type { House } from '../../domain/venue/house';
+import type { Stage } from '../../domain/venue/model';
+import { addBeam, addHalo } from './glows';
+import type { Lighting } from './lighting';
+import type { Rgb } from './moods';
+import { along, at, heightOf, sidesOf, spanOf, tinted, topOf, widthOf, type Shapes } from './shapes';
+
+const CYAN: Rgb = [0.25, 0.7, 1];
+const PINK: Rgb = [1, 0.3, 0.75];
+const WARM: Rgb = [1, 0.88, 0.7];
+const STAGE_HAZE: Rgb = [0.3, 0.16, 0.46];
+
+interface Beam {
+  from: Vec3;
+  to: Vec3;
+  colour: Rgb;
+}
+
+const spread = (count: number) => range(0, count).map((index) => (2 * index) / (count - 1) - 1);
+
+/** A fan from the truss out over the floor, and spots that cross on the deck. */
+function endStageBeams({ centre, facingDeg, widthM, depthM, deckY, trussY }: Stage): Beam[] {
+  const place = (across: number, forwardM: number, y: number) =>
+    at(move(move(centre, rightOf(facingDeg), (across * widthM) / 2), forwardOf(facingDeg), forwardM), y);
+  const fan = spread(8).map((across, index) => ({
+    from: place(across * 0.92, depthM / 2, trussY - 1),
+    to: place(across * 2.6, depthM / 2 + widthM * 0.7, trussY * (index % 3 === 1 ? 1.25 : 2)),
+    colour: Math.abs(index - 3.5) % 2 < 1 ? PINK : CYAN,
+  }));
+  const spots = spread(6).map((across) => ({
+    from: place(across * 0.66, depthM / 2, trussY - 1),
+    to: place(across * 0.25, 0, deckY - 0.3 * trussY),
+    colour: tinted(WARM, 0.7),
+  }));
+  return [...fan, ...spots];
+}
+
+function roundStageBeams({ centre, widthM, depthM, deckY, trussY }: Stage): Beam[] {
+  const radiusM = Math.min(widthM, depthM) / 2;
+  return range(0, 16).map((index) => {
+    const place = (outM: number, y: number) => at(move(centre, forwardOf(index * 22.5), outM), y);
+    const from = place(radiusM, trussY - 1);
+    return index % 2
+      ? { from, to: place(radiusM * 2 + 22, trussY * 0.55), colour: index % 4 === 1 ? PINK : CYAN }
+      : { from, to: place(radiusM * 0.2, deckY - 0.3 * trussY), colour: tinted(WARM, 0.6) };
+  });
+}
+
+/** `point`, brought that far toward the eye so that its halo clears the fitting. */
+const before = (point: Vec3, eye: Vec3, byM: number) =>
+  along(point, eye, Math.min(0.5, byM / spanOf(point, eye)));
+
+function addStageLights(shapes: Shapes, stage: Stage, eye: Vec3, darkness: number): void {
+  const middle = at(stage.centre, (stage.deckY + stage.trussY) / 2);
+  addHalo(shapes, eye, { centre: middle, radiusM: stage.widthM * 1.3, colour: tinted(STAGE_HAZE, darkness) });
+  for (const beam of stage.inTheRound ? roundStageBeams(stage) : endStageBeams(stage)) {
+    addBeam(shapes, eye, { ...beam, colour: tinted(beam.colour, 0.75 * darkness) });
+    addHalo(shapes, eye, {
+      centre: before(beam.from, eye, 2),
+      radiusM: 1.5,
+      colour: along(beam.colour, [1, 1, 1], 0.6),
+    });
+  }
+}
+
+function addFloodlightGlare(shapes: Shapes, house: House, eye: Vec3, darkness: number): void {
+  const colour = tinted([0.9, 0.93, 1], 0.25 + 0.75 * darkness);
+  for (const prism of house.solids.flatMap(({ kind, prisms }) => (kind === 'lights' ? prisms : []))) {
+    const [front] = sidesOf(prism);
+    const middle = along(front[0], front[2], 0.5);
+    const outward = subtract(onPlan(middle), centroidOf(topOf(prism).map(onPlan)));
+    if (dot(outward, subtract(onPlan(eye), onPlan(middle))) <= 0) continue;
+    const radiusM = 2 * Math.sqrt(widthOf(front) * heightOf(front));
+    addHalo(shapes, eye, { centre: before(middle, eye, radiusM), radiusM, colour });
+  }
+}
+
+/** Light that shows in the air: a concert's beams and haze, or the glare round a ballpark's lamps. */
+export function addShowLights(shapes: Shapes, house: House, eye: Vec3, { darkness }: Lighting): void {
+  const { stage } = house.layout;
+  if (stage) addStageLights(shapes, stage, eye, darkness);
+  else addFloodlightGlare(shapes, house, eye, darkness);
+}

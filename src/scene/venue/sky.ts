@@ -1,0 +1,87 @@
+import { range } from 'remeda';
+import { toRadians, type Vec3 } from '../../domain/geometry/vector';
+import { chanceOf } from './chance';
+import { addHalo } from './glows';
+import type { Lighting } from './lighting';
+import type { Rgb } from './moods';
+import { uvsOf } from './pictures/regions';
+import { along, gridIndices, tinted, type Shapes } from './shapes';
+
+const SKY_M = 3200;
+const CLOUDS_M = 2800;
+const SKYLINE_M = 1700;
+const ALTITUDES_DEG = [-12, 0, 2, 5, 9, 15, 24, 38, 60, 90];
+const SECTORS = 24;
+const CLOUDS = 34;
+const SKYLINE_BUILDINGS = 240;
+const [PLAIN_UV] = uvsOf('white', [0.5, 0.5], [0.5, 0.5]);
+
+function toward(bearingDeg: number, altitudeDeg: number, distanceM: number): Vec3 {
+  const [bearing, altitude] = [toRadians(bearingDeg), toRadians(altitudeDeg)];
+  const levelM = distanceM * Math.cos(altitude);
+  return [levelM * Math.sin(bearing), distanceM * Math.sin(altitude), levelM * Math.cos(bearing)];
+}
+
+/** The horizon's colour climbs higher, and is truer, on the sun's side. */
+function skyColourOf({ zenith, horizon, darkness }: Lighting, toSun: Vec3, [x, y, z]: Vec3): Rgb {
+  const sunward = 0.5 + (x * toSun[0] + z * toSun[2]) / (2 * SKY_M);
+  const lowness = (1 - Math.max(0, y) / SKY_M) ** (3.5 + 3 * darkness - sunward);
+  return along(zenith, horizon, lowness * (1 - 0.7 * darkness * (1 - sunward)));
+}
+
+function addClouds(shapes: Shapes, { cloud, horizon }: Lighting): void {
+  for (const index of range(0, CLOUDS)) {
+    const height = (index / CLOUDS) ** 1.8;
+    const [leftDeg, baseDeg] = [index * 137.5, 2 + 36 * height];
+    const widthDeg = (16 + 26 * height) * (0.7 + 0.6 * chanceOf(index));
+    const topDeg = baseDeg + widthDeg * 0.36;
+    shapes.face(
+      [
+        toward(leftDeg, baseDeg, CLOUDS_M),
+        toward(leftDeg + widthDeg, baseDeg, CLOUDS_M),
+        toward(leftDeg + widthDeg, topDeg, CLOUDS_M),
+        toward(leftDeg, topDeg, CLOUDS_M),
+      ],
+      { colour: along(horizon, cloud, 0.6 + 0.4 * height), finish: 'mist' },
+      uvsOf(index % 3 ? 'cloud' : 'wisp', index % 2 ? [0, 1] : [1, 0]),
+    );
+  }
+}
+
+function addSkyline(shapes: Shapes, { haze, zenith }: Lighting): void {
+  for (const index of range(0, SKYLINE_BUILDINGS)) {
+    const [from, to] = [index, index + 1].map((edge) => (360 * edge) / SKYLINE_BUILDINGS);
+    const topDeg = 0.7 + 1.7 * chanceOf(index, 1) ** 3;
+    const corners = [
+      [from, -1],
+      [to, -1],
+      [to, topDeg],
+      [from, topDeg],
+    ];
+    shapes.face(
+      corners.map(([bearingDeg, altitudeDeg]) => toward(bearingDeg, altitudeDeg, SKYLINE_M)),
+      { colour: tinted(along(haze, zenith, 0.15), 0.8 + 0.1 * chanceOf(index, 2)), finish: 'picture' },
+      corners.map(() => PLAIN_UV),
+    );
+  }
+}
+
+export function addSky(shapes: Shapes, lighting: Lighting): void {
+  const { toSun } = lighting;
+  if (!toSun) return;
+  const points = ALTITUDES_DEG.flatMap((altitudeDeg) =>
+    range(0, SECTORS + 1).map((sector) => toward((360 * sector) / SECTORS, altitudeDeg, SKY_M)),
+  );
+  shapes.mesh(
+    points,
+    gridIndices(ALTITUDES_DEG.length, SECTORS + 1),
+    { colour: (point) => skyColourOf(lighting, toSun, point), finish: 'picture' },
+    points.map(() => PLAIN_UV),
+  );
+  addSkyline(shapes, lighting);
+  addClouds(shapes, lighting);
+  if (toSun[1] <= 0) return;
+  const sun = tinted(toSun, SKYLINE_M + 100);
+  addHalo(shapes, [0, 0, 0], { centre: sun, radiusM: 700, colour: [0.7, 0.6, 0.42] });
+  addHalo(shapes, [0, 0, 0], { centre: sun, radiusM: 90, colour: [1, 1, 0.9] });
+}

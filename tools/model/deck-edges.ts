@@ -1,0 +1,160 @@
+import { between, distance, forwardOf, move, onPlan, rightOf, type Vec2 } from '@/domain/geometry/vector';
+import { deckPrismOf, rowFloorY } from '@/domain/venue/block';
+import type { House } from '@/domain/venue/house';
+import type { Block } from '@/domain/venue/model';
+import { CONCRETE } from '@/scene/venue/aisles';
+import { deckFrameOf } from '@/scene/venue/deck-frame';
+import type { Rgb } from '@/scene/venue/moods';
+import {
+  along,
+  at,
+  bottomOf,
+  gridIndices,
+  rgbOf,
+  spanOf,
+  upright,
+  type Paint,
+  type Uv,
+} from '@/scene/venue/shapes';
+import { range } from 'remeda';
+import { addDoorway, addRail } from './fittings';
+import type { Parts } from './parts';
+import type { Layer, LayersAt } from './surroundings';
+
+/** What building a stand needs to hand. */
+export interface Site {
+  house: House;
+  parts: Parts;
+  layersAt: LayersAt;
+}
+
+const SOFFIT: Rgb = [0.8, 0.8, 0.79];
+const DOWNLIGHT_SPACING_M = 3.6;
+/** A drop of more than this gets a rail. */
+const SAFE_DROP_M = 0.9;
+/** Low enough to stay under a seated child's line of sight. */
+const FRONT_RAIL_M = 0.7;
+const BARRIERS: Layer['kind'][] = ['rail', 'wall', 'fence', 'glass'];
+
+/** The level of what one would step onto from a floor at `y`. */
+const landingOf = (layers: Layer[], y: number) =>
+  Math.max(
+    0,
+    ...layers.flatMap(({ kind, bottomY, topY }) =>
+      (kind === 'deck' || kind === 'ground') && bottomY <= y ? [topY] : [],
+    ),
+  );
+
+function frontPaintOf({ venue, solids }: House, isOnGround: boolean): Paint {
+  const fence = isOnGround && venue.field && solids.find(({ kind }) => kind === 'fence');
+  return fence
+    ? { colour: rgbOf(fence.colour), finish: 'padding', cellM: [1.8, 99] }
+    : { colour: rgbOf(venue.building.wallColour), finish: 'panels', cellM: [2.4, 2.4] };
+}
+
+function addFront({ house, parts, layersAt }: Site, block: Block): void {
+  const [left, right] = block.deck.outline;
+  const forward = forwardOf(block.facingDeg);
+  const layersAhead = (byM: number) => layersAt(move(between(left, right), forward, byM));
+  const landingY = landingOf(layersAhead(0.5), block.originY);
+  const isSolid = block.deck.thicknessM === null;
+  const face = upright(left, right, deckPrismOf(block)[0][2], block.originY);
+  const dropM = block.originY - landingY;
+  const isStep = landingY > 0 && dropM < SAFE_DROP_M;
+  parts
+    .of('deck')
+    .quad(face, isStep ? CONCRETE : frontPaintOf(house, isSolid && landingY === 0 && dropM < 7));
+  if (dropM < SAFE_DROP_M) return;
+
+  const isGuarded = range(-2, 16).some((step) =>
+    layersAhead(step * 0.04).some(
+      ({ kind, bottomY, topY }) =>
+        BARRIERS.includes(kind) && topY > block.originY + 0.3 && bottomY < block.originY + 1,
+    ),
+  );
+  if (!isGuarded) addRail(parts.of('decoration'), face[3], face[2], FRONT_RAIL_M);
+  if (isSolid && landingY > 0 && dropM > 1.9 && distance(left, right) > 4) {
+    const half = 1.1 / distance(left, right);
+    const ends: [Vec2, Vec2] = [between(left, right, 0.5 - half), between(left, right, 0.5 + half)];
+    addDoorway(parts.of('decoration'), ends, forward, [landingY, landingY + Math.min(2.3, dropM)]);
+  }
+}
+
+function addEnd({ parts, layersAt }: Site, block: Block, hand: -1 | 1): void {
+  const frame = deckFrameOf(block);
+  const edgeAt = hand === 1 ? frame.rightAt : frame.leftAt;
+  const onEdge = (backM: number, rowIndex: number) =>
+    at(frame.point(edgeAt(backM), backM), rowFloorY(block, rowIndex));
+  const last = block.rowCount - 1;
+  const bottom = bottomOf(deckPrismOf(block));
+  const [footFront, footBack] = hand === 1 ? [bottom[1], bottom[2]] : [bottom[0], bottom[3]];
+  const [topFront, topBack] = [onEdge(0, 0), onEdge(frame.depthM, last)];
+
+  const beside = range(0, block.rowCount).map((rowIndex) => {
+    const share = ((rowIndex + 0.5) * block.rowDepth) / frame.depthM;
+    const top = along(topFront, topBack, share);
+    const layers = layersAt(move(onPlan(top), rightOf(block.facingDeg), hand * 0.1));
+    const footY = along(footFront, footBack, share)[1];
+    return {
+      isJoined: layers.some(
+        ({ kind, bottomY, topY }) =>
+          kind === 'deck' && Math.abs(topY - top[1]) < 0.08 && bottomY < footY + 0.1,
+      ),
+      isDrop: top[1] - landingOf(layers, top[1]) > SAFE_DROP_M,
+    };
+  });
+  if (beside.every(({ isJoined }) => isJoined)) return;
+
+  const [firstNook, lastNook] = [1, last].map((rows) => onEdge(rows * block.rowDepth, Math.max(0, rows - 1)));
+  const deck = parts.of('deck');
+  deck.face([footFront, topFront, ...(last > 0 ? [firstNook, lastNook] : []), topBack, footBack], CONCRETE);
+  const teeth = range(1, block.rowCount).flatMap((row) => [
+    onEdge(row * block.rowDepth, row - 1),
+    onEdge(row * block.rowDepth, row),
+  ]);
+  deck.mesh(
+    [...teeth, topBack],
+    range(0, last).flatMap((tooth) => [2 * tooth, 2 * tooth + 1, 2 * tooth + 2]),
+    CONCRETE,
+  );
+
+  beside.forEach(({ isDrop }, start) => {
+    if (!isDrop || beside[start - 1]?.isDrop) return;
+    let end = start;
+    while (beside[end + 1]?.isDrop) end++;
+    addRail(
+      parts.of('decoration'),
+      onEdge(start * block.rowDepth, start),
+      onEdge((end + 1) * block.rowDepth, end),
+      0.95,
+    );
+  });
+}
+
+/** In strips from front to back, so that the shade can deepen along it. */
+function addSoffit({ parts }: Site, block: Block): void {
+  const [frontLeft, frontRight, backRight, backLeft] = bottomOf(deckPrismOf(block));
+  const lightsOver = (lengthM: number) => Math.max(1, Math.round(lengthM / DOWNLIGHT_SPACING_M));
+  const [across, deep] = [lightsOver(spanOf(backLeft, backRight)), lightsOver(spanOf(frontLeft, backLeft))];
+  const lines = range(0, deep + 1);
+  parts.of('deck').mesh(
+    lines.flatMap((line) => [
+      along(frontLeft, backLeft, line / deep),
+      along(frontRight, backRight, line / deep),
+    ]),
+    gridIndices(deep + 1, 2),
+    { colour: SOFFIT, finish: 'downlights' },
+    lines.flatMap((line): Uv[] => [
+      [0, line],
+      [across, line],
+    ]),
+  );
+}
+
+/** The tier front, the two ends and the underside of a deck. */
+export function addDeckEdges(site: Site, block: Block): void {
+  addFront(site, block);
+  addEnd(site, block, -1);
+  addEnd(site, block, 1);
+  if (block.deck.thicknessM !== null) addSoffit(site, block);
+}

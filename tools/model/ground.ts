@@ -1,0 +1,141 @@
+import { centroidOf, closestOnOutline, rayToOutline, type Polygon } from '@/domain/geometry/polygon';
+import { distance, forwardOf, move, subtract, unit, type Vec2 } from '@/domain/geometry/vector';
+import { fieldMarkingsOf, type FieldMarkings } from '@/domain/venue/ballfield';
+import type { House } from '@/domain/venue/house';
+import type { Ballfield, Layout, Prism } from '@/domain/venue/model';
+import type { Rgb } from '@/scene/venue/moods';
+import {
+  at,
+  gridIndices,
+  prismOf,
+  rgbOf,
+  tinted,
+  type Paint,
+  type Shapes,
+  type Uv,
+} from '@/scene/venue/shapes';
+import { range } from 'remeda';
+import { ShapeUtils, Vector2 } from 'three';
+import { outlineOf } from './surroundings';
+
+const CHALK: Rgb = [0.97, 0.97, 0.95];
+const PAVING: Rgb = [0.5, 0.5, 0.49];
+const LAND: Rgb = [0.42, 0.46, 0.41];
+const LAND_M = 1400;
+/** Its dirt, the grass within that, and the circles. */
+const INFIELD_SHEETS = 3;
+const WARNING_TRACK_M = 4;
+/** Two passes of the mower, one each way. */
+const MOWN_M = 9;
+/** A line is drawn down the middle of a band this wide, where the shader keeps it smooth at any distance. */
+const CHALK_BAND_M = 0.8;
+
+export const isPaintedOn = (prism: Prism) => prism.every(([, , , topY]) => topY <= 0.1);
+
+function addSheet(
+  shapes: Shapes,
+  [outline, ...holes]: Polygon[],
+  paint: Paint,
+  uvOf?: (point: Vec2) => Uv,
+): void {
+  const vectorsOf = (polygon: Polygon) => polygon.map((point) => new Vector2(...point));
+  const indices = ShapeUtils.triangulateShape(vectorsOf(outline), holes.map(vectorsOf)).flat();
+  const points = [outline, ...holes].flat();
+  shapes.mesh(
+    points.map((point) => at(point, 0)),
+    indices,
+    paint,
+    uvOf && points.map(uvOf),
+  );
+}
+
+/** The floor, less the warning track round its edge. */
+function lawnOf(floor: Polygon): Polygon {
+  const middle = centroidOf(floor);
+  return range(0, 144).map((step) => {
+    const direction = forwardOf(step * 2.5);
+    const limitM = rayToOutline(middle, direction, floor);
+    let reachM = 0;
+    for (let stride = 0; stride < 16; stride++) {
+      const point = move(middle, direction, reachM);
+      reachM = Math.min(limitM, reachM + distance(closestOnOutline(floor, point), point) - WARNING_TRACK_M);
+    }
+    return move(middle, direction, reachM);
+  });
+}
+
+function addChalk(shapes: Shapes, path: Vec2[]): void {
+  path.slice(1).forEach((end, index) => {
+    const [x, z] = unit(subtract(end, path[index]));
+    const ends = [move(path[index], [x, z], -0.05), move(end, [x, z], 0.05)];
+    const points = ends.flatMap((point) =>
+      [-0.5, 0.5].map((side) => at(move(point, [-z, x], side * CHALK_BAND_M), 0)),
+    );
+    const uvs = points.map((_, corner): Uv => [(corner % 2) - 0.5, 0.5]);
+    shapes.mesh(points, gridIndices(2, 2), { colour: CHALK, finish: 'chalk' }, uvs);
+  });
+}
+
+function addMound(shapes: Shapes, { centre, radiusM, heightM }: FieldMarkings['mound'], colour: Rgb): void {
+  const profile = [
+    [1, 0],
+    [0.7, 0.45],
+    [0.35, 1],
+    [0, 1],
+  ];
+  const points = profile.flatMap(([out, up]) =>
+    range(0, 33).map((step) => at(move(centre, forwardOf(step * 11.25), out * radiusM), up * heightM)),
+  );
+  shapes.mesh(points, gridIndices(profile.length, 33), {
+    colour: ([, y]) => tinted(colour, 1 + 0.4 * y),
+    finish: 'earth',
+  });
+}
+
+function addBallfield(shapes: Shapes, field: Ballfield, { floor, rim }: Layout, lowest: number): void {
+  const markings = fieldMarkingsOf(field);
+  const dirt = { colour: rgbOf(field.dirtColour), finish: 'earth' } satisfies Paint;
+  const addGrass = (outline: Polygon, under: number) =>
+    addSheet(shapes, [outline], { colour: rgbOf(field.grassColour), finish: 'grass', under }, ([x, z]) => [
+      ((x - z) * Math.SQRT1_2) / MOWN_M + 0.25,
+      ((x + z) * Math.SQRT1_2) / MOWN_M + 0.25,
+    ]);
+  const lawn = lawnOf(floor);
+  addSheet(shapes, [rim, lawn], { colour: PAVING, finish: 'concrete', under: lowest });
+  addSheet(shapes, [floor, lawn], { ...dirt, colour: tinted(dirt.colour, 0.92), under: lowest - 1 });
+  addGrass(lawn, lowest - 1);
+  for (const outline of markings.dirt) addSheet(shapes, [outline], { ...dirt, under: 3 });
+  for (const outline of markings.grass) addGrass(outline, 2);
+  for (const outline of markings.circles) addSheet(shapes, [outline], { ...dirt, under: 1 });
+  for (const path of markings.lines) addChalk(shapes, path);
+  const { mound } = markings;
+  addMound(shapes, mound, dirt.colour);
+  for (const base of markings.bases) {
+    const isRubber = distance(base[0], mound.centre) < mound.radiusM;
+    const isPlate = distance(base[0], [0, 0]) < 1;
+    const topY = isRubber ? mound.heightM + 0.02 : isPlate ? 0.02 : 0.09;
+    shapes.prism(prismOf(base, 0, topY), { colour: CHALK, finish: 'plain' });
+  }
+}
+
+/** Everything at ground level. The large sheets are cut round each other, since hidden pixels are paid for too. */
+export function addGround(shapes: Shapes, { venue, layout, solids }: House): void {
+  const { rim } = layout;
+  const painted = solids.filter(({ kind, prisms }) => kind === 'ground' && prisms.some(isPaintedOn));
+  const lowest = INFIELD_SHEETS + painted.length + 2;
+  if (venue.site) {
+    const horizon = range(0, 24).map((step) => move(centroidOf(rim), forwardOf(step * 15), LAND_M));
+    addSheet(shapes, [horizon, rim], { colour: LAND, finish: 'earth', under: lowest });
+  }
+  if (venue.field && !layout.stage) {
+    addBallfield(shapes, venue.field, layout, lowest);
+  } else {
+    const paint: Paint = { colour: rgbOf(venue.building.floorColour), finish: 'sheeting', under: lowest };
+    addSheet(shapes, [rim], paint, ([x, z]) => [x / 2, z / 2]);
+  }
+  painted.forEach(({ colour, prisms }, index) => {
+    const under = INFIELD_SHEETS + painted.length - index;
+    for (const prism of prisms.filter(isPaintedOn))
+      addSheet(shapes, [outlineOf(prism)], { colour: rgbOf(colour), finish: 'earth', under });
+  });
+}

@@ -1,0 +1,56 @@
+import { boundsOf, contains, type Polygon } from '@/domain/geometry/polygon';
+import { cross, subtract, type Vec2 } from '@/domain/geometry/vector';
+import { deckPrismOf } from '@/domain/venue/block';
+import { isOnFloor, type House } from '@/domain/venue/house';
+import type { Prism, SolidKind } from '@/domain/venue/model';
+
+/** A deck or solid, where a plumb line passes through it. */
+export interface Layer {
+  kind: SolidKind | 'deck';
+  bottomY: number;
+  topY: number;
+}
+
+export type LayersAt = (point: Vec2) => Layer[];
+
+const CELL_M = 8;
+const keyOf = (column: number, row: number) => column * 4096 + row;
+const cellOf = (metres: number) => Math.floor(metres / CELL_M);
+
+export const outlineOf = (prism: Prism): Polygon => prism.map(([x, z]) => [x, z]);
+
+function layerOf(kind: Layer['kind'], prism: Prism, point: Vec2): Layer {
+  const [first, second, third] = outlineOf(prism);
+  const [one, other, offset] = [second, third, point].map((to) => subtract(to, first));
+  const [u, v] = [cross(offset, other), cross(one, offset)].map((area) => area / cross(one, other) || 0);
+  const heightOf = (end: 2 | 3) => prism[0][end] * (1 - u - v) + prism[1][end] * u + prism[2][end] * v;
+  return { kind, bottomY: heightOf(2), topY: heightOf(3) };
+}
+
+/** Tells what stands over any point of the plan, so that walls and rails go only where nothing adjoins. */
+export function surroundingsOf(house: House): LayersAt {
+  const pieces = [
+    ...house.blocks
+      .filter((block) => !isOnFloor(block))
+      .map((block) => ({ kind: 'deck' as const, prism: deckPrismOf(block) })),
+    ...house.solids.flatMap(({ kind, prisms }) => prisms.map((prism) => ({ kind, prism }))),
+  ].map((piece) => ({ ...piece, outline: outlineOf(piece.prism) }));
+  const rim = boundsOf(house.layout.rim);
+  const cells = new Map<number, typeof pieces>();
+  for (const piece of pieces) {
+    const { minX, maxX, minZ, maxZ } = boundsOf(piece.outline);
+    for (
+      let column = cellOf(Math.max(minX, rim.minX));
+      column <= cellOf(Math.min(maxX, rim.maxX));
+      column++
+    ) {
+      for (let row = cellOf(Math.max(minZ, rim.minZ)); row <= cellOf(Math.min(maxZ, rim.maxZ)); row++) {
+        cells.set(keyOf(column, row), [...(cells.get(keyOf(column, row)) ?? []), piece]);
+      }
+    }
+  }
+  return (point) =>
+    (cells.get(keyOf(cellOf(point[0]), cellOf(point[1]))) ?? [])
+      .filter(({ outline }) => contains(outline, point))
+      .map(({ kind, prism }) => layerOf(kind, prism, point));
+}
