@@ -4,14 +4,14 @@ import { chromiumOptions } from './tools/chromium';
 const PORT = Number(process.env.TEST_PORT ?? 4173);
 
 /** Set `BASE_URL` to drive a server that is already running, in place of the build in dist/. */
-const { BASE_URL, TEST_OUTPUT, CI } = process.env;
+const BASE_URL = process.env.BASE_URL;
 
 export default defineConfig({
   testDir: 'test',
   testMatch: '{journeys,scene}/*.spec.ts',
-  outputDir: TEST_OUTPUT ?? 'test-results',
+  outputDir: process.env.TEST_OUTPUT ?? 'test-results',
   reporter: 'list',
-  forbidOnly: !!CI,
+  forbidOnly: !!process.env.CI,
   fullyParallel: true,
   // Software GL spreads each page over every core, so more workers only slow each other.
   workers: 2,

@@ -30,8 +30,7 @@ export const MIGRATIONS = [
      angleDeg REAL NOT NULL,
      blockedPct REAL NOT NULL,
      hiddenPct REAL NOT NULL,
-     nobodyAhead INTEGER NOT NULL,
-     spans TEXT NOT NULL,
+     readouts TEXT NOT NULL,
      UNIQUE (venueId, layoutId, seatKey)
    );`,
 ];

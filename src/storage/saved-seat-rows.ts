@@ -1,19 +1,20 @@
 import { heightSchema } from '@/domain/saved/settings';
 import type { SavedSeat, SeatChoice, SeatDescription } from '@/domain/saved/types';
+import type { SeatQuery } from '@/domain/seats/types';
 import { DEFAULT_HEIGHTS, SOLE_RANGE_CM, type Posture } from '@/domain/sight/viewer';
 import { PLAIN_SETUP } from '@/domain/venue/stage-setup';
 import { array, boolean, mixed, number, object, string, tuple } from 'yup';
 import { parseJson } from './json';
 
-type JsonColumn = 'query' | 'setup' | 'names' | 'spans';
-type FlagColumn = 'missing' | 'nobodyAhead';
+type JsonColumn = 'query' | 'setup' | 'names' | 'readouts';
 
-export type SavedSeatRow = Omit<SavedSeat, JsonColumn | FlagColumn | 'viewer'> &
+export type SavedSeatRow = Omit<SavedSeat, JsonColumn | 'missing' | 'viewer'> &
   SavedSeat['viewer'] &
-  Record<JsonColumn, string> &
-  Record<FlagColumn, number>;
+  Record<JsonColumn, string> & { missing: number };
 
-const pair = tuple([number().required(), number().required()]);
+const figure = number().required();
+const flag = boolean().required();
+const pair = tuple([figure, figure]);
 const texts = array(string().defined());
 const words = object({ ja: string().defined(), en: string().defined() }).required();
 
@@ -30,12 +31,13 @@ const choiceSchema = object({
     zones: texts,
     gates: texts,
     aisles: texts,
-  }).required(),
+    ground: string().oneOf(['infield', 'outfield'] as const),
+  } satisfies Record<keyof SeatQuery, unknown>).required(),
   setup: object({
-    runway: boolean().required(),
+    runway: flag,
     centreStage: pair.nullable().defined(),
     backStage: pair.nullable().defined(),
-    trolley: boolean().required(),
+    trolley: flag,
   }).required(),
   viewer: object({
     selfHeightCm: heightSchema,
@@ -47,12 +49,11 @@ const choiceSchema = object({
 
 const descriptionSchema = object({
   names: object({ venue: words, layout: words, seat: words }).required(),
-  spans: object({
-    distanceM: pair.required(),
-    angleDeg: pair.required(),
-    blockedPct: pair.required(),
-    hiddenPct: pair.required(),
-  }).required(),
+  readouts: array(
+    object({ distanceM: figure, angleDeg: figure, blockedPct: figure, hiddenPct: figure, nobodyAhead: flag }),
+  )
+    .min(1)
+    .required(),
 }).strict();
 
 /** It selects no seat, so an entry whose choice cannot be read stays listed as changed. */
@@ -64,20 +65,19 @@ const LOST_CHOICE: Pick<SeatChoice, 'query' | 'setup' | 'viewer'> = {
 
 const NO_WORDS = { ja: '', en: '' };
 
-const LOST_DESCRIPTION: Pick<SeatDescription, 'names' | 'spans'> = {
+const LOST_DESCRIPTION: Pick<SeatDescription, 'names' | 'readouts'> = {
   names: { venue: NO_WORDS, layout: NO_WORDS, seat: NO_WORDS },
-  spans: { distanceM: [0, 0], angleDeg: [0, 0], blockedPct: [0, 0], hiddenPct: [0, 0] },
+  readouts: [],
 };
 
 /** Never drops a row. One whose description cannot be read loses its data version, and so is described anew. */
 export function seatOfRow({ selfHeightCm, frontHeightCm, posture, soleCm, ...row }: SavedSeatRow): SavedSeat {
   const viewer = { selfHeightCm, frontHeightCm, posture, soleCm };
   const choice = { query: parseJson(row.query), setup: parseJson(row.setup), viewer };
-  const description = { names: parseJson(row.names), spans: parseJson(row.spans) };
+  const description = { names: parseJson(row.names), readouts: parseJson(row.readouts) };
   return {
     ...row,
     missing: row.missing === 1,
-    nobodyAhead: row.nobodyAhead === 1,
     ...(choiceSchema.isValidSync(choice) ? choice : { ...LOST_CHOICE, missing: true }),
     ...(descriptionSchema.isValidSync(description)
       ? description
@@ -94,7 +94,6 @@ export const rowOfSeat = ({ viewer, ...seat }: SavedSeat): SavedSeatRow => ({
   query: JSON.stringify(seat.query),
   setup: JSON.stringify(seat.setup),
   names: JSON.stringify(seat.names),
-  spans: JSON.stringify(seat.spans),
+  readouts: JSON.stringify(seat.readouts),
   missing: Number(seat.missing),
-  nobodyAhead: Number(seat.nobodyAhead),
 });

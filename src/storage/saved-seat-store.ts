@@ -1,4 +1,4 @@
-import { describeSeats, reopen } from '@/domain/saved/describe';
+import { describeSeats, isSameSeat, reopen } from '@/domain/saved/describe';
 import { notesSchema } from '@/domain/saved/notes';
 import { MAX_SAVED_SEATS, type Notes, type SavedSeat, type SeatDraft } from '@/domain/saved/types';
 import type { Database } from './database';
@@ -19,11 +19,6 @@ export interface SavedSeatStore extends Watchable<SavedSeat[] | null> {
   /** Undoes a removal, unless the same seats have been saved again since. */
   restore(seat: SavedSeat): Promise<void>;
 }
-
-type Identity = Pick<SavedSeat, 'venueId' | 'layoutId' | 'seatKey'>;
-
-export const isSameSeat = (a: Identity) => (b: Identity) =>
-  a.venueId === b.venueId && a.layoutId === b.layoutId && a.seatKey === b.seatKey;
 
 /** Writes only the columns that differ, so that what could not be read is not overwritten either. */
 async function writeSeat(database: Database, seat: SavedSeat, before: SavedSeat | undefined) {
@@ -85,8 +80,8 @@ export function createSavedSeatStore(
     }, publish);
 
   function entryOf(draft: SeatDraft, seats: SavedSeat[], now: string): SavedSeat {
-    const { venue, layout, setup } = draft.house;
-    const fresh = { ...describeSeats(draft), venueId: venue.id, layoutId: layout.id };
+    const { venue, setup } = draft.house;
+    const fresh = describeSeats(draft);
     const old = seats.find(isSameSeat(fresh));
     const { memo = old?.memo ?? '', priceYen = old?.priceYen ?? null } = draft;
     return {

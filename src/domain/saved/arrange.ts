@@ -1,6 +1,6 @@
 import { filter, groupBy, map, pipe, sortBy, values } from 'remeda';
 import type { Words } from '../venue/model';
-import type { SavedSeat } from './types';
+import type { FigureName, SavedSeat } from './types';
 
 export const SORT_KEYS = ['saved', 'distance', 'angle', 'blocked', 'price'] as const;
 export type SortKey = (typeof SORT_KEYS)[number];
@@ -10,12 +10,17 @@ export interface Order {
   direction: 'asc' | 'desc';
 }
 
+function spanOf({ readouts }: SavedSeat, name: FigureName) {
+  const figures = readouts.map((readout) => readout[name]);
+  return [Math.min(...figures), Math.max(...figures)];
+}
+
 /** A range ranks by the ends that the list prints, lower end first, so the order can be read off it. */
 const RANKS: Record<SortKey, (seat: SavedSeat) => number[]> = {
   saved: ({ createdAt }) => [Date.parse(createdAt)],
-  distance: ({ spans }) => spans.distanceM,
-  angle: ({ spans }) => spans.angleDeg,
-  blocked: ({ spans }) => [...spans.hiddenPct, ...spans.blockedPct].map(Math.round),
+  distance: (seat) => spanOf(seat, 'distanceM'),
+  angle: (seat) => spanOf(seat, 'angleDeg'),
+  blocked: (seat) => [...spanOf(seat, 'hiddenPct'), ...spanOf(seat, 'blockedPct')].map(Math.round),
   price: ({ priceYen }) => (priceYen === null ? [] : [priceYen]),
 };
 

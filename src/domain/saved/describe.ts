@@ -1,13 +1,26 @@
+import { omit, pick } from 'remeda';
 import { keyOf } from '../seats/key';
 import { labelOf } from '../seats/label';
 import { pickSeats } from '../seats/pick';
 import { selectSeats } from '../seats/select';
-import type { SeatSet, Span } from '../seats/types';
+import type { Seat, SeatSet } from '../seats/types';
 import { readoutsOf } from '../sight/readouts';
 import type { Viewer } from '../sight/viewer';
 import { openHouse, type House } from '../venue/house';
 import type { Venue } from '../venue/model';
-import type { FigureName, SeatChoice, SeatDescription, SeatDraft, SeatFigures } from './types';
+import type { Figures, SavedSeat, SeatChoice, SeatDescription, SeatDraft, SeatNames } from './types';
+
+/** Entries that agree in these are one entry. */
+type Identity = Pick<SavedSeat, 'venueId' | 'layoutId' | 'seatKey'>;
+
+export const identityOf = ({ venue, layout }: House, seats: SeatSet): Identity => ({
+  venueId: venue.id,
+  layoutId: layout.id,
+  seatKey: keyOf(seats),
+});
+
+export const isSameSeat = (a: Identity) => (b: Identity) =>
+  a.venueId === b.venueId && a.layoutId === b.layoutId && a.seatKey === b.seatKey;
 
 /** Null where the venue no longer has the layout or the seats. */
 export function reopen(venue: Venue, { layoutId, query, setup, viewer }: SeatChoice): SeatDraft | null {
@@ -17,41 +30,29 @@ export function reopen(venue: Venue, { layoutId, query, setup, viewer }: SeatCho
   return seats ? { house, seats, viewer } : null;
 }
 
-export function figuresOf(house: House, seats: SeatSet, viewer: Viewer): SeatFigures {
+/** The seats whose figures stand for a set, the typical one first. */
+function samplesOf(house: House, seats: SeatSet): Seat[] {
   const { typical, nearest, farthest } = pickSeats(house, seats);
-  const picks = seats.count === 1 ? [typical] : [typical, nearest, farthest];
-  const readouts = picks.map((seat) => readoutsOf(house, seat, viewer));
-  const spanOf = (name: FigureName): Span => {
-    const values = readouts.map((readout) => readout[name]);
-    return [Math.min(...values), Math.max(...values)];
-  };
-  const { distanceM, angleDeg, blockedPct, hiddenPct } = readouts[0];
-  return {
-    distanceM,
-    angleDeg,
-    blockedPct,
-    hiddenPct,
-    nobodyAhead: readouts.every(({ nobodyAhead }) => nobodyAhead),
-    spans: {
-      distanceM: spanOf('distanceM'),
-      angleDeg: spanOf('angleDeg'),
-      blockedPct: spanOf('blockedPct'),
-      hiddenPct: spanOf('hiddenPct'),
-    },
-  };
+  return seats.count === 1 ? [typical] : [typical, nearest, farthest];
 }
 
-export function describeSeats({ house, seats, viewer }: SeatDraft): SeatDescription {
-  const { venue, layout } = house;
+export const figuresOf = ({ house, seats, viewer }: SeatDraft): Figures[] =>
+  samplesOf(house, seats).map((seat) => omit(readoutsOf(house, seat, viewer), ['eye']));
+
+export const namesOf = ({ venue, layout }: House, seats: SeatSet): SeatNames => ({
+  venue: { ja: venue.name, en: venue.nameEn },
+  layout: layout.name,
+  seat: { ja: labelOf(venue, seats, 'ja'), en: labelOf(venue, seats, 'en') },
+});
+
+export function describeSeats({ house, seats, viewer }: SeatDraft): SeatDescription & Identity {
+  const readouts = figuresOf({ house, seats, viewer });
   const only = seats.count === 1 ? seats.runs[0] : null;
   return {
-    ...figuresOf(house, seats, viewer),
-    seatKey: keyOf(seats),
-    names: {
-      venue: { ja: venue.name, en: venue.nameEn },
-      layout: layout.name,
-      seat: { ja: labelOf(venue, seats, 'ja'), en: labelOf(venue, seats, 'en') },
-    },
+    ...pick(readouts[0], ['distanceM', 'angleDeg', 'blockedPct', 'hiddenPct']),
+    readouts,
+    ...identityOf(house, seats),
+    names: namesOf(house, seats),
     seatCount: seats.count,
     blockId: only && only.block.id,
     row: only && only.row,

@@ -1,4 +1,5 @@
-import type { SeatQuery, SeatSet, Span } from '../seats/types';
+import type { SeatQuery, SeatSet } from '../seats/types';
+import type { Readouts } from '../sight/types';
 import type { Viewer } from '../sight/viewer';
 import type { House } from '../venue/house';
 import type { Words } from '../venue/model';
@@ -29,16 +30,16 @@ export interface SeatChoice {
 
 export type FigureName = 'distanceM' | 'angleDeg' | 'blockedPct' | 'hiddenPct';
 
-/** The typical seat's figures, and their spans over a range. */
-export interface SeatFigures extends Record<FigureName, number> {
-  spans: Record<FigureName, Span>;
-  nobodyAhead: boolean;
-}
+export type Figures = Omit<Readouts, 'eye'>;
+
+export type SeatNames = Record<'venue' | 'layout' | 'seat', Words>;
 
 /** What one version of the venue's data makes of a choice. It is stored, so that the list loads no venue. */
-export interface SeatDescription extends SeatFigures {
+export interface SeatDescription extends Record<FigureName, number> {
+  /** The typical seat's, which the description repeats; for a range, then the nearest's and the farthest's. */
+  readouts: Figures[];
   seatKey: string;
-  names: Record<'venue' | 'layout' | 'seat', Words>;
+  names: SeatNames;
   seatCount: number;
   /** The address of a single seat; null for a range. */
   blockId: string | null;

@@ -10,23 +10,29 @@ export const useVenues = () => useStores()?.summaries ?? NO_VENUES;
 
 export const useLoadVenue = () => useStores()?.loadVenue ?? loadNothing;
 
-/** Undefined while it loads, and null where there is no such venue. */
-export function useVenue(id: string | undefined): Venue | null | undefined {
+/** Venues by id, once all of these have been read; until then null. */
+export function useLoadedVenues(ids: string[]) {
   const stores = useStores();
-  const [, settle] = useState<{ id: string }>();
-  const venue = id === undefined ? null : stores?.loadedVenues.get(id);
+  const [, setLastRead] = useState<string>();
+  const next = ids.find((id) => !stores?.loadedVenues.has(id));
 
   useEffect(() => {
-    if (id === undefined || venue !== undefined) return;
-    stores?.loadVenue(id).then(
-      () => settle({ id }),
+    if (next === undefined) return;
+    stores?.loadVenue(next).then(
+      () => setLastRead(next),
       // Thrown from an updater, it reaches the error boundary.
       (error: unknown) =>
-        settle(() => {
+        setLastRead(() => {
           throw error;
         }),
     );
-  }, [stores, id, venue]);
+  }, [stores, next]);
 
-  return venue;
+  return stores && next === undefined ? stores.loadedVenues : null;
+}
+
+/** Undefined while it loads, and null where there is no such venue. */
+export function useVenue(id: string | undefined): Venue | null | undefined {
+  const venues = useLoadedVenues(id === undefined ? [] : [id]);
+  return id === undefined ? null : venues?.get(id);
 }

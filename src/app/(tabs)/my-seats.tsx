@@ -1,0 +1,1 @@
+export { MySeatsScreen as default } from '@/features/saved/my-seats-screen';

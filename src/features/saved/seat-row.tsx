@@ -1,0 +1,153 @@
+import { formatYen } from '@/domain/format';
+import type { SortKey } from '@/domain/saved/arrange';
+import type { SavedSeat } from '@/domain/saved/types';
+import { useLanguage } from '@/i18n/language';
+import { Icon } from '@/ui/icon';
+import { IconButton } from '@/ui/icon-button';
+import { Text } from '@/ui/text';
+import { SIZE, themedStyles } from '@/ui/theme';
+import { TickBox } from '@/ui/tick-box';
+import { Touchable } from '@/ui/touchable';
+import { router } from 'expo-router';
+import { memo, useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { entries } from 'remeda';
+import { useReadoutWords } from '../answers/readout-words';
+import { SeatHeading } from './seat-heading';
+import { SwipeToDelete } from './swipe-to-delete';
+import { viewHrefOf } from './view-href';
+
+interface Props {
+  seat: SavedSeat;
+  sortKey: SortKey;
+  selected: boolean;
+  selectable: boolean;
+  onToggle: (id: string) => void;
+  onEdit: (seat: SavedSeat) => void;
+  onDelete: (seat: SavedSeat) => Promise<void>;
+}
+
+export const SeatRow = memo(function SeatRow({
+  seat,
+  sortKey,
+  selected,
+  selectable,
+  onToggle,
+  onEdit,
+  onDelete,
+}: Props) {
+  const { t } = useTranslation('saved');
+  const language = useLanguage();
+  const styles = useStyles();
+  const wordsOf = useReadoutWords();
+  const remove = useCallback(() => onDelete(seat), [onDelete, seat]);
+
+  const { names, memo, missing } = seat;
+  const label = names.seat[language];
+  const readouts = missing ? [] : entries(wordsOf(seat.readouts));
+  const price = seat.priceYen === null ? null : formatYen(seat.priceYen);
+  const spoken = [
+    names.venue[language],
+    names.layout[language],
+    label,
+    missing && t('changed'),
+    ...readouts.flatMap(([, { caption, figure, note }]) => [caption, figure, note]),
+    price,
+    memo,
+  ];
+
+  return (
+    <SwipeToDelete onDelete={remove}>
+      <View testID="saved-seat" style={[styles.row, selected && styles.selected]}>
+        <Touchable
+          role="checkbox"
+          label={t('select', { seat: label })}
+          aria-checked={selected}
+          disabled={!selectable}
+          onPress={() => onToggle(seat.id)}
+          style={styles.tick}
+        >
+          <TickBox ticked={selected} disabled={!selectable} />
+        </Touchable>
+
+        <Touchable
+          label={spoken.filter(Boolean).join(' ')}
+          disabled={missing}
+          onPress={() => router.push(viewHrefOf(seat, language))}
+          style={styles.body}
+        >
+          <View style={styles.heading}>
+            <SeatHeading names={names} />
+          </View>
+          {missing ? (
+            <View style={styles.notes}>
+              <Icon name="warning" tone="caution" size={20} />
+              <View style={styles.fill}>
+                <Text variant="label" tone="caution">
+                  {t('changed')}
+                </Text>
+                <Text variant="caption" tone="inkSoft">
+                  {t('changedHint')}
+                </Text>
+              </View>
+            </View>
+          ) : (
+            <View style={styles.figures}>
+              {readouts.map(([name, { caption, figure, note }]) => (
+                <View key={name} style={styles[name]}>
+                  <Text variant="caption" tone="inkSoft">
+                    {caption}
+                  </Text>
+                  <Text
+                    testID={`saved-${name}`}
+                    variant="figureSmall"
+                    tone={name === sortKey ? 'cobalt' : 'ink'}
+                  >
+                    {figure}
+                  </Text>
+                  <Text variant="caption" tone="inkSoft">
+                    {note ?? (seat.seatCount > 1 && t('range', { seats: seat.seatCount }))}
+                  </Text>
+                </View>
+              ))}
+            </View>
+          )}
+          {(price !== null || memo !== '') && (
+            <View style={styles.notes}>
+              {price && (
+                <Text variant="figureSmall" tone={sortKey === 'price' ? 'cobalt' : 'ink'}>
+                  {price}
+                </Text>
+              )}
+              <Text style={styles.memo}>{memo}</Text>
+            </View>
+          )}
+        </Touchable>
+
+        <IconButton
+          icon="edit"
+          label={t('edit', { seat: label })}
+          onPress={() => onEdit(seat)}
+          style={styles.edit}
+        />
+      </View>
+    </SwipeToDelete>
+  );
+});
+
+const useStyles = themedStyles((colours) => ({
+  row: { flexDirection: 'row', borderBottomWidth: 1, borderColor: colours.hairline },
+  selected: { backgroundColor: colours.wash },
+  tick: { paddingTop: 20, paddingLeft: SIZE.margin, paddingRight: 8 },
+  body: { flex: 1, gap: 8, paddingVertical: 12, paddingLeft: 4, paddingRight: 8 },
+  heading: { paddingRight: SIZE.touch },
+  edit: { position: 'absolute', top: 8, right: 4 },
+  figures: { flexDirection: 'row', gap: 4 },
+  distance: { flex: 3 },
+  angle: { flex: 3 },
+  blocked: { flex: 4.5 },
+  notes: { flexDirection: 'row', gap: 8 },
+  memo: { flex: 1, paddingTop: 1 },
+  fill: { flex: 1 },
+}));
