@@ -14,8 +14,8 @@ import {
   type Shapes,
   type Uv,
 } from '@/scene/venue/shapes';
+import earcut, { flatten } from 'earcut';
 import { range } from 'remeda';
-import { ShapeUtils, Vector2 } from 'three';
 import { outlineOf } from './surroundings';
 
 const CHALK: Rgb = [0.97, 0.97, 0.95];
@@ -32,15 +32,16 @@ const CHALK_BAND_M = 0.8;
 
 export const isPaintedOn = (prism: Prism) => prism.every(([, , , topY]) => topY <= 0.1);
 
+/** The first ring is the outline, and any others are holes. */
 function addSheet(
   shapes: Shapes,
-  [outline, ...holes]: Polygon[],
+  rings: Polygon[],
   paint: Paint,
   uvOf?: (point: Vec2) => Uv,
 ): void {
-  const vectorsOf = (polygon: Polygon) => polygon.map((point) => new Vector2(...point));
-  const indices = ShapeUtils.triangulateShape(vectorsOf(outline), holes.map(vectorsOf)).flat();
-  const points = [outline, ...holes].flat();
+  const { vertices, holes } = flatten(rings);
+  const indices = earcut(vertices, holes);
+  const points = rings.flat();
   shapes.mesh(
     points.map((point) => at(point, 0)),
     indices,
