@@ -255,7 +255,7 @@ layouts:
     floor: &floor
       level: arena
       front: 0,93
-      bands: [A1..A13, B1..B17, C1..C17, D1..D17, E1..E15, F1..F13]
+      bands: [A1..A17, B1..B17, C1..C17, D1..D17, E1..E15, F1..F13]
       rows: 15
       seats: 12
       seatWidth: 0.48

@@ -1,12 +1,17 @@
 import { BarlowSemiCondensed_600SemiBold } from '@expo-google-fonts/barlow-semi-condensed/600SemiBold';
 import { useFonts } from 'expo-font';
 import { createContext, useContext, type ReactNode } from 'react';
-import { Platform, type TextStyle } from 'react-native';
+import { Platform } from 'react-native';
 
-const SYSTEM_FACE: TextStyle = { fontWeight: '600' };
+interface Face {
+  fontFamily?: string;
+  fontWeight?: '600';
+}
+
+const SYSTEM_FACE: Face = { fontWeight: '600' };
 
 // The face has no Japanese. Phones fall back to the system's by themselves; a browser would pick a serif.
-const BARLOW_FACE: TextStyle = {
+const BARLOW_FACE: Face = {
   fontFamily: Platform.select({ web: 'Figures, System', default: 'Figures' }),
 };
 

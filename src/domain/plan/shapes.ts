@@ -1,7 +1,7 @@
-import { rectangle, type Polygon } from '../geometry/polygon';
+import { centroidOf, rectangle, type Polygon } from '../geometry/polygon';
 import { onPlan, type Vec2 } from '../geometry/vector';
 import { fieldMarkingsOf } from '../venue/ballfield';
-import { floorAt, type Place } from '../venue/block';
+import { floorAt, stretchesOf, type Place } from '../venue/block';
 import { isOnFloor, type House } from '../venue/house';
 import type { Block } from '../venue/model';
 import { stageOutlineOf } from '../venue/stage-setup';
@@ -38,11 +38,11 @@ export const rowsPathOf = (block: Block) =>
 
 function fieldPathsOf({ venue, layout }: House): Partial<Record<PlanRole, string>> {
   if (layout.type !== 'baseball' || !venue.field) return { floor: outlinesPathOf([layout.floor]) };
-  const { dirt, grass, circles, lines } = fieldMarkingsOf(venue.field);
+  const { dirt, circles, lines, bases } = fieldMarkingsOf(venue.field);
   return {
     grass: outlinesPathOf([layout.floor]),
     dirt: outlinesPathOf([...dirt, ...circles]),
-    fieldLines: lines.map(lineOf).join('') + outlinesPathOf(grass),
+    fieldLines: lines.map(lineOf).join('') + outlinesPathOf([bases.slice(0, 4).map(centroidOf)]),
   };
 }
 

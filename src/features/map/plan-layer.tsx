@@ -9,8 +9,8 @@ const inksOf = (
 ): Record<PlanRole, PathProps> => ({
   rim: { fill: paper, stroke: cobalt, strokeWidth: 1.25 * pointM },
   floor: { fill: paper, stroke: hairline },
-  grass: { fill: wash, stroke: cobalt },
-  dirt: { fill: tint },
+  grass: { fill: paper, stroke: cobalt },
+  dirt: { fill: wash, stroke: cobalt },
   fieldLines: { fill: 'none', stroke: cobalt, strokeWidth: 0.75 * pointM },
   closedStand: { fill: paper, stroke: hairline, strokeWidth: 0.75 * pointM },
   stand: { fill: tint, stroke: cobalt },
@@ -27,11 +27,14 @@ const inksOf = (
 interface Props {
   shapes: PlanShape[];
   pointsPerM: number;
+  /** Lets the shapes fall back behind others. */
+  pale?: boolean;
 }
 
 /** Plan shapes in the drawing's inks, for a group whose units are metres. Lines keep their weight at any zoom. */
-export const PlanLayer = memo(function PlanLayer({ shapes, pointsPerM }: Props) {
-  const inks = inksOf(useTheme().colours, 1 / pointsPerM);
+export const PlanLayer = memo(function PlanLayer({ shapes, pointsPerM, pale }: Props) {
+  const { colours } = useTheme();
+  const inks = inksOf(pale ? { ...colours, tint: colours.wash } : colours, 1 / pointsPerM);
   return shapes.map(({ role, path }) => (
     <Path key={role} d={path} strokeWidth={0.4 / pointsPerM} strokeLinejoin="round" {...inks[role]} />
   ));

@@ -1,0 +1,126 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { formatMetres } from '@/domain/format';
+import type { HeatMetric } from '@/domain/sight/types';
+import { useLanguage, venueNameOf } from '@/i18n/language';
+import { Button } from '@/ui/button';
+import { Chip } from '@/ui/chip';
+import { usualEventTime } from '@/ui/day-time-field';
+import { Header } from '@/ui/header';
+import { Screen } from '@/ui/screen';
+import { Text } from '@/ui/text';
+import { SIZE, themedStyles } from '@/ui/theme';
+import { PickSwitch } from '../seat-flow/pick-switch';
+import { ReadoutBlock } from '../seat-flow/readout-block';
+import { entryHref } from '../seat-flow/seat-link';
+import { useSeatNotes } from '../seat-flow/seat-notes';
+import { useSeatFlow } from '../seat-flow/use-seat-flow';
+import type { Size } from './camera';
+import { HeatLegend } from './heat-legend';
+import { LayersSheet } from './layers-sheet';
+import { LayoutSwitch } from './layout-switch';
+import { MapCanvas } from './map-canvas';
+import { SetupSheet } from './setup-sheet';
+import { useHeat } from './use-heat';
+
+const SETUP_SHEET_POINTS = 330;
+
+export function MapScreen() {
+  const { t } = useTranslation('map');
+  const styles = useStyles();
+  const language = useLanguage();
+  const { venue, house, label, seat, readouts, viewer, at, openView } = useSeatFlow();
+  const notes = useSeatNotes();
+  const [size, setSize] = useState<Size | null>(null);
+  const [sheet, setSheet] = useState<'layers' | 'setup' | null>(null);
+  const [metric, setMetric] = useState<HeatMetric | null>(null);
+  // A chosen level holds until the pin moves, and then the pin's own level comes to the top.
+  const [chosen, setChosen] = useState({ seat, levelId: seat?.block.floor ?? null });
+  const topLevel = chosen.seat === seat ? chosen.levelId : (seat?.block.floor ?? null);
+  const [usualTime] = useState(usualEventTime);
+  const time = at ?? usualTime;
+  const heat = useHeat(house, metric, viewer, time);
+
+  const name = venueNameOf(venue, language);
+  const { stage } = house.layout;
+  const description = readouts
+    ? t(stage ? 'description.concert' : 'description.baseball', {
+        name,
+        label,
+        distance: formatMetres(readouts.distanceM),
+      })
+    : t('description.empty', { name });
+  const closeSheet = () => setSheet(null);
+
+  return (
+    <Screen
+      title={t('title')}
+      layout="wide"
+      header={<Header title={label ?? t('title')} caption={name} parent={entryHref(venue.id)} />}
+      footer={<Button variant="primary" icon="eye" label={t('view')} disabled={!seat} onPress={openView} />}
+    >
+      <View
+        testID="map-frame"
+        style={styles.frame}
+        onLayout={({ nativeEvent: { layout } }) =>
+          layout.height > 0 && setSize({ width: layout.width, height: layout.height })
+        }
+      >
+        {size && (
+          <MapCanvas key={venue.id} size={size} description={description} topLevel={topLevel} heat={heat} />
+        )}
+        <View style={styles.tools}>
+          <Chip icon="layers" label={t('layers')} onPress={() => setSheet('layers')} />
+          {stage?.extras && <Chip icon="stage" label={t('setup.title')} onPress={() => setSheet('setup')} />}
+        </View>
+      </View>
+      <ScrollView style={styles.panel} contentContainerStyle={styles.controls}>
+        {metric && <HeatLegend metric={metric} at={time} busy={!heat} />}
+        {notes.map((note) => (
+          <Text key={note} variant="caption" tone="caution" aria-live="polite">
+            {note}
+          </Text>
+        ))}
+        {!label && <Text tone="inkSoft">{t('browse')}</Text>}
+        <ReadoutBlock />
+        <PickSwitch />
+        <LayoutSwitch />
+      </ScrollView>
+      {sheet === 'layers' && (
+        <LayersSheet
+          metric={metric}
+          onMetric={setMetric}
+          at={time}
+          topLevel={topLevel}
+          onTopLevel={(levelId) => setChosen({ seat, levelId })}
+          onClose={closeSheet}
+        />
+      )}
+      {sheet === 'setup' && stage?.extras && (
+        <SetupSheet stage={stage} extras={stage.extras} height={SETUP_SHEET_POINTS} onClose={closeSheet} />
+      )}
+    </Screen>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  frame: {
+    flex: 1,
+    minHeight: '50%',
+    overflow: 'hidden',
+    borderBottomWidth: 1,
+    borderColor: colours.hairline,
+    backgroundColor: colours.wash,
+  },
+  tools: { position: 'absolute', top: 8, left: 8, flexDirection: 'row', gap: 4 },
+  panel: { flexGrow: 0 },
+  controls: {
+    width: '100%',
+    maxWidth: SIZE.column,
+    alignSelf: 'center',
+    gap: 8,
+    paddingHorizontal: SIZE.margin,
+    paddingVertical: 8,
+  },
+}));
