@@ -1,4 +1,4 @@
-import { Document, NodeIO, type TypedArray } from '@gltf-transform/core';
+import { Document, WebIO, type TypedArray } from '@gltf-transform/core';
 import { EXTMeshoptCompression, KHRMeshQuantization } from '@gltf-transform/extensions';
 import { MeshoptEncoder } from 'meshoptimizer';
 import type { Parts } from './parts';
@@ -51,7 +51,7 @@ export async function glbOf(parts: Parts): Promise<Uint8Array> {
   }
 
   await MeshoptEncoder.ready;
-  return new NodeIO()
+  return new WebIO()
     .registerExtensions([KHRMeshQuantization, EXTMeshoptCompression])
     .registerDependencies({ 'meshopt.encoder': MeshoptEncoder })
     .writeBinary(document);

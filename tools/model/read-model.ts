@@ -1,6 +1,6 @@
 import type { Vec3 } from '@/domain/geometry/vector';
 import type { Pass } from '@/scene/venue/shapes';
-import { NodeIO } from '@gltf-transform/core';
+import { WebIO } from '@gltf-transform/core';
 import { EXTMeshoptCompression, KHRMeshQuantization } from '@gltf-transform/extensions';
 import { MeshoptDecoder } from 'meshoptimizer';
 import { times } from 'remeda';
@@ -15,7 +15,7 @@ export interface ModelPart {
 /** A built model's triangles in metres, for checking it against the geometry that it came from. */
 export async function readModel(bytes: Uint8Array): Promise<ModelPart[]> {
   await MeshoptDecoder.ready;
-  const document = await new NodeIO()
+  const document = await new WebIO()
     .registerExtensions([KHRMeshQuantization, EXTMeshoptCompression])
     .registerDependencies({ 'meshopt.decoder': MeshoptDecoder })
     .readBinary(bytes);
