@@ -76,6 +76,13 @@ describe('obstacles', () => {
     ]);
   });
 
+  it('sees nothing from a closed seat that the set is built over', () => {
+    const solids = [box('wing', [-1, 0, 49], [1, 9, 51])];
+    expect(answersIn(seat, { solids }).obstacles).toEqual([
+      { kind: 'wing', subject: 'stage', hiddenPct: 100 },
+    ]);
+  });
+
   it.each(['net', 'glass'] as const)('sees through %s, and says so', (kind) => {
     const solids = [box(kind, [-20, 0, 40], [20, 10, 40.1])];
     expect(answersIn(seat, { solids })).toMatchObject({ obstacles: [], throughNet: true });

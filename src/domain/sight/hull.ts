@@ -72,10 +72,7 @@ export function hullOfPrism(prism: Prism): Hull {
   return hull;
 }
 
-/**
- * How many lengths of `along` a ray travels before it enters the hull; Infinity where it misses. A ray
- * that starts inside misses, as the eye sees no face of a solid from within.
- */
+/** How many lengths of `along` a ray travels to enter the hull: 0 from inside, Infinity where it misses. */
 export function rayToHull({ faces }: Hull, from: Vec3, along: Vec3): number {
   let enter = 0;
   let leave = Infinity;
@@ -89,7 +86,7 @@ export function rayToHull({ faces }: Hull, from: Vec3, along: Vec3): number {
     else if (outward > 0 && travel < leave) leave = travel;
     if (enter > leave) return Infinity;
   }
-  return enter > 0 ? enter : Infinity;
+  return enter;
 }
 
 /** How many lengths of `along` a ray from within the hull's plan travels before it passes out of that plan. */
