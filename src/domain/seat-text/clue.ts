@@ -1,4 +1,6 @@
+import { unique } from 'remeda';
 import type { SeatQuery, Span } from '../seats/types';
+import type { Block } from '../venue/model';
 import type { FieldName } from './types';
 
 /** One thing that a text or a form says about the seat. */
@@ -22,6 +24,9 @@ export interface Clue {
   tagged?: boolean;
 }
 
+export const constrains = (clue: Clue, key: keyof SeatQuery) =>
+  clue.meanings[0]?.some((meaning) => key in meaning) ?? false;
+
 const LISTS = ['levels', 'sides', 'blocks', 'rows', 'zones', 'gates', 'aisles'] as const;
 
 const overlaps = (a: Span[], b: Span[]) =>
@@ -42,6 +47,12 @@ export function both(a: SeatQuery, b: SeatQuery): SeatQuery | null {
   if (a.ground && b.ground && a.ground !== b.ground) return null;
   return query.numbers?.length === 0 ? null : query;
 }
+
+/** The levels and sides that these blocks are on. */
+export const standsOf = (blocks: Block[]) => ({
+  levels: unique(blocks.map((block) => block.floor)),
+  ...(blocks.every((block) => block.side !== null) && { sides: unique(blocks.map((block) => block.side)) }),
+});
 
 /** In order, with those that touch joined. */
 export function joinSpans(spans: Span[]): Span[] {

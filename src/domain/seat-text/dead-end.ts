@@ -1,11 +1,12 @@
-import { firstBy, unique } from 'remeda';
-import { codeOf, codesOf, type Code } from '../seats/codes';
+import { firstBy } from 'remeda';
+import { extentOf } from '../seats/address';
+import { codeOf, codesOf, stepsBetween } from '../seats/codes';
 import type { SeatQuery, SeatRun, Span } from '../seats/types';
 import type { Layout, Venue, Words } from '../venue/model';
 import type { Clue } from './clue';
 import { blockElsewhere, FIELD_ERRORS, noSuchNumber, noSuchRow } from './messages';
 import type { DeadEnd } from './narrow';
-import { placesFor } from './places';
+import { acrossLayouts, placesFor } from './places';
 import type { FieldName } from './types';
 import { gapTo, inShort, numbersNear, rowRangesOf } from './valid-values';
 
@@ -20,15 +21,6 @@ const ANY_NUMBER: Span[] = [[0, Infinity]];
 const firstCodeOf = (clue: Clue) => codeOf(clue.text.split(/[〜・]/)[0]);
 const spanOf = ({ number, count }: SeatRun): Span => [number, number + count - 1];
 
-function rowGap(row: Code, wanted: Code): number {
-  if (row.number === null && wanted.number === null) {
-    return Math.abs(row.prefix.charCodeAt(0) - wanted.prefix.charCodeAt(0));
-  }
-  return row.number === null || wanted.number === null || row.prefix !== wanted.prefix
-    ? Infinity
-    : Math.abs(row.number - wanted.number);
-}
-
 /** Names the field that left no seats, with the values that would have done and the closest seat. */
 export function explain(venue: Venue, { clue, before }: DeadEnd, clues: Clue[], preferred?: Layout): Fault {
   const field = clue.field === 'zone' ? 'level' : clue.field;
@@ -38,7 +30,8 @@ export function explain(venue: Venue, { clue, before }: DeadEnd, clues: Clue[], 
   }
 
   const placesOf = (query: SeatQuery) => placesFor(venue, [{ ...before, query }], preferred);
-  const runsOf = (query: SeatQuery) => placesOf(query).flatMap(({ seats }) => seats.runs);
+  const runsOf = (query: SeatQuery) =>
+    acrossLayouts(venue, { ...before, query }, preferred).flatMap(({ seats }) => seats.runs);
   const numberClue = field === 'number' ? clue : clues.find((other) => other.field === 'number');
   const wanted = numberClue?.meanings[0]?.[0].numbers;
 
@@ -62,10 +55,11 @@ export function explain(venue: Venue, { clue, before }: DeadEnd, clues: Clue[], 
   }
   const { sides } = clue.meanings.at(-1)?.[0] ?? {};
   const area = sides && !before.query.sides ? { ...before.query, sides } : before.query;
-  const runs = runsOf({ rows: codesOf(venue).rows.map(({ label }) => label), ...area });
-  const row = firstBy(unique(runs.map((run) => run.row)), (label) =>
-    rowGap(codeOf(label), firstCodeOf(clue)),
-  );
+  const anyRow = { rows: codesOf(venue).rows.map(({ label }) => label), ...area };
+  const runs = runsOf(anyRow);
+  const withNumber = wanted ? runsOf({ ...anyRow, numbers: wanted }) : [];
+  const rows = extentOf(withNumber.length > 0 ? withNumber : runs).rows;
+  const row = firstBy(rows, (label) => stepsBetween(codeOf(label), firstCodeOf(clue)))!;
   const message = noSuchRow(clue.text, inShort(rowRangesOf(venue, runs)), venue.ticket.rowWord);
-  return { field, message, nearest: row ? nearestIn({ ...area, rows: [row] }) : null };
+  return { field, message, nearest: nearestIn({ ...area, rows: [row] }) };
 }

@@ -1,5 +1,6 @@
 import { addressOf, extentOf, type Ranges } from '../seats/address';
-import { codeRangesOf, codesOf } from '../seats/codes';
+import { cached } from '../seats/cached';
+import { codeRangesOf } from '../seats/codes';
 import { writeRanges } from '../seats/label';
 import type { SeatSet } from '../seats/types';
 import type { Term, Venue } from '../venue/model';
@@ -29,7 +30,7 @@ export function fieldsOf(venue: Venue, seats: SeatSet): SeatFields {
   const address = addressOf(venue, seats);
   const all = (field: 'blocks' | 'rows') => {
     const labels = extentOf(runs)[field];
-    return labels.includes('') ? [] : codeRangesOf(codesOf(venue)[field], labels);
+    return labels.includes('') ? [] : codeRangesOf(venue, field, labels);
   };
   return {
     level: onlyOf(address.levels.map(({ id }) => id)),
@@ -48,9 +49,11 @@ export function fieldsOf(venue: Venue, seats: SeatSet): SeatFields {
   };
 }
 
+const ownSpellingsOf = cached(({ ja, en }: Term) => [ja, en].flatMap(sameSpellingsOf));
+
 /** Of the terms that share a spelling, the one whose printed name it is. */
 const idNamed = (terms: Term[], key: string) =>
-  terms.find(({ ja }) => sameSpellingsOf(ja).includes(key))?.id ?? '';
+  terms.find((term) => ownSpellingsOf(term).includes(key))?.id ?? '';
 
 /** The form as far as the text gave it, valid or not. */
 export function fieldsSaidBy(venue: Venue, clues: Clue[]): SeatFields {

@@ -20,6 +20,8 @@ export const fold = (text: string) =>
   text
     // NFKC would make digits of bullets and footnote marks, and join them to the next number.
     .replace(/[\u2460-\u249b\u24ea\u3251-\u325f\u32b1-\u32bf¹²³]/g, ' ')
+    // It also sorts combining marks, in time that grows with the square of their run.
+    .replace(/[\p{M}ﾞﾟ]{4,}/gu, '')
     .normalize('NFKC')
     .toUpperCase()
     .replace(/[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufe00-\ufe0f\ufeff]/g, '')

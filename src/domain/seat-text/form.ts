@@ -25,7 +25,15 @@ function typedClueOf(venue: Venue, name: keyof typeof UNITS, typed: string): Clu
     .replace(/[,、]/g, '・')
     .trim();
   for (const phrase of [text + UNITS[name], text]) {
-    const [values, ...others] = mentionsOf(tokenise(lexiconOf(venue), rewrite(phrase)));
+    const { tokens } = tokenise(lexiconOf(venue), rewrite(phrase));
+    if (
+      tokens.some(
+        ({ sense }, index) =>
+          sense.kind === 'text' || (index === 0 && sense.kind !== 'value' && sense.kind !== 'unit'),
+      )
+    )
+      continue;
+    const [values, ...others] = mentionsOf(lexiconOf(venue), tokens);
     if (values?.kind === 'values' && values.quantity && others.length === 0) {
       if (values.quantity === name && !text.startsWith('≈')) return clueOf(venue, values, name);
       if (values.quantity === 'spot' && name === 'number') return clueOf(venue, values, 'spot');

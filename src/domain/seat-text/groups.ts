@@ -1,4 +1,5 @@
 import { codeOf } from '../seats/codes';
+import type { Lexicon } from './lexicon';
 import type { Token } from './tokenise';
 
 export type ValueRange = [first: string, last: string];
@@ -19,18 +20,21 @@ function continuesList(joint: string, previous: string, next: string): boolean {
 }
 
 /** A hyphen also parts the fields of a short form: A5-12-34, A-13-37. */
-function continuesRange(tokens: Token[], index: number): boolean {
+function continuesRange(lexicon: Lexicon, tokens: Token[], index: number): boolean {
   const isLink = (at: number, step: number) =>
     tokens[at]?.sense.kind === 'dash' && tokens[at + step]?.sense.kind === 'value';
   if (isLink(index + 2, 1) || isLink(index - 2, -1)) return false;
   const [first, last] = [tokens[index - 1].text, tokens[index + 1].text];
   if (first.includes('-') && !last.includes('-')) return false;
   const [a, b] = [codeOf(first), codeOf(last)];
+  const unit = tokens[index + 2]?.sense;
+  const isBlockRange = unit?.kind === 'unit' && unit.quantity === 'block';
+  if (a.prefix && !b.prefix && !isBlockRange && lexicon.blockCodes.has(a.prefix + a.number)) return false;
   return (a.number === null) === (b.number === null) && (b.prefix !== '' || a.number! <= b.number!);
 }
 
 /** Joins values into ranges and lists. */
-export function groupValues(tokens: Token[]): Piece[] {
+export function groupValues(lexicon: Lexicon, tokens: Token[]): Piece[] {
   const pieces: Piece[] = [];
   for (let index = 0; index < tokens.length; index++) {
     const token = tokens[index];
@@ -42,13 +46,13 @@ export function groupValues(tokens: Token[]): Piece[] {
     for (; tokens[index + 2]?.sense.kind === 'value'; index += 2) {
       const joint = tokens[index + 1].sense.kind;
       const next = tokens[index + 2].text;
-      if (joint === 'to' || (joint === 'dash' && continuesRange(tokens, index + 1))) {
+      if (joint === 'to' || (joint === 'dash' && continuesRange(lexicon, tokens, index + 1))) {
         ranges[ranges.length - 1][1] = next;
       } else if ((joint === 'and' || joint === 'comma') && continuesList(joint, tokens[index].text, next)) {
         ranges.push([next, next]);
       } else break;
     }
-    pieces.push({ sense: token.sense, text: token.text, glued: token.glued, ranges });
+    pieces.push({ ...token, ranges });
   }
   return pairHeadings(pieces);
 }

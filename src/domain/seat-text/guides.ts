@@ -38,7 +38,7 @@ function guideFor(venue: Venue, fields: SeatFields, name: FieldName): FieldGuide
     return {
       name,
       options: values.map((value) => ({ value, label: { ja: value, en: value } })),
-      range: inShort(codeRangesOf(codesOf(venue)[field], values)).en,
+      range: inShort(codeRangesOf(venue, field, values)).en,
     };
   };
 

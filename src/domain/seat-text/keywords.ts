@@ -34,7 +34,7 @@ export type Sense =
   | { kind: 'priceLabel'; role: 'reference' | 'fee' }
   | { kind: 'value' | 'price' | 'to' | 'dash' | 'and' | 'comma' | 'colon' | 'line' | 'open' | 'close' }
   /** `text` is a word that means nothing here; a `mark` (symbols, particles) does not even part its neighbours. */
-  | { kind: 'class' | 'near' | 'denial' | 'seatless' | 'suffix' | 'text' | 'mark' };
+  | { kind: 'class' | 'near' | 'denial' | 'seatless' | 'notice' | 'suffix' | 'text' | 'mark' };
 
 const unit = (quantity: Quantity, stands: Unit['stands'], doubtful = false): Unit => ({
   kind: 'unit',
@@ -91,7 +91,7 @@ export const KEYWORDS: [spellings: string, sense: Sense][] = [
   ['】', { kind: 'close' }],
 
   ['指定席|指定|自由席|シート|席種|ランク|ホール|ボックス|パターン|CLASS|HALL', { kind: 'class' }],
-  ['寄り|より|近く|方面|方向|向き|隣|横|ポール|ベンチ', { kind: 'near' }],
+  ['寄り|より|近く|方面|方向|向き|隣|横', { kind: 'near' }],
   [
     'ではありません|ではございません|ではない|ではなく|では無|じゃない|じゃありません|でない|以外',
     { kind: 'denial' },
@@ -99,10 +99,11 @@ export const KEYWORDS: [spellings: string, sense: Sense][] = [
   ['立見|立ち見|立ち席|スタンディング|STANDING|駐車券|駐車場|入場券', { kind: 'seatless' }],
   ['定価|合計|総額|TOTAL|FACE VALUE', { kind: 'priceLabel', role: 'reference' }],
   ['手数料|送料|利用料|ドリンク代|FEE|FEES', { kind: 'priceLabel', role: 'fee' }],
+  ['お客様|ください|下さい|場合|いただ|頂き|PLEASE', { kind: 'notice' }],
   ['側|SIDE', { kind: 'suffix' }],
   ['座席|ホーム|ホーム側|ビジター|ビジター側|推定|EST.', { kind: 'mark' }],
   [
-    '通路側|通路席|通路横|通路沿|通路近|通路寄|通路隣|通路から|前通路|大通路|前列|後列|階段|×|…',
+    '通路側|通路席|通路横|通路沿|通路近|通路寄|通路隣|通路から|前通路|大通路|前列|後列|階段|横浜|横並|横連|隣同士|隣り合|×|…',
     { kind: 'text' },
   ],
   [`駐車券付|駐車場付|駐車場券付|入場券付|${DIRECTIONS}`, { kind: 'text' }],

@@ -17,6 +17,8 @@ export interface Lexicon {
   root: Branch;
   /** Codes of several letters and no digit, which would otherwise pass for English words. */
   letterCodes: Set<string>;
+  /** Codes, less their leading zeros, that name a block and no row. */
+  blockCodes: Set<string>;
   hasNumberedLevels: boolean;
 }
 
@@ -58,5 +60,9 @@ export const lexiconOf = cached((venue: Venue): Lexicon => {
   }
   const codes = Object.values(codesOf(venue)).flat();
   const letterCodes = new Set(codes.filter(({ number }) => number === null).map(({ prefix }) => prefix));
-  return { root, letterCodes, hasNumberedLevels };
+  const [blocks, rows] = [codesOf(venue).blocks, codesOf(venue).rows].map((some) =>
+    some.map(({ prefix, number }) => prefix + number),
+  );
+  const blockCodes = new Set(blocks.filter((code) => !rows.includes(code)));
+  return { root, letterCodes, blockCodes, hasNumberedLevels };
 });

@@ -13,3 +13,6 @@ export const MAX_FIELD_CHARS = 60;
 
 /** Values in one list, such as 1・3・5列. */
 export const MAX_LIST_LENGTH = 40;
+
+/** Values, units and venue words at which reading stops. Twenty wordy listings need under half. */
+export const MAX_TOKENS = 2000;

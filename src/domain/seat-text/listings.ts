@@ -3,14 +3,14 @@ import type { Mention } from './mentions';
 const ADDRESS = ['block', 'row', 'number'];
 
 /** What a mention tells. Hearing the same thing a second time is the sign of another listing. */
-function topicOf(mention: Mention): string {
+export function topicOf(mention: Mention): string {
   if (mention.kind === 'word') return mention.clues[0].field;
   if (mention.kind === 'price') return mention.role;
   if (mention.kind === 'seatless') return mention.kind;
   return mention.quantity === 'row' && mention.doubtful ? 'ordinal' : (mention.quantity ?? 'bare');
 }
 
-const isAddress = (mention: Mention) => ADDRESS.includes(topicOf(mention));
+export const isAddress = (mention: Mention) => ADDRESS.includes(topicOf(mention));
 
 /** The 【…】 in which a resale site repeats the seat. Other brackets hold sales talk and labels. */
 export const tagsIn = (mentions: Mention[]) =>
@@ -47,6 +47,15 @@ function startsSeat(mentions: Mention[], index: number): boolean {
   return !bracket && topics.includes('row') && topics.indexOf('number') > topics.indexOf('row');
 }
 
+const namesArea = (mention: Mention) =>
+  mention.kind === 'word' || ['block', 'bare'].includes(topicOf(mention));
+
+/** A second seat on one line is in the area of the first, unless it names its own. */
+const withArea = (mentions: Mention[], previous: Passage | undefined) =>
+  previous?.mentions[0].line === mentions[0].line && !mentions.some(namesArea)
+    ? [...previous.mentions.filter(namesArea), ...mentions]
+    : mentions;
+
 function* passagesOf(mentions: Mention[]): Generator<Passage> {
   let passage: Passage | undefined;
   let start = 0;
@@ -58,7 +67,7 @@ function* passagesOf(mentions: Mention[]): Generator<Passage> {
     const goesOn = () => next.kind === 'price' && !heard.has(topicOf(next));
     if (next?.line === mentions[index].line && !(isComplete && !goesOn() && startsSeat(mentions, index + 1)))
       continue;
-    yield (passage = passageOf(mentions.slice(start, index + 1), passage));
+    yield (passage = passageOf(withArea(mentions.slice(start, index + 1), passage), passage));
     start = index + 1;
     heard = new Set();
   }

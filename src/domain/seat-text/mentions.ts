@@ -1,6 +1,7 @@
 import type { Clue } from './clue';
 import { groupValues, type Piece, type ValueRange } from './groups';
 import type { Quantity, Sense, Shape, Unit } from './keywords';
+import type { Lexicon } from './lexicon';
 import type { Token } from './tokenise';
 import { unitIndexesOf } from './units';
 
@@ -31,6 +32,7 @@ type Content =
 
 /** Something that the text says: values with their unit, a word of the venue, or a price. */
 export type Mention = Content & Position;
+export type ValuesMention = Values & Position;
 
 /** Nobody sells more seats together than this, so 620~640連番 gives seat numbers. */
 const MAX_PARTY = 10;
@@ -148,15 +150,15 @@ const isNumberAfter = (row: Values, values: Values) =>
     ? /^[LR]?\d+$/.test(values.ranges[0][0])
     : row.unit === '段' && values.unit === '列');
 
-export function mentionsOf(tokens: Token[]): Mention[] {
-  const pieces = groupValues(tokens);
+export function mentionsOf(lexicon: Lexicon, tokens: Token[]): Mention[] {
+  const pieces = groupValues(lexicon, tokens);
   const units = unitIndexesOf(pieces);
   const mentions: Mention[] = [];
-  let [line, bracket, brackets] = [0, 0, 0];
+  let [bracket, brackets] = [0, 0];
   let behind: 'start' | 'mention' | 'text' = 'start';
 
   for (let index = 0, end = 1; index < pieces.length; index = end++) {
-    const { sense } = pieces[index];
+    const { sense, line } = pieces[index];
     const adjoins: boolean = behind === 'mention';
     let content: Content | null = null;
     if (sense.kind === 'word') content = wordAt(pieces, index, sense.clues);
@@ -171,8 +173,7 @@ export function mentionsOf(tokens: Token[]): Mention[] {
         if (isNumberAfter(previous, content)) content.quantity = 'number';
       }
     } else if (sense.kind === 'open') bracket = ++brackets;
-    else if (sense.kind === 'close') bracket = 0;
-    else if (sense.kind === 'line') [line, bracket] = [line + 1, 0];
+    else if (sense.kind === 'close' || sense.kind === 'line') bracket = 0;
 
     if (content) mentions.push(Object.assign(content, { line, bracket, adjoins }));
     if (content && content.kind !== 'price') behind = 'mention';

@@ -1,8 +1,9 @@
 import { sortBy, sumBy } from 'remeda';
+import { cached } from '../seats/cached';
 import { blocksWithSeats } from '../seats/select';
 import type { SeatQuery } from '../seats/types';
 import type { Block, Venue } from '../venue/model';
-import { both, type Clue } from './clue';
+import { both, standsOf, type Clue } from './clue';
 
 /** One way to take the clues so far, with the blocks of any layout that have seats for it. */
 export interface Candidate {
@@ -16,12 +17,20 @@ export interface DeadEnd {
   before: Candidate;
 }
 
-const wholeVenue = (venue: Venue): Candidate => ({ query: {}, blocks: venue.blocks });
+const wholeVenue = cached((venue: Venue): Candidate => ({ query: {}, blocks: venue.blocks }));
 
-function narrowed(venue: Venue, { query, blocks }: Candidate, meaning: SeatQuery): Candidate[] {
-  const next = both(query, meaning);
-  const left = next ? blocksWithSeats(venue, blocks, next) : [];
-  return next && left.length > 0 ? [{ query: next, blocks: left }] : [];
+const resultsOf = cached((_: Candidate) => new WeakMap<SeatQuery, Candidate[]>());
+
+function narrowed(venue: Venue, candidate: Candidate, meaning: SeatQuery): Candidate[] {
+  // The lexicon gives the same object for a word each time, and level and side sift the most blocks.
+  const results = meaning.levels || meaning.sides ? resultsOf(candidate) : null;
+  const known = results?.get(meaning);
+  if (known) return known;
+  const query = both(candidate.query, meaning);
+  const blocks = query ? blocksWithSeats(venue, candidate.blocks, query) : [];
+  const result = query && blocks.length > 0 ? [{ query, blocks }] : [];
+  results?.set(meaning, result);
+  return result;
 }
 
 /** A block on the centre line has no side of its own, and its tickets may print either. */
@@ -64,9 +73,12 @@ export function loosen(venue: Venue, clues: Clue[]): Clue[] {
     const [strict, wide] = [clue.meanings[0], [clue.loosely!]].map((meanings) =>
       narrowAll(venue, [wholeVenue(venue)], meanings),
     );
+    // 外野 上段 is the back of the outfield, and never an upper deck that is called 上段.
+    const isOutfield = clue.field === 'level' && clue.text.includes('外野');
+    const callers = isOutfield ? ['block'] : ['level', 'side', 'block', 'zone'];
     const callsForIt = (other: Clue) =>
       other !== clue &&
-      (other.tagged || ['level', 'side', 'block', 'zone'].includes(other.field)) &&
+      (other.tagged || callers.includes(other.field)) &&
       (other.force === 'firm' || !clue.tagged) &&
       other.meanings.every((group) => narrowAll(venue, strict, group).length === 0) &&
       narrowAll(venue, wide, other.meanings[0]).length > 0;
@@ -76,11 +88,6 @@ export function loosen(venue: Venue, clues: Clue[]): Clue[] {
 }
 
 const blockCountOf = (candidates: Candidate[]) => sumBy(candidates, ({ blocks }) => blocks.length);
-
-function sharesBlock(some: Candidate[], others: Candidate[]): boolean {
-  const blocks = new Set(some.flatMap((candidate) => candidate.blocks));
-  return others.some((other) => other.blocks.some((block) => blocks.has(block)));
-}
 
 /** The candidates that a hint leaves, or null if none. One that it does not narrow keeps its shorter query. */
 function hinted(venue: Venue, candidates: Candidate[], hint: Clue): Candidate[] | null {
@@ -96,6 +103,16 @@ function hinted(venue: Venue, candidates: Candidate[], hint: Clue): Candidate[] 
   return null;
 }
 
+/**
+ * A query cannot ask for two zones at once, so it keeps one, on the levels and sides where they overlap.
+ * Hints that point to different places leave both to choose from.
+ */
+function reconciled(venue: Venue, candidates: Candidate[], others: Candidate[]): Candidate[] {
+  const blocks = new Set(others.flatMap((other) => other.blocks));
+  const shared = candidates.flatMap((candidate) => candidate.blocks).filter((block) => blocks.has(block));
+  return shared.length > 0 ? narrowAll(venue, candidates, [standsOf(shared)]) : [...candidates, ...others];
+}
+
 /** Narrows by each hint that agrees with the address, the most telling first, and lists those that do not. */
 export function applyHints(venue: Venue, addressed: Candidate[], hints: Clue[]) {
   const tried = hints.map((hint) => ({ hint, left: hinted(venue, addressed, hint) }));
@@ -107,9 +124,9 @@ export function applyHints(venue: Venue, addressed: Candidate[], hints: Clue[]) 
   )) {
     if (!left) continue;
     const together = candidates === addressed ? left : hinted(venue, candidates, hint);
-    // Two hints that point to different places leave both to choose from.
-    const isApart = !together && hint.field !== 'row' && !sharesBlock(candidates, left);
-    candidates = isApart ? [...candidates, ...left] : (together ?? candidates);
+    candidates =
+      together ??
+      (hint.field === 'row' || hint.force === 'implied' ? candidates : reconciled(venue, candidates, left));
   }
   const setAside = tried.filter(({ hint, left }) => !left && hint.force === 'hint').map(({ hint }) => hint);
   return { candidates, setAside };

@@ -7,9 +7,9 @@ import type { Candidate } from './narrow';
 import type { Found } from './types';
 
 const PARTS_OF_ADDRESS = [
-  { key: 'levels', of: (run: SeatRun) => run.block.floor },
-  { key: 'sides', of: (run: SeatRun) => run.block.side },
-  { key: 'blocks', of: (run: SeatRun) => run.blockLabel },
+  { key: 'levels', part: 'floor' },
+  { key: 'sides', part: 'side' },
+  { key: 'blocks', part: 'label' },
 ] as const;
 
 /** Whether what the text gives of an address occurs in more than one of these parts. */
@@ -35,14 +35,14 @@ function separatePlacesOf(seats: SeatSet): SeatSet[] {
   const { query } = seats;
   const isNumbered = query.numbers || query.spots;
   if (seats.blocks.length === 1 || !(query.blocks || query.rows || isNumbered)) return [seats];
-  for (const { key, of } of PARTS_OF_ADDRESS) {
+  for (const { key, part } of PARTS_OF_ADDRESS) {
     if (key === 'blocks' && (query.blocks || !isNumbered)) break;
+    if (seats.blocks.every((block) => block[part] === seats.blocks[0][part])) continue;
     const parts = new Map<string | null, SeatRun[]>();
-    for (const run of seats.runs) {
-      const part = parts.get(of(run));
-      if (part) part.push(run);
-      else parts.set(of(run), [run]);
-    }
+    seats.runs.forEach((run) => {
+      const value = part === 'label' ? run.blockLabel : run.block[part];
+      if (!parts.get(value)?.push(run)) parts.set(value, [run]);
+    });
     if (parts.size === 1 || !repeatsAddress(seats, [...parts.values()])) continue;
     // Where only some seats have a block on their tickets, text with no block means the others.
     const values = key === 'blocks' && parts.has('') ? [''] : [...parts.keys()];
@@ -54,16 +54,17 @@ function separatePlacesOf(seats: SeatSet): SeatSet[] {
 }
 
 /** Each level's seats, from the first of the layouts that has any. */
-function acrossLayouts(venue: Venue, { query, blocks }: Candidate, layouts: Layout[]): Found[] {
+export function acrossLayouts(venue: Venue, { query, blocks }: Candidate, preferred?: Layout): Found[] {
   const found: Found[] = [];
   let unplaced = blocks;
-  for (const layout of layouts) {
+  for (const layout of preferred ? [preferred, ...venue.layouts] : venue.layouts) {
+    if (unplaced.length === 0) break;
     const levels = [...new Set(unplaced.filter(existsIn(layout.id)).map((block) => block.floor))];
     if (levels.length === 0) continue;
     unplaced = unplaced.filter((block) => !levels.includes(block.floor));
     const isAll = found.length === 0 && unplaced.length === 0;
     const seats = selectSeats(openHouse(venue, layout), isAll ? query : { ...query, levels });
-    if (seats) found.push(...separatePlacesOf(seats).map((place) => ({ layout, seats: place })));
+    if (seats) found.push({ layout, seats });
   }
   return found;
 }
@@ -79,12 +80,11 @@ function contains(outer: SeatSet, inner: SeatSet): boolean {
 
 /** The separate places that the candidates come to, less any that lies within another. */
 export function placesFor(venue: Venue, candidates: Candidate[], preferred?: Layout): Found[] {
-  const layouts = preferred ? [preferred, ...venue.layouts] : venue.layouts;
   let places: Found[] = [];
   for (const candidate of candidates) {
-    const added = acrossLayouts(venue, candidate, layouts).filter(
-      ({ seats }) => !places.some((place) => contains(place.seats, seats)),
-    );
+    const added = acrossLayouts(venue, candidate, preferred)
+      .flatMap(({ layout, seats }) => separatePlacesOf(seats).map((place) => ({ layout, seats: place })))
+      .filter(({ seats }) => !places.some((place) => contains(place.seats, seats)));
     places = places.filter((place) => !added.some(({ seats }) => contains(seats, place.seats))).concat(added);
   }
   return places;

@@ -8,6 +8,7 @@ import { MAX_LISTINGS, MAX_PASTE_CHARS } from './limits';
 import { listingsOf, priceIn } from './listings';
 import { mentionsOf, type Mention } from './mentions';
 import { ERRORS, NOTES } from './messages';
+import { withoutProse } from './prose';
 import { refusal, resolve } from './resolve';
 import { rewrite } from './rewrites';
 import { tokenise } from './tokenise';
@@ -16,6 +17,7 @@ import type { Listing, Reading } from './types';
 export { MAX_PASTE_CHARS };
 
 const refuseText = (message: Words) => refusal(EMPTY_FIELDS, 'text', message);
+const refusePaste = (message: Words): Listing[] => [{ reading: refuseText(message), priceYen: null }];
 
 function readListing(venue: Venue, mentions: Mention[], layout?: Layout): Reading {
   const clues = cluesOf(venue, mentions);
@@ -28,9 +30,12 @@ function readListing(venue: Venue, mentions: Mention[], layout?: Layout): Readin
 /** A ticket's stub repeats its seat. Two offers of one range at different prices are two listings. */
 function repeats(earlier: Listing, { reading, priceYen }: Listing): boolean {
   if (priceYen !== null && earlier.priceYen !== null && priceYen !== earlier.priceYen) return false;
-  if (reading.status !== 'found' || earlier.reading.status !== 'found') return false;
-  const [a, b] = [earlier.reading.seats, reading.seats];
-  return a.count === b.count && a.blocks[0] === b.blocks[0] && keyOf(a) === keyOf(b);
+  if (reading.status === 'error' || earlier.reading.status !== 'found') return false;
+  const known = earlier.reading.seats;
+  return (reading.status === 'found' ? [reading] : reading.choices).some(
+    ({ seats }) =>
+      seats.count === known.count && seats.blocks[0] === known.blocks[0] && keyOf(seats) === keyOf(known),
+  );
 }
 
 /** Every ticket or listing in a paste, in order; never none. Seats are found in `layout` if it has them. */
@@ -38,24 +43,26 @@ export function readPaste(venue: Venue, text: string, layout?: Layout): Listing[
   // NFKC can make one character many, so the limit holds after folding too.
   const folded = text.length > MAX_PASTE_CHARS ? null : fold(text);
   if (folded === null || folded.length > 2 * MAX_PASTE_CHARS) {
-    return [{ reading: refuseText(ERRORS.tooLong), priceYen: null }];
+    return refusePaste(ERRORS.tooLong);
   }
-  if (folded.trim() === '') return [{ reading: refuseText(ERRORS.empty), priceYen: null }];
+  if (folded.trim() === '') return refusePaste(ERRORS.empty);
 
+  const lexicon = lexiconOf(venue);
+  const { tokens, isWhole } = tokenise(lexicon, rewrite(folded));
   const listings: Listing[] = [];
   let count = 0;
-  for (const mentions of listingsOf(mentionsOf(tokenise(lexiconOf(venue), rewrite(folded))))) {
+  for (const mentions of listingsOf(withoutProse(mentionsOf(lexicon, tokens), tokens))) {
     if (++count > MAX_LISTINGS) {
       const { reading } = listings[0];
       if (reading.status === 'found') reading.notes.push(NOTES.moreListings);
-      break;
+      return listings;
     }
     const listing = { reading: readListing(venue, mentions, layout), priceYen: priceIn(mentions) };
     const earlier = listings.find((other) => repeats(other, listing));
     if (earlier) earlier.priceYen ??= listing.priceYen;
     else listings.push(listing);
   }
-  return listings;
+  return isWhole ? listings : refusePaste(ERRORS.tooMuch);
 }
 
 export const readSeat = (venue: Venue, text: string, layout?: Layout): Reading =>

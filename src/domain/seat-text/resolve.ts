@@ -106,6 +106,9 @@ function eitherWay(venue: Venue, deadEnd: DeadEnd, clues: Clue[], preferred?: La
   const pair = [rival, deadEnd.clue];
   const places = pair.flatMap((kept, index) => {
     const dropped = pair[1 - index];
+    // Without its block, a level or side alone is no seat worth offering.
+    if (dropped.field === 'block' && kept.field !== 'block' && !clues.some(({ field }) => field === 'number'))
+      return [];
     const opposes = (clue: Clue) =>
       clue.field === dropped.field &&
       clue.force === 'firm' &&

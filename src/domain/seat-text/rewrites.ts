@@ -50,6 +50,8 @@ const NOISE: RegExp[] = [
   // How far the seat is from an aisle, and how a party is spread over rows.
   pattern(`(?:通路|階段|端|[左右])[側席]{0,2}(?:から|より) ?${SMALL_RANGE}(?!\\d)(?: ?[番席]目?|[列段]目)?`),
   /(?<![A-Z\d])(?:[23][列段](?: ?[×X] ?\d|に[分別わ]|で前後)|(?:前後|縦)[23][列段]|\d[列段](?:前(?!後)|後ろ))/g,
+  // 1番 as "the most".
+  /1番(?<![\d~列段-] ?1番)(?=[端安見近奥右左]|人気|通路[側寄])/g,
   // Words that hold the name of a level or side.
   /(?:センター|メイン|バック)ステ(?:ージ)?|(?:アリーナ|ARENA) ?(?:ツアー|TOUR)|ライト(?:アップ|ニング)|(?:流通|合わ?せ)センター|中央[区線]|最前ブロック|ほぼ最[前後]列?/g,
 ];
@@ -63,6 +65,15 @@ function unmask(_: string, digits: string, masks: string): string {
 const RESPELLINGS: Rewrite[] = [
   // 指定席C3塁 is class C on the third-base side.
   [/(?<=[A-Z\d])(?=[13]塁)|(?<=[A-Z])(?=\d階)/g, ' '],
+  // 外野B20段 is class B, row 20.
+  [/(?<=(?:指定|[内外]野)席?[A-Z]{1,2})(?=\d\d?(?: ?[~-] ?\d\d?)? ?[列段])/g, ' '],
+  [/(?<![A-Z\d席定野ト])([A-Z]) (?=\d\d? ?ブロ)/g, '$1'],
+  // The 番 of 入口14番 is the gate's, and that of 11番通路側 is the seat's.
+  [/(?<![\d番前])(ゲート|入口|通路|扉):?(\d{1,3})番(?!目)/g, ' $2$1 '],
+  [/番(?=通路[側席横沿寄])/g, '番 '],
+  [/(\d)~([列段番])/g, '$1$2~'],
+  // A seat by the right-field pole need not be in right field.
+  [/(?:ポール(?!シート)|ベンチ(?!サイド))(?<=(?:塁側?|ライト|レフト)...)/g, '寄り'],
   // O for 0 and I for 1, in text read from a photograph.
   [
     /(?<![A-Z\d])(?:\d[\dOI]{1,2}(?= ?[列段番])|I[\dO]{1,2}(?= ?番))/g,
@@ -71,7 +82,7 @@ const RESPELLINGS: Rewrite[] = [
   // Masked digits: 5XX番, 2○列, and those that hide everything.
   [
     pattern(
-      `(?<!\\d)(\\d\\d?)(${MASK}(?:${MASK}|\\d)?(?= ?[列段番]|ブロ|ゲート|通路)|[X○◯〇●]{1,2}(?! ?\\d[枚名]|[A-Z\\d]))`,
+      `(?<!\\d)(\\d\\d?)(${MASK}(?:${MASK}|\\d)?(?= ?[列段番]|ブロ|ゲート|通路)|(?:[X○◯〇●]{1,2}|××|\\*\\*)(?! ?\\d[枚名]|[A-Z\\d]))`,
     ),
     unmask,
   ],

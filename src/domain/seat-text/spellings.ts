@@ -5,8 +5,12 @@ export const spellingKeyOf = (spelling: string) => fold(spelling).replace(/ /g, 
 
 const group = (spellings: string) => spellings.split('|').map(spellingKeyOf);
 
-export const FIRST_BASE = group('1塁側|1塁|1B|1st base|1st base side|first base|first-base|first-base side');
-export const THIRD_BASE = group('3塁側|3塁|3B|3rd base|3rd base side|third base|third-base|third-base side');
+export const FIRST_BASE = group(
+  '1塁側|1塁|1B|1B side|1st base|1st base side|first base|first-base|first-base side|first base side',
+);
+export const THIRD_BASE = group(
+  '3塁側|3塁|3B|3B side|3rd base|3rd base side|third base|third-base|third-base side|third base side',
+);
 export const RIGHT_FIELD = group('ライト|ライト側|右翼|right field|right-field');
 export const LEFT_FIELD = group('レフト|レフト側|左翼|left field|left-field');
 export const INFIELD = group('内野|内野席|infield');

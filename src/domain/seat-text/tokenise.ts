@@ -1,17 +1,21 @@
 import type { Sense } from './keywords';
 import type { Branch, Lexicon } from './lexicon';
+import { MAX_TOKENS } from './limits';
 
 export interface Token {
   sense: Sense;
   text: string;
   /** No space parts it from the token before. */
   glued: boolean;
+  line: number;
 }
 
 const VALUE: Sense = { kind: 'value' };
 const PRICE: Sense = { kind: 'price' };
 const TEXT: Sense = { kind: 'text' };
 const MARK: Sense = { kind: 'mark' };
+
+const COUNTED: Sense['kind'][] = ['value', 'price', 'unit', 'word', 'seatless'];
 
 /** A price; a code such as 12, B31, A-3, 21R or 321A; or a run of letters. */
 const LATIN = /¥\d+|(?:[A-Z]{1,3}|[A-Z]-)?\d+(?:[A-Z](?![A-Z\d]))?|[A-Z]+/y;
@@ -93,8 +97,10 @@ function latinSenseOf(lexicon: Lexicon, latin: string, text: string, end: number
 }
 
 /** Cuts folded and rewritten text into tokens. */
-export function tokenise(lexicon: Lexicon, text: string): Token[] {
+export function tokenise(lexicon: Lexicon, text: string): { tokens: Token[]; isWhole: boolean } {
   const tokens: Token[] = [];
+  let line = 0;
+  let known = 0;
   for (let start = 0, end = 1; start < text.length; start = end++) {
     const character = text[start];
     if (character === ' ') continue;
@@ -107,7 +113,9 @@ export function tokenise(lexicon: Lexicon, text: string): Token[] {
     else sense = isKatakana(character) || isKanji(character) ? TEXT : MARK;
 
     const repeats = (sense === TEXT || sense === MARK) && tokens[tokens.length - 1]?.sense === sense;
-    if (!repeats) tokens.push({ sense, text: text.slice(start, end), glued });
+    if (!repeats) tokens.push({ sense, text: text.slice(start, end), glued, line });
+    if (character === '\n') line++;
+    if (COUNTED.includes(sense.kind) && ++known > MAX_TOKENS) return { tokens, isWhole: false };
   }
-  return tokens;
+  return { tokens, isWhole: true };
 }

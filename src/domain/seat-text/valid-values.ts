@@ -1,6 +1,6 @@
 import { firstBy } from 'remeda';
 import { extentOf, type Ranges } from '../seats/address';
-import { codeRangesOf, codesOf } from '../seats/codes';
+import { codeRangesOf } from '../seats/codes';
 import { writeRanges } from '../seats/label';
 import type { SeatRun, Span } from '../seats/types';
 import type { Venue, Words } from '../venue/model';
@@ -11,7 +11,7 @@ const RANGES_SHOWN = 3;
 export const gapTo = ([min, max]: Span, value: number) => Math.max(min - value, value - max, 0);
 
 export const rowRangesOf = (venue: Venue, runs: SeatRun[]): Ranges =>
-  codeRangesOf(codesOf(venue).rows, extentOf(runs).rows);
+  codeRangesOf(venue, 'rows', extentOf(runs).rows);
 
 export const numberRangesOf = (runs: SeatRun[]) =>
   joinSpans(runs.map(({ number, count }) => [number, number + count - 1]));

@@ -1,9 +1,10 @@
-import { unique } from 'remeda';
+import { groupBy, unique } from 'remeda';
+import { cached } from '../seats/cached';
 import { codeOf, codesOf, compareCodes, type Code, type CodeField } from '../seats/codes';
 import { writeRanges } from '../seats/label';
 import type { SeatQuery, Span } from '../seats/types';
 import type { Venue } from '../venue/model';
-import { joinSpans, type Clue } from './clue';
+import { joinSpans, standsOf, type Clue } from './clue';
 import type { Shape } from './keywords';
 import type { Values } from './mentions';
 
@@ -14,8 +15,9 @@ const ABOUT = 3;
 /** Above every row and seat number. */
 const OPEN_END = 9999;
 
+/** 400番台 can be ten seats or a hundred. The wide reading is safe, since a block then cuts it. */
 const decadeEndOf = (value: number) =>
-  value < 2 ? 9 : value % 100 === 0 ? value + 99 : value % 10 === 0 ? value + 9 : value;
+  value > 0 && value % 100 === 0 ? value + 99 : value - (value % 10) + 9;
 
 function halfOf([min, last]: Span, half: 0 | 1): Span {
   const max = min === last ? decadeEndOf(last) : last;
@@ -25,7 +27,7 @@ function halfOf([min, last]: Span, half: 0 | 1): Span {
 
 /** A bound says nothing more about a range that has both its ends: 10~15列まで. */
 const SHAPES: Record<Shape, (span: Span) => Span> = {
-  decade: ([min, max]) => [min, decadeEndOf(max)],
+  decade: ([min, max]) => [min, min === max || max % 10 === 0 ? decadeEndOf(max) : max],
   upTo: ([min, max]) => [min === max ? Math.min(1, min) : min, max],
   onward: ([min, max]) => [min, min === max ? OPEN_END : max],
   about: ([min, max]) => (min === max ? [Math.max(1, min - ABOUT), max + ABOUT] : [min, max]),
@@ -66,10 +68,16 @@ function isWithin(code: Code, [first, last]: CodeRange): boolean {
   );
 }
 
-function labelsIn(venue: Venue, field: CodeField, ranges: CodeRange[], seenAs = (code: Code) => code) {
-  return codesOf(venue)
-    [field].filter((code) => ranges.some((range) => isWithin(seenAs(code), range)))
-    .map(({ label }) => label);
+const keyOf = ({ prefix, number, suffix }: Code): string => `${prefix}/${number}/${suffix}`;
+const byKey = cached((codes: Code[]) => groupBy(codes, keyOf));
+
+function labelsIn(venue: Venue, field: CodeField, ranges: CodeRange[], seenAs?: (code: Code) => Code) {
+  const codes = codesOf(venue)[field];
+  const isOne = !seenAs && ranges.length === 1 && ranges[0][0].label === ranges[0][1].label;
+  const found = isOne
+    ? (byKey(codes)[keyOf(ranges[0][0])] ?? [])
+    : codes.filter((code) => ranges.some((range) => isWithin(seenAs?.(code) ?? code, range)));
+  return found.map(({ label }) => label);
 }
 
 const mapRanges = (ranges: CodeRange[], change: (code: Code) => Code) =>
@@ -107,7 +115,7 @@ function rowMeanings(venue: Venue, ranges: CodeRange[]): SeatQuery[][] {
   }
   if (!prefix || number === null) return [exact];
   if (codesOf(venue).rows.some((row) => row.prefix === prefix && row.number !== null)) return [exact];
-  // The letter is a block's, or else belongs to a seat class: 内野指定B44列.
+  // The letter is a block's; or, where blocks have no such name, something that cannot be placed.
   const asBlock = blockAndRow(venue, ranges);
   return [asBlock.length > 0 ? asBlock : [{ rows: labelsIn(venue, 'rows', mapRanges(ranges, digitsOf)) }]];
 }
@@ -129,12 +137,8 @@ function numberMeanings(venue: Venue, ranges: CodeRange[]): SeatQuery[][] {
 function wayMeanings(venue: Venue, field: 'gates' | 'aisles', ranges: CodeRange[]): SeatQuery[][] {
   const labels = labelsIn(venue, field, ranges);
   const served = venue.blocks.filter((block) => block[field].some((label) => labels.includes(label)));
-  const levels = unique(served.map((block) => block.floor));
-  return [
-    [{ [field]: labels }],
-    [{ levels, sides: unique(served.map((block) => block.side)) }],
-    [{ levels }],
-  ];
+  const stands = standsOf(served);
+  return [[{ [field]: labels }], [stands], [{ levels: stands.levels }]];
 }
 
 const canMatch = (query: SeatQuery) => Object.values(query).every((values) => values.length > 0);

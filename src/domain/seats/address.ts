@@ -1,7 +1,8 @@
+import { unique } from 'remeda';
 import { sameSpellingsOf, spellingKeyOf } from '../seat-text/spellings';
-import type { Side, Term, Venue } from '../venue/model';
+import type { Language, Side, Term, Venue } from '../venue/model';
 import { cached } from './cached';
-import { codeRangesOf, codesOf, type CodeField } from './codes';
+import { codeRangesOf, type CodeField } from './codes';
 import { blocksWithSeats } from './select';
 import type { SeatQuery, SeatRun, SeatSet, Span } from './types';
 
@@ -20,18 +21,18 @@ export interface Address {
 }
 
 /** The printed blocks, rows and numbers that occur in some runs. */
-export function extentOf(runs: SeatRun[]): { blocks: string[]; rows: string[]; numbers: Span } {
+export const extentOf = cached((runs: SeatRun[]) => {
   const blocks = new Set<string>();
   const rows = new Set<string>();
-  const numbers: Span = [runs[0].number, runs[0].number];
-  for (const { blockLabel, row, number, count } of runs) {
+  const numbers: Span = [Infinity, -Infinity];
+  runs.forEach(({ blockLabel, row, number, count }) => {
     blocks.add(blockLabel);
     rows.add(row);
     if (number < numbers[0]) numbers[0] = number;
     if (number + count - 1 > numbers[1]) numbers[1] = number + count - 1;
-  }
+  });
   return { blocks: [...blocks], rows: [...rows], numbers };
-}
+});
 
 const clip = (spans: Span[], [min, max]: Span) =>
   spans
@@ -40,30 +41,36 @@ const clip = (spans: Span[], [min, max]: Span) =>
 
 /** For each level and side, the ids of all the terms that its printed name can mean. */
 const namesakesIn = cached(({ levels, sides }: Venue) => {
-  const namesakes = new Map<Term, string[]>();
+  const namesakes = new Map<Term, Record<Language, string[]>>();
   for (const terms of [levels, sides]) {
     const spellings = terms.map(
       ({ ja, en, aliases }) => new Set([ja, en, ...aliases].flatMap(sameSpellingsOf)),
     );
-    for (const term of terms) {
-      const names = [term.ja, term.en].map(spellingKeyOf);
-      const sharers = terms.filter((_, index) => names.some((name) => spellings[index].has(name)));
-      namesakes.set(
-        term,
-        sharers.map(({ id }) => id),
-      );
-    }
+    const idsOf = (name: string) =>
+      terms.filter((_, index) => spellings[index].has(spellingKeyOf(name))).map(({ id }) => id);
+    for (const term of terms) namesakes.set(term, { ja: idsOf(term.ja), en: idsOf(term.en) });
   }
   return namesakes;
 });
 
+/** The terms that need printing: those that another's name does not already take in. */
+export const distinctTermsOf = (venue: Venue, terms: Term[], language: Language) =>
+  terms.filter(
+    (term, index) =>
+      !terms.slice(0, index).some((other) => namesakesIn(venue).get(other)![language].includes(term.id)),
+  );
+
 /** Whether the names of these levels and sides take in other seats too, as 1階 may take in the outfield. */
 function namesMore(venue: Venue, query: SeatQuery, levels: Term[], sides: Term[]): boolean {
   const [wideLevels, wideSides] = [levels, sides].map((terms) =>
-    terms.flatMap((term) => namesakesIn(venue).get(term)!),
+    unique(terms.flatMap((term) => Object.values(namesakesIn(venue).get(term)!).flat())),
   );
   if (wideLevels.length + wideSides.length === levels.length + sides.length) return false;
-  const wide = { ...query, levels: wideLevels, sides: sides.length > 0 ? wideSides : undefined };
+  const wide = {
+    ...query,
+    levels: levels.length > 0 ? wideLevels : undefined,
+    sides: sides.length > 0 ? wideSides : undefined,
+  };
   const isAmong = (terms: Term[], id: string | null) =>
     terms.length === 0 || terms.some((term) => term.id === id);
   return blocksWithSeats(venue, venue.blocks, wide).some(
@@ -75,14 +82,19 @@ export function addressOf(venue: Venue, { query, runs, blocks, count }: SeatSet)
   const extent = extentOf(runs);
   const rangesOf = (field: CodeField, labels: string[] = []): Ranges =>
     labels.length > 1
-      ? codeRangesOf(codesOf(venue)[field], labels, query[field])
+      ? codeRangesOf(venue, field, labels, query[field])
       : labels.filter(Boolean).map((label) => [label, label]);
 
   const knowsRows = query.spots || blocks.every((block) => block.knownTo !== 'block');
   const knowsNumbers = blocks.every((block) => block.knownTo === 'seat');
   const hasSides = blocks.every((block) => block.side !== null);
-  const levels = venue.levels.filter(({ id }) => blocks.some((block) => block.floor === id));
-  const sides = hasSides ? venue.sides.filter(({ id }) => blocks.some((block) => block.side === id)) : [];
+  // Several levels or sides are worth naming only if they were asked for.
+  const named = <Kind extends Term>(terms: Kind[], key: 'floor' | 'side', isAsked: boolean) => {
+    const present = terms.filter(({ id }) => blocks.some((block) => block[key] === id));
+    return present.length === 1 || isAsked ? present : [];
+  };
+  const levels = named(venue.levels, 'floor', query.levels !== undefined);
+  const sides = hasSides ? named(venue.sides, 'side', query.sides !== undefined) : [];
   // Words alone cannot say "on neither side", or "on this level and not its namesake".
   const needsMore =
     count > 1 &&
@@ -90,7 +102,8 @@ export function addressOf(venue: Venue, { query, runs, blocks, count }: SeatSet)
     ((query.sides && !hasSides && !blocks[0].floorPlace) || namesMore(venue, query, levels, sides));
   const isLabelled = !extent.blocks.includes('');
   const namesBlocks = query.blocks || extent.blocks.length === 1 || (needsMore && isLabelled);
-  const namesRows = query.rows || extent.rows.length === 1;
+  const namesRows =
+    query.rows || (extent.rows.length === 1 && (count === 1 || (levels.length === 1 && sides.length === 1)));
   const numbers =
     count === 1 || (needsMore && !isLabelled && !query.numbers)
       ? [extent.numbers]

@@ -49,18 +49,37 @@ const inOneSeries = (a: Code, b: Code) =>
     ? isLetters(a) && isLetters(b) && a.prefix.length === b.prefix.length
     : a.prefix === b.prefix;
 
+const ordinalOf = ({ number, prefix }: Code) => number ?? prefix.charCodeAt(prefix.length - 1);
+
+/** How many steps apart two codes are; Infinity where they are not of one series. */
+export const stepsBetween = (a: Code, b: Code) =>
+  inOneSeries(a, b) ? Math.abs(ordinalOf(a) - ordinalOf(b)) : Infinity;
+
 /**
  * The fewest ranges that cover the `wanted` labels. A range may pass over labels that are `harmless`, and
- * over no other label of `all`.
+ * over no other of the venue's. Rows also break where a letter or number is skipped.
  */
-export function codeRangesOf(all: Code[], wanted: string[], harmless: string[] = []): [string, string][] {
+export function codeRangesOf(
+  venue: Venue,
+  field: CodeField,
+  wanted: string[],
+  harmless: string[] = [],
+): [string, string][] {
+  const all = codesOf(venue)[field];
+  const [wantedLabels, harmlessLabels] = [new Set(wanted), new Set(harmless)];
+  // The floor's A5 and the stand's A05 are one code to the reader.
+  const isTwinOfWanted = (code: Code, other?: Code) =>
+    other && wantedLabels.has(other.label) && compareCodes(code, other) === 0;
   const ranges: [Code, Code][] = [];
   let open: [Code, Code] | null = null;
-  for (const code of all) {
-    if (!wanted.includes(code.label)) {
-      if (!harmless.includes(code.label)) open = null;
-    } else if (open && inOneSeries(open[0], code)) open[1] = code;
-    else ranges.push((open = [code, code]));
-  }
+  all.forEach((code, index) => {
+    if (wantedLabels.has(code.label)) {
+      const steps = open ? stepsBetween(open[1], code) : Infinity;
+      if (open && steps < (field === 'rows' ? 2 : Infinity)) open[1] = code;
+      else ranges.push((open = [code, code]));
+    } else if (open && !harmlessLabels.has(code.label)) {
+      if (!isTwinOfWanted(code, all[index - 1]) && !isTwinOfWanted(code, all[index + 1])) open = null;
+    }
+  });
   return ranges.map(([first, last]) => [first.label, last.label]);
 }

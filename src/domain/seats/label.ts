@@ -1,5 +1,5 @@
 import type { Language, Term, Venue } from '../venue/model';
-import { addressOf, type Address, type Ranges } from './address';
+import { addressOf, distinctTermsOf, type Address, type Ranges } from './address';
 import { seatSetOf } from './select';
 import type { Seat, SeatSet } from './types';
 
@@ -47,8 +47,8 @@ function write(formats: string[], ranges: Ranges, language: Language): string {
 function areaParts(venue: Venue, seats: SeatSet, address: Address, language: Language): string[] {
   const wording = WORDING[language];
   const namesOf = (terms: Term[]) => terms.map((term) => term[language]).join(wording.and);
-  const level = namesOf(address.levels);
-  const side = namesOf(address.sides);
+  const level = namesOf(distinctTermsOf(venue, address.levels, language));
+  const side = namesOf(distinctTermsOf(venue, address.sides, language));
   const stand = [level, address.levels.length === 1 && level.includes(side) ? '' : side];
   const block = write([venue.ticket.blockFormat[language]], address.blocks, language);
   if (seats.count === 1 && address.numbers.length + address.spots.length > 0) return [...stand, block];

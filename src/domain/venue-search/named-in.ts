@@ -1,21 +1,17 @@
 import { sortBy, unique } from 'remeda';
+import { fold } from '../seat-text/fold';
 import { MAX_PASTE_CHARS } from '../seat-text/limits';
 import type { VenueSummary } from '../venue/model';
 import { namesOf, plainOf } from './names';
 
 /** Spaces are folded away, so short Latin nicknames turn up inside other words: SSA in "message". */
-const SHORT_LATIN = /^[a-z\d]{1,5}$/;
+const SHORT_LATIN = /^[A-Z\d]{1,5}$/;
 
 /** The venues that a paste names, in the order in which it names them. */
 export function venuesNamedIn(summaries: VenueSummary[], text: string): VenueSummary[] {
   if (text.length > MAX_PASTE_CHARS) return [];
   const plain = plainOf(text);
-  const latinWords = new Set(
-    text
-      .normalize('NFKC')
-      .toLowerCase()
-      .match(/[a-z]+/g),
-  );
+  const latinWords = new Set(fold(text).match(/[A-Z]+/g));
   const mentions = summaries.flatMap((venue) =>
     namesOf(venue)
       .plain.filter((name) => (SHORT_LATIN.test(name) ? latinWords.has(name) : plain.includes(name)))

@@ -1,0 +1,92 @@
+import { codesOf } from '../seats/codes';
+import type { SeatQuery } from '../seats/types';
+import type { Venue } from '../venue/model';
+import { constrains, type Clue } from './clue';
+import type { Values, ValuesMention } from './mentions';
+import { clueOf } from './values';
+
+/** A block, an entrance such as W25, or a lettered row. */
+function codeClue(venue: Venue, values: Values, lacksRow: boolean, leadsRow: boolean): Clue | null {
+  const [first] = values.ranges[0];
+  const block = clueOf(venue, values, 'block');
+  if (/^[A-Z]+$/.test(first)) {
+    const row = clueOf(venue, values, 'row');
+    if (!lacksRow || row.meanings.length === 0) return block.meanings.length > 0 ? block : null;
+    const isBlock = codesOf(venue).blocks.some(({ label }) => label === first);
+    if (isBlock) return { ...block, meanings: [[...block.meanings[0], ...row.meanings[0]]] };
+    return { ...row, meanings: [...row.meanings, ...block.meanings] };
+  }
+  const gate = /^[A-Z]/.test(first) ? clueOf(venue, values, 'gate') : null;
+  if (gate && constrains(gate, 'gates')) {
+    if (block.meanings.length === 0) return gate;
+    return { ...block, meanings: [[...block.meanings[0], ...gate.meanings[0]], gate.meanings[1]] };
+  }
+  // Straight before a row it is meant as a block even if there is none such, and the user must hear that.
+  const looksLikeBlock = leadsRow && /^[A-Z]-?\d\d?$/.test(first) && codesOf(venue).blocks.length > 0;
+  return block.meanings.length > 0 || looksLikeBlock ? block : null;
+}
+
+/** 12-34 may be seats, rows, or a row and a seat. The venue's seats usually allow only one of them. */
+function rangeClue(venue: Venue, values: Values, lacksRow: boolean): Clue {
+  const numbers = clueOf(venue, values, 'number');
+  if (!lacksRow) return numbers;
+  const [row, number] = values.ranges[0].map((value): Values => ({ ...values, ranges: [[value, value]] }));
+  const [rows = [], oneRow = [], lastRow] = [values, row, number].map(
+    (some) => clueOf(venue, some, 'row').meanings[0],
+  );
+  const seat = oneRow.map((query): SeatQuery => ({
+    ...query,
+    ...clueOf(venue, number, 'number').meanings[0]?.[0],
+  }));
+  return {
+    ...numbers,
+    meanings: [[...numbers.meanings.flat(), ...(lastRow ? rows : []), ...seat]].filter(
+      (group) => group.length > 0,
+    ),
+  };
+}
+
+/** Values with no unit fill what the address still lacks, in the order block, row, number. */
+export function bareClues(venue: Venue, all: ValuesMention[]): Clue[] {
+  const has = (quantity: Values['quantity']) => all.some((values) => values.quantity === quantity);
+  const leads = (values: ValuesMention, quantity: Values['quantity']) => {
+    const next = all[all.indexOf(values) + 1];
+    return next?.adjoins === true && next.quantity === quantity;
+  };
+  const isByRow = ({ line }: ValuesMention) =>
+    all.some((row) => row.quantity === 'row' && (row.line === line || row.line === line + 1));
+  const bare = all.filter(
+    (values) => values.quantity === null && (!has('row') || !has('number') || isByRow(values)),
+  );
+
+  const clues: Clue[] = [];
+  let rest = bare;
+  for (const [index, values] of has('block') ? [] : bare.entries()) {
+    const clue = codeClue(venue, values, !has('row') && bare.length - index < 3, leads(values, 'row'));
+    if (!clue) continue;
+    clues.push(clue);
+    rest = bare.slice(index + 1);
+    break;
+  }
+
+  const digits = rest.filter(({ ranges }) => /^\d+$/.test(ranges[0][0]));
+  const [first, second] = digits;
+  const lacksRow = !has('row') && clues[0]?.field !== 'row';
+  if (!first) return clues;
+  if (has('number')) {
+    const row = lacksRow && digits.find((values) => leads(values, 'number'));
+    return row ? [...clues, clueOf(venue, row, 'row')] : clues;
+  }
+  if (digits.length === 2 && lacksRow)
+    return [...clues, clueOf(venue, first, 'row'), clueOf(venue, second, 'number')];
+  if (!second && first.ranges[0][0] !== first.ranges[0][1])
+    return [...clues, rangeClue(venue, first, lacksRow)];
+  const followsBlock =
+    first.adjoins && (clues.length > 0 || all[all.indexOf(first) - 1]?.quantity === 'block');
+  if (!second && followsBlock) return [...clues, clueOf(venue, first, 'number')];
+  // It means nothing, so the user is told that it was left out.
+  return [
+    ...clues,
+    { field: 'zone', text: digits.map(({ ranges }) => ranges[0][0]).join(' '), force: 'hint', meanings: [] },
+  ];
+}

@@ -1,0 +1,50 @@
+import { isAddress, topicOf } from './listings';
+import type { Mention } from './mentions';
+import type { Token } from './tokenise';
+
+/** A line with this many unknown words is a sentence, and not a field of a ticket. */
+const SENTENCE_WORDS = 3;
+
+function linesOf(tokens: Token[]) {
+  const words: number[] = [];
+  const notices = new Set<number>();
+  for (const { sense, line } of tokens) {
+    if (sense.kind === 'text') words[line] = (words[line] ?? 0) + 1;
+    else if (sense.kind === 'notice') notices.add(line);
+  }
+  return { notices, isProse: (line: number) => notices.has(line) || words[line] >= SENTENCE_WORDS };
+}
+
+/**
+ * Drops what a mail says round its seat, such as アリーナ席のお客様は25ゲートへ. A notice to all customers
+ * counts only if it gives a row and number. Another sentence may still supply a level or side that is missing.
+ */
+export function withoutProse(mentions: Mention[], tokens: Token[]): Mention[] {
+  if (mentions[0]?.line === mentions[mentions.length - 1]?.line) return mentions;
+  const { notices, isProse } = linesOf(tokens);
+  const linesWith = (test: (mention: Mention) => boolean) =>
+    new Set(mentions.filter(test).map(({ line }) => line));
+  const [rows, numbers] = ['row', 'number'].map((topic) =>
+    linesWith((mention) => topicOf(mention) === topic),
+  );
+  const seatLines = linesWith(
+    (mention) =>
+      isAddress(mention) &&
+      (!notices.has(mention.line) ||
+        mention.bracket > 0 ||
+        (rows.has(mention.line) && numbers.has(mention.line))),
+  );
+  if (seatLines.size === 0) return mentions;
+
+  const isOfSeat = ({ line }: Mention) => seatLines.has(line) || !isProse(line);
+  const told = new Set(mentions.filter(isOfSeat).map(topicOf));
+  const missing = ['level', 'side'].filter((topic) => !told.has(topic));
+  const priced = linesWith((mention) => topicOf(mention) === 'asking');
+  return mentions.filter(
+    (mention) =>
+      isOfSeat(mention) ||
+      mention.kind === 'price' ||
+      (priced.has(mention.line) && rows.has(mention.line)) ||
+      (!notices.has(mention.line) && missing.includes(topicOf(mention))),
+  );
+}

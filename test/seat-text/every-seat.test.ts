@@ -1,0 +1,23 @@
+import { buildSync } from 'esbuild';
+import { once } from 'node:events';
+import { Worker } from 'node:worker_threads';
+import { venueIds } from '../../tools/compiled-venues';
+
+const TIMEOUT_MS = 600_000;
+
+// Bundled, and in threads: through Babel and inside Jest's sandbox the same work takes four times as long.
+const [worker] = buildSync({
+  entryPoints: ['test/seat-text/every-seat-worker.ts'],
+  bundle: true,
+  platform: 'node',
+  write: false,
+}).outputFiles;
+
+it.concurrent.each(venueIds())(
+  'every label at %s reads back to its own seat, in every layout',
+  async (id) => {
+    const [misread] = await once(new Worker(worker.text, { eval: true, workerData: id }), 'message');
+    expect(misread).toEqual([]);
+  },
+  TIMEOUT_MS,
+);
