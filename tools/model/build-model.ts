@@ -1,7 +1,7 @@
 import { isOnFloor, type House } from '@/domain/venue/house';
 import { addDeckBack } from './deck-backs';
 import { addDeckEdges } from './deck-edges';
-import { addTreads } from './decks';
+import { addDeckTop } from './decks';
 import { glbOf } from './glb';
 import { addGround } from './ground';
 import { Parts } from './parts';
@@ -13,16 +13,16 @@ import { surroundingsOf } from './surroundings';
 /** A layout's GLB, from the same blocks and prisms that the sightlines test. */
 export function buildModel(house: House): Promise<Uint8Array> {
   const parts = new Parts(house);
-  const site = { house, parts, layersAt: surroundingsOf(house) };
+  const works = { house, parts, layersAt: surroundingsOf(house) };
   for (const block of house.blocks) {
     if (isOnFloor(block)) continue;
-    addTreads(parts, block);
-    addDeckEdges(site, block);
-    addDeckBack(site, block);
+    addDeckTop(parts, block);
+    addDeckEdges(works, block);
+    addDeckBack(works, block);
   }
   addSolids(parts, house);
   addRoof(parts, house);
-  addShell(parts.of('shell'), house);
-  addGround(parts.of('floor'), house);
+  addShell(works);
+  addGround(works);
   return glbOf(parts);
 }

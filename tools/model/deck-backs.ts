@@ -2,12 +2,11 @@ import { contains } from '@/domain/geometry/polygon';
 import { between, distance, forwardOf, type Vec2 } from '@/domain/geometry/vector';
 import { deckPrismOf, rowFloorY } from '@/domain/venue/block';
 import type { Block } from '@/domain/venue/model';
-import { CONCRETE } from '@/scene/venue/aisles';
+import { CONCRETE } from '@/scene/venue/flights';
 import { deckFrameOf } from '@/scene/venue/deck-frame';
-import { at, rgbOf, upright, type Paint } from '@/scene/venue/shapes';
-import type { Site } from './deck-edges';
+import { at, rgbOf, tinted, upright, type Paint } from '@/scene/venue/shapes';
 import { addDoorway, addRail } from './fittings';
-import type { Layer } from './surroundings';
+import type { Layer, Works } from './surroundings';
 
 const WIDEST_WALKWAY_M = 7;
 const LOOK_BACK_M = 30;
@@ -25,7 +24,7 @@ function backOf(block: Block, byM = 0): [Vec2, Vec2] {
 }
 
 /** How far behind a deck the next floor begins from which people look over this one; null where there is none. */
-function gapBehind({ house, layersAt }: Site, block: Block, y: number): number | null {
+function gapBehind({ house, layersAt }: Works, block: Block, y: number): number | null {
   const [near, far] = [0, 1].map((byM) => between(...backOf(block, byM)));
   for (let byM = 0.1; byM < LOOK_BACK_M; byM += STRIDE_M) {
     const point = between(near, far, byM);
@@ -41,14 +40,14 @@ function gapBehind({ house, layersAt }: Site, block: Block, y: number): number |
  * Closes a deck's back with a walkway to the next stand, a concourse under the tier above, or a low wall.
  * None of these stands where it could hide anything from another seat.
  */
-export function addDeckBack(site: Site, block: Block): void {
-  const { house, parts, layersAt } = site;
+export function addDeckBack(works: Works, block: Block): void {
+  const { house, parts, layersAt } = works;
   const { wallColour, roof, wallTopY } = house.venue.building;
   const wall = { colour: rgbOf(wallColour), finish: 'panels', cellM: [2.4, 2.4] } satisfies Paint;
   const decoration = parts.of('decoration');
   const y = rowFloorY(block, block.rowCount - 1);
   const [left, right] = backOf(block);
-  const gapM = gapBehind(site, block, y);
+  const gapM = gapBehind(works, block, y);
   if (gapM !== null && gapM < STRIDE_M) return;
 
   parts.of('deck').quad(upright(left, right, deckPrismOf(block)[3][2], y), wall);
@@ -66,7 +65,10 @@ export function addDeckBack(site: Site, block: Block): void {
   if (ceilingY < y + HIGHEST_CEILING_M) {
     const lintelY = Math.min(ceilingY, y + CONCOURSE_M);
     decoration.quad(upright(left, right, y, lintelY), { ...wall, finish: 'concourse', cellM: [4.5, 9] });
-    decoration.quad(upright(left, right, lintelY, ceilingY + 0.2), wall);
+    decoration.quad(upright(left, right, lintelY, ceilingY + 0.2), {
+      ...wall,
+      colour: tinted(wall.colour, 0.7),
+    });
   } else if (roof && wallTopY > y + CONCOURSE_M) {
     decoration.quad(upright(left, right, y, y + 2.6), wall);
     const share = 1.7 / distance(left, right);

@@ -2,13 +2,14 @@ import { between, distance, forwardOf, move, onPlan, rightOf, type Vec2 } from '
 import { deckPrismOf, rowFloorY } from '@/domain/venue/block';
 import type { House } from '@/domain/venue/house';
 import type { Block } from '@/domain/venue/model';
-import { CONCRETE } from '@/scene/venue/aisles';
+import { CONCRETE } from '@/scene/venue/flights';
 import { deckFrameOf } from '@/scene/venue/deck-frame';
 import type { Rgb } from '@/scene/venue/moods';
 import {
   along,
   at,
   bottomOf,
+  DOWN,
   gridIndices,
   rgbOf,
   spanOf,
@@ -18,15 +19,8 @@ import {
 } from '@/scene/venue/shapes';
 import { range } from 'remeda';
 import { addDoorway, addRail } from './fittings';
-import type { Parts } from './parts';
-import type { Layer, LayersAt } from './surroundings';
-
-/** What building a stand needs to hand. */
-export interface Site {
-  house: House;
-  parts: Parts;
-  layersAt: LayersAt;
-}
+import { spellsOf } from './spells';
+import type { Layer, Works } from './surroundings';
 
 const SOFFIT: Rgb = [0.8, 0.8, 0.79];
 const DOWNLIGHT_SPACING_M = 3.6;
@@ -52,7 +46,7 @@ function frontPaintOf({ venue, solids }: House, isOnGround: boolean): Paint {
     : { colour: rgbOf(venue.building.wallColour), finish: 'panels', cellM: [2.4, 2.4] };
 }
 
-function addFront({ house, parts, layersAt }: Site, block: Block): void {
+function addFront({ house, parts, layersAt }: Works, block: Block): void {
   const [left, right] = block.deck.outline;
   const forward = forwardOf(block.facingDeg);
   const layersAhead = (byM: number) => layersAt(move(between(left, right), forward, byM));
@@ -61,9 +55,8 @@ function addFront({ house, parts, layersAt }: Site, block: Block): void {
   const face = upright(left, right, deckPrismOf(block)[0][2], block.originY);
   const dropM = block.originY - landingY;
   const isStep = landingY > 0 && dropM < SAFE_DROP_M;
-  parts
-    .of('deck')
-    .quad(face, isStep ? CONCRETE : frontPaintOf(house, isSolid && landingY === 0 && dropM < 7));
+  const paint = isStep ? CONCRETE : frontPaintOf(house, isSolid && landingY === 0 && dropM < 7);
+  parts.of('deck').quad(face, { ...paint, facing: at(forward, 0) });
   if (dropM < SAFE_DROP_M) return;
 
   const isGuarded = range(-2, 16).some((step) =>
@@ -80,7 +73,7 @@ function addFront({ house, parts, layersAt }: Site, block: Block): void {
   }
 }
 
-function addEnd({ parts, layersAt }: Site, block: Block, hand: -1 | 1): void {
+function addEnd({ parts, layersAt }: Works, block: Block, hand: -1 | 1): void {
   const frame = deckFrameOf(block);
   const edgeAt = hand === 1 ? frame.rightAt : frame.leftAt;
   const onEdge = (backM: number, rowIndex: number) =>
@@ -105,34 +98,22 @@ function addEnd({ parts, layersAt }: Site, block: Block, hand: -1 | 1): void {
   });
   if (beside.every(({ isJoined }) => isJoined)) return;
 
-  const [firstNook, lastNook] = [1, last].map((rows) => onEdge(rows * block.rowDepth, Math.max(0, rows - 1)));
-  const deck = parts.of('deck');
-  deck.face([footFront, topFront, ...(last > 0 ? [firstNook, lastNook] : []), topBack, footBack], CONCRETE);
-  const teeth = range(1, block.rowCount).flatMap((row) => [
-    onEdge(row * block.rowDepth, row - 1),
-    onEdge(row * block.rowDepth, row),
-  ]);
-  deck.mesh(
-    [...teeth, topBack],
-    range(0, last).flatMap((tooth) => [2 * tooth, 2 * tooth + 1, 2 * tooth + 2]),
-    CONCRETE,
-  );
+  const nooks = [0, last].map((row) => onEdge((row + 1) * block.rowDepth, row));
+  const facing = at(rightOf(block.facingDeg + (hand === 1 ? 0 : 180)), 0);
+  parts.of('deck').face([footFront, topFront, ...nooks, topBack, footBack], { ...CONCRETE, facing });
 
-  beside.forEach(({ isDrop }, start) => {
-    if (!isDrop || beside[start - 1]?.isDrop) return;
-    let end = start;
-    while (beside[end + 1]?.isDrop) end++;
+  for (const [from, to] of spellsOf(beside.map(({ isDrop }) => isDrop))) {
     addRail(
       parts.of('decoration'),
-      onEdge(start * block.rowDepth, start),
-      onEdge((end + 1) * block.rowDepth, end),
+      onEdge(from * block.rowDepth, from),
+      onEdge((to + 1) * block.rowDepth, to),
       0.95,
     );
-  });
+  }
 }
 
 /** In strips from front to back, so that the shade can deepen along it. */
-function addSoffit({ parts }: Site, block: Block): void {
+function addSoffit({ parts }: Works, block: Block): void {
   const [frontLeft, frontRight, backRight, backLeft] = bottomOf(deckPrismOf(block));
   const lightsOver = (lengthM: number) => Math.max(1, Math.round(lengthM / DOWNLIGHT_SPACING_M));
   const [across, deep] = [lightsOver(spanOf(backLeft, backRight)), lightsOver(spanOf(frontLeft, backLeft))];
@@ -143,7 +124,7 @@ function addSoffit({ parts }: Site, block: Block): void {
       along(frontRight, backRight, line / deep),
     ]),
     gridIndices(deep + 1, 2),
-    { colour: SOFFIT, finish: 'downlights' },
+    { colour: SOFFIT, finish: 'downlights', facing: DOWN },
     lines.flatMap((line): Uv[] => [
       [0, line],
       [across, line],
@@ -152,9 +133,9 @@ function addSoffit({ parts }: Site, block: Block): void {
 }
 
 /** The tier front, the two ends and the underside of a deck. */
-export function addDeckEdges(site: Site, block: Block): void {
-  addFront(site, block);
-  addEnd(site, block, -1);
-  addEnd(site, block, 1);
-  if (block.deck.thicknessM !== null) addSoffit(site, block);
+export function addDeckEdges(works: Works, block: Block): void {
+  addFront(works, block);
+  addEnd(works, block, -1);
+  addEnd(works, block, 1);
+  if (block.deck.thicknessM !== null) addSoffit(works, block);
 }

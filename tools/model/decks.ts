@@ -1,43 +1,79 @@
+import { forwardOf } from '@/domain/geometry/vector';
 import { rowFloorY } from '@/domain/venue/block';
 import type { Block } from '@/domain/venue/model';
-import { CONCRETE } from '@/scene/venue/aisles';
 import { deckFrameOf } from '@/scene/venue/deck-frame';
-import { at, gridIndices, type Shapes } from '@/scene/venue/shapes';
-import { range, unique } from 'remeda';
+import { CONCRETE, flightsOf, portalsOf, type Edge, type Flight, type Portal } from '@/scene/venue/flights';
+import { at, gridIndices, rgbOf, UP, type Paint, type Uv } from '@/scene/venue/shapes';
+import { clamp, range } from 'remeda';
+import { addDoorway, addRail } from './fittings';
 import type { Parts } from './parts';
-import { addPortal, portalsOf } from './portals';
 
-/** How far to the right a flight's edge is, by how far back. */
-type Edge = (backM: number) => number;
+const DOOR_M = 2.3;
+/** Where the shade changes along a rake, it is baked at this many rows' interval. */
+const SHADE_ROWS = 6;
 
-/** Risers and treads between two edges, as one folded sheet. */
-function addFlight(shapes: Shapes, block: Block, rows: number[], edges: Edge[]): void {
-  const { point, depthM } = deckFrameOf(block);
-  const folds = rows.flatMap((rowIndex) => [
-    [rowIndex * block.rowDepth, rowFloorY(block, rowIndex)],
-    [rowIndex === block.rowCount - 1 ? depthM : (rowIndex + 1) * block.rowDepth, rowFloorY(block, rowIndex)],
-  ]);
-  if (rows[0] > 0) folds.unshift([folds[0][0], rowFloorY(block, rows[0] - 1)]);
-  // Listed edge by edge, each point is a steady step from the last, which halves the compressed size.
-  const points = edges.flatMap((edge) => folds.map(([backM, y]) => at(point(edge(backM), backM), y)));
-  shapes.mesh(points, gridIndices(2, folds.length), CONCRETE);
+/** A smooth slope through the foot of each riser, painted with its aisles' steps and its rows of chairs. */
+function addRake(parts: Parts, block: Block, { firstRow, lastRow, left, right }: Flight): void {
+  const { point, rowEndsOf } = deckFrameOf(block);
+  const onRake = (rightM: number, row: number) =>
+    at(point(rightM, row * block.rowDepth), rowFloorY(block, Math.max(0, row - 1)));
+  const [front, back] = [firstRow, lastRow + 1].map((row) =>
+    parts.opennessAt(onRake(left(row * block.rowDepth), row)),
+  );
+  const isFold = (row: number) => row === 1 || (Math.abs(front - back) > 0.2 && row % SHADE_ROWS === 1);
+  const folds = [firstRow, ...range(firstRow + 1, lastRow + 1).filter(isFold), lastRow + 1];
+  const [seatsLeft, seatsRight] = [0, 1].map((side): Edge => (backM) => {
+    const share = (backM / block.rowDepth - firstRow) / (lastRow + 1 - firstRow);
+    const endM = rowEndsOf(firstRow)[side] * (1 - share) + rowEndsOf(lastRow)[side] * share;
+    return clamp(endM, { min: left(backM), max: right(backM) });
+  });
+  const addStrip = (edges: Edge[], paint: Paint) => {
+    const knots = folds.flatMap((row) => edges.map((edge) => ({ row, rightM: edge(row * block.rowDepth) })));
+    parts.of('deck').mesh(
+      knots.map(({ row, rightM }) => onRake(rightM, row)),
+      gridIndices(folds.length, 2),
+      { ...paint, facing: UP },
+      knots.map(({ row }): Uv => [0, row]),
+    );
+  };
+  addStrip([left, seatsLeft], { ...CONCRETE, finish: 'steps' });
+  addStrip([seatsRight, right], { ...CONCRETE, finish: 'steps' });
+  addStrip([seatsLeft, seatsRight], { colour: rgbOf(block.seatColour), finish: 'rows' });
 }
 
-export function addTreads(parts: Parts, block: Block): void {
-  const { leftAt, rightAt } = deckFrameOf(block);
-  const portals = portalsOf(block);
-  const breaks = unique([
-    0,
-    block.rowCount,
-    ...portals.flatMap(({ firstRow, lastRow }) => [firstRow, lastRow + 1]),
-  ]).sort((a, b) => a - b);
-  breaks.slice(1).forEach((end, index) => {
-    const start = breaks[index];
-    const cuts = portals.filter(({ firstRow, lastRow }) => firstRow <= start && lastRow >= start);
-    const edges = [leftAt, ...cuts.flatMap(({ leftM, rightM }) => [() => leftM, () => rightM]), rightAt];
-    for (let edge = 0; edge < edges.length; edge += 2) {
-      addFlight(parts.of('deck'), block, range(start, end), edges.slice(edge, edge + 2));
-    }
-  });
-  for (const portal of portals) addPortal(parts, block, portal);
+function addPortal(parts: Parts, block: Block, { firstRow, lastRow, leftM, rightM }: Portal): void {
+  const { point } = deckFrameOf(block);
+  const [floorY, noseY, topY] = [Math.max(0, firstRow - 1), firstRow, lastRow + 1].map((row) =>
+    rowFloorY(block, row),
+  );
+  const [fronts, backs] = [firstRow, lastRow + 1].map((row) =>
+    [leftM, rightM].map((sideM) => point(sideM, row * block.rowDepth)),
+  );
+  const [deck, decoration] = [parts.of('deck'), parts.of('decoration')];
+  const rim = [at(fronts[0], noseY), at(backs[0], topY), at(backs[1], topY), at(fronts[1], noseY)];
+  const floor = rim.map(([x, , z]) => at([x, z], floorY));
+  deck.face(floor, CONCRETE);
+  for (const side of [0, 1, 2]) {
+    deck.face([floor[side], floor[side + 1], rim[side + 1], rim[side]], CONCRETE);
+    addRail(decoration, rim[side], rim[side + 1], 0.7);
+  }
+  addDoorway(decoration, [backs[0], backs[1]], forwardOf(block.facingDeg), [
+    floorY,
+    Math.min(topY, floorY + DOOR_M),
+  ]);
+}
+
+/** A deck's upper side. Its steps are added at run time, and only near the eye. */
+export function addDeckTop(parts: Parts, block: Block): void {
+  for (const flight of flightsOf(block)) addRake(parts, block, flight);
+  for (const portal of portalsOf(block)) addPortal(parts, block, portal);
+
+  const { point, leftAt, rightAt, depthM } = deckFrameOf(block);
+  const rowsM = block.rowCount * block.rowDepth;
+  if (depthM - rowsM < 0.01) return;
+  const walkway = [point(leftAt(rowsM), rowsM), point(rightAt(rowsM), rowsM), ...block.deck.outline.slice(2)];
+  parts.of('deck').face(
+    walkway.map((corner) => at(corner, rowFloorY(block, block.rowCount - 1))),
+    { ...CONCRETE, facing: UP },
+  );
 }

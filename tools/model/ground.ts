@@ -1,14 +1,14 @@
 import { centroidOf, closestOnOutline, rayToOutline, type Polygon } from '@/domain/geometry/polygon';
 import { distance, forwardOf, move, subtract, unit, type Vec2 } from '@/domain/geometry/vector';
 import { fieldMarkingsOf, type FieldMarkings } from '@/domain/venue/ballfield';
-import type { House } from '@/domain/venue/house';
-import type { Ballfield, Layout, Prism } from '@/domain/venue/model';
+import type { Ballfield, Prism } from '@/domain/venue/model';
 import type { Rgb } from '@/scene/venue/moods';
 import {
   at,
   gridIndices,
   prismOf,
   rgbOf,
+  outlineOf,
   tinted,
   type Paint,
   type Shapes,
@@ -16,7 +16,8 @@ import {
 } from '@/scene/venue/shapes';
 import earcut, { flatten } from 'earcut';
 import { range } from 'remeda';
-import { outlineOf } from './surroundings';
+import { spellsOf } from './spells';
+import { isSolidDeck, type Works } from './surroundings';
 
 const CHALK: Rgb = [0.97, 0.97, 0.95];
 const PAVING: Rgb = [0.5, 0.5, 0.49];
@@ -33,12 +34,7 @@ const CHALK_BAND_M = 0.8;
 export const isPaintedOn = (prism: Prism) => prism.every(([, , , topY]) => topY <= 0.1);
 
 /** The first ring is the outline, and any others are holes. */
-function addSheet(
-  shapes: Shapes,
-  rings: Polygon[],
-  paint: Paint,
-  uvOf?: (point: Vec2) => Uv,
-): void {
+function addSheet(shapes: Shapes, rings: Polygon[], paint: Paint, uvOf?: (point: Vec2) => Uv): void {
   const { vertices, holes } = flatten(rings);
   const indices = earcut(vertices, holes);
   const points = rings.flat();
@@ -93,7 +89,7 @@ function addMound(shapes: Shapes, { centre, radiusM, heightM }: FieldMarkings['m
   });
 }
 
-function addBallfield(shapes: Shapes, field: Ballfield, { floor, rim }: Layout, lowest: number): void {
+function addBallfield(shapes: Shapes, field: Ballfield, floor: Polygon, lowest: number): void {
   const markings = fieldMarkingsOf(field);
   const dirt = { colour: rgbOf(field.dirtColour), finish: 'earth' } satisfies Paint;
   const addGrass = (outline: Polygon, under: number) =>
@@ -102,9 +98,8 @@ function addBallfield(shapes: Shapes, field: Ballfield, { floor, rim }: Layout, 
       ((x + z) * Math.SQRT1_2) / MOWN_M + 0.25,
     ]);
   const lawn = lawnOf(floor);
-  addSheet(shapes, [rim, lawn], { colour: PAVING, finish: 'concrete', under: lowest });
-  addSheet(shapes, [floor, lawn], { ...dirt, colour: tinted(dirt.colour, 0.92), under: lowest - 1 });
-  addGrass(lawn, lowest - 1);
+  addSheet(shapes, [floor, lawn], { ...dirt, colour: tinted(dirt.colour, 0.92), under: lowest });
+  addGrass(lawn, lowest);
   for (const outline of markings.dirt) addSheet(shapes, [outline], { ...dirt, under: 3 });
   for (const outline of markings.grass) addGrass(outline, 2);
   for (const outline of markings.circles) addSheet(shapes, [outline], { ...dirt, under: 1 });
@@ -119,21 +114,47 @@ function addBallfield(shapes: Shapes, field: Ballfield, { floor, rim }: Layout, 
   }
 }
 
+const SECTOR_DEG = 4;
+const STRIDE_M = 2;
+
+/** The ground between the floor and the rim, less what is buried under the stands. */
+function yardsOf({ house, layersAt }: Works): Polygon[] {
+  const { floor, rim } = house.layout;
+  const middle = centroidOf(floor);
+  return range(0, 360 / SECTOR_DEG).flatMap((sector) => {
+    const rays = [0, 0.25, 0.5, 0.75, 1].map((share) => forwardOf((sector + share) * SECTOR_DEG));
+    const fromM = Math.min(...rays.map((ray) => rayToOutline(middle, ray, floor))) - STRIDE_M;
+    const toM = Math.max(...rays.map((ray) => rayToOutline(middle, ray, rim))) + STRIDE_M;
+    const pointAt = (ray: Vec2, stride: number) => move(middle, ray, fromM + stride * STRIDE_M);
+    const isBare = range(0, Math.ceil((toM - fromM) / STRIDE_M)).map((stride) =>
+      rays.some((ray) => !layersAt(pointAt(ray, stride)).some(isSolidDeck)),
+    );
+    return spellsOf(isBare).map(([first, last]) => [
+      pointAt(rays[0], first - 1),
+      pointAt(rays[4], first - 1),
+      pointAt(rays[4], last + 1),
+      pointAt(rays[0], last + 1),
+    ]);
+  });
+}
+
 /** Everything at ground level. The large sheets are cut round each other, since hidden pixels are paid for too. */
-export function addGround(shapes: Shapes, { venue, layout, solids }: House): void {
-  const { rim } = layout;
+export function addGround(works: Works): void {
+  const { venue, layout, solids } = works.house;
+  const { rim, floor } = layout;
+  const shapes = works.parts.of('floor');
   const painted = solids.filter(({ kind, prisms }) => kind === 'ground' && prisms.some(isPaintedOn));
-  const lowest = INFIELD_SHEETS + painted.length + 2;
+  const lowest = INFIELD_SHEETS + painted.length + 1;
   if (venue.site) {
     const horizon = range(0, 24).map((step) => move(centroidOf(rim), forwardOf(step * 15), LAND_M));
-    addSheet(shapes, [horizon, rim], { colour: LAND, finish: 'earth', under: lowest });
+    addSheet(shapes, [horizon, rim], { colour: LAND, finish: 'earth', under: lowest + 2 });
   }
-  if (venue.field && !layout.stage) {
-    addBallfield(shapes, venue.field, layout, lowest);
-  } else {
-    const paint: Paint = { colour: rgbOf(venue.building.floorColour), finish: 'sheeting', under: lowest };
-    addSheet(shapes, [rim], paint, ([x, z]) => [x / 2, z / 2]);
-  }
+  const field = layout.stage ? null : venue.field;
+  const colour = field ? PAVING : rgbOf(venue.building.floorColour);
+  for (const yard of yardsOf(works))
+    addSheet(shapes, [yard], { colour, finish: 'concrete', under: lowest + 1 });
+  if (field) addBallfield(shapes, field, floor, lowest);
+  else addSheet(shapes, [floor], { colour, finish: 'sheeting', under: lowest }, ([x, z]) => [x / 2, z / 2]);
   painted.forEach(({ colour, prisms }, index) => {
     const under = INFIELD_SHEETS + painted.length - index;
     for (const prism of prisms.filter(isPaintedOn))

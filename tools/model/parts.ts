@@ -14,7 +14,7 @@ const SHADED: PartKind[] = ['deck', 'decoration', 'rail', 'pillar'];
 
 export class Parts {
   readonly byKind = new Map<PartKind, Shapes>();
-  private readonly opennessAt: Openness;
+  readonly opennessAt: Openness;
 
   constructor(house: House) {
     this.opennessAt = opennessOf(house);

@@ -9,6 +9,7 @@ import {
   heightOf,
   partOf,
   sidesOf,
+  outlineOf,
   tinted,
   widthOf,
   type Quad,
@@ -17,7 +18,6 @@ import {
 } from '@/scene/venue/shapes';
 import { polygonArea } from 'd3-polygon';
 import { range } from 'remeda';
-import { outlineOf } from './surroundings';
 
 const TALLEST_TREE_M = 30;
 const MOST_TREES = 22;

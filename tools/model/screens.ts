@@ -10,6 +10,7 @@ import {
   rgbOf,
   sidesOf,
   spanOf,
+  outlineOf,
   tinted,
   widthOf,
   type Paint,
@@ -17,7 +18,6 @@ import {
   type Shapes,
 } from '@/scene/venue/shapes';
 import { firstBy, sumBy, times } from 'remeda';
-import { outlineOf } from './surroundings';
 
 export const PICTURE = { colour: [1, 1, 1], finish: 'picture' } satisfies Paint;
 const CASING: Paint = { colour: [0.12, 0.13, 0.15], finish: 'plain' };
@@ -42,10 +42,8 @@ export function frontOf(prism: Prism): Quad {
 }
 
 /** Everything but the front. */
-export function addCasing(shapes: Shapes, prism: Prism, paint: Paint = CASING): void {
-  for (const side of sidesOf(prism).slice(1)) shapes.quad(side, paint);
-  shapes.ends(prism, paint);
-}
+export const addCasing = (shapes: Shapes, prism: Prism, paint: Paint = CASING) =>
+  shapes.prism(prism, paint, paint, 1);
 
 /** Fronts that meet edge to edge, from left to right. Each such run is one display. */
 function runsOf(prisms: Prism[]): Quad[][] {

@@ -1,10 +1,9 @@
-import { closestOnOutline, edgesOf } from '@/domain/geometry/polygon';
-import { between, distance, type Vec2, type Vec3 } from '@/domain/geometry/vector';
-import type { House } from '@/domain/venue/house';
+import { centroidOf, closestOnOutline, edgesOf } from '@/domain/geometry/polygon';
+import { between, distance, move, subtract, unit, type Vec2, type Vec3 } from '@/domain/geometry/vector';
 import { ceilingOf } from '@/domain/venue/roof';
-import { at, rgbOf, tinted, type Shapes } from '@/scene/venue/shapes';
+import { at, rgbOf, outlineOf, tinted } from '@/scene/venue/shapes';
 import { range } from 'remeda';
-import { outlineOf } from './surroundings';
+import { isSolidDeck, type Works } from './surroundings';
 
 const BAY_M = 6;
 const STOREY_M = 4;
@@ -12,7 +11,12 @@ const STOREY_M = 4;
 const WINDOW = { heightM: 6, withinM: 6 };
 
 /** The wall round the rim. Where it reaches the eave, it follows the roof up into any gable. */
-export function addShell(shapes: Shapes, { venue, layout: { rim }, solids }: House): void {
+export function addShell({ house, parts, layersAt }: Works): void {
+  const {
+    venue,
+    layout: { rim },
+    solids,
+  } = house;
   const { wallTopY, wallColour, roof } = venue.building;
   if (wallTopY <= 0) return;
   const topAt = roof && wallTopY >= roof.eaveY ? ceilingOf(roof, rim) : () => wallTopY;
@@ -27,6 +31,9 @@ export function addShell(shapes: Shapes, { venue, layout: { rim }, solids }: Hou
     );
   const colour = ([, y]: Vec3) => tinted(rgbOf(wallColour), 0.62 + 0.3 * Math.min(1, y / wallTopY));
 
+  const standTopAt = (point: Vec2) =>
+    layersAt(move(point, unit(subtract(centroidOf(rim), point)), 3)).find(isSolidDeck)?.topY ?? 0;
+
   let roundM = 0;
   for (const [from, to] of edgesOf(rim)) {
     const lengthM = distance(from, to);
@@ -37,8 +44,9 @@ export function addShell(shapes: Shapes, { venue, layout: { rim }, solids }: Hou
       // A little extra height closes the chinks where the roof's facets and the wall's differ.
       const topOf = (point: Vec2) =>
         at(point, Math.min(sillY, topAt(point) + (topAt(point) > wallTopY ? 1.5 : 0.05)));
-      const corners = [at(left, 0), at(right, 0), topOf(right), topOf(left)];
-      shapes.face(
+      const footY = Math.max(0, Math.min(standTopAt(left), standTopAt(right), wallTopY, sillY) - 3);
+      const corners = [at(left, footY), at(right, footY), topOf(right), topOf(left)];
+      parts.of('shell').face(
         corners,
         { colour, finish: 'cladding' },
         corners.map(([x, y, z]) => [(roundM + distance(from, [x, z])) / BAY_M, y / STOREY_M]),

@@ -1,8 +1,10 @@
-import { boundsOf, contains, type Polygon } from '@/domain/geometry/polygon';
+import { boundsOf, contains } from '@/domain/geometry/polygon';
 import { cross, subtract, type Vec2 } from '@/domain/geometry/vector';
 import { deckPrismOf } from '@/domain/venue/block';
 import { isOnFloor, type House } from '@/domain/venue/house';
 import type { Prism, SolidKind } from '@/domain/venue/model';
+import { outlineOf } from '@/scene/venue/shapes';
+import type { Parts } from './parts';
 
 /** A deck or solid, where a plumb line passes through it. */
 export interface Layer {
@@ -11,13 +13,20 @@ export interface Layer {
   topY: number;
 }
 
-export type LayersAt = (point: Vec2) => Layer[];
+type LayersAt = (point: Vec2) => Layer[];
+
+/** What each step of building has to hand. */
+export interface Works {
+  house: House;
+  parts: Parts;
+  layersAt: LayersAt;
+}
+
+export const isSolidDeck = ({ kind, bottomY }: Layer) => kind === 'deck' && bottomY < 0.01;
 
 const CELL_M = 8;
 const keyOf = (column: number, row: number) => column * 4096 + row;
 const cellOf = (metres: number) => Math.floor(metres / CELL_M);
-
-export const outlineOf = (prism: Prism): Polygon => prism.map(([x, z]) => [x, z]);
 
 function layerOf(kind: Layer['kind'], prism: Prism, point: Vec2): Layer {
   const [first, second, third] = outlineOf(prism);

@@ -1,12 +1,12 @@
-import { closestOnOutline, closestOnSegment, contains } from '../../domain/geometry/polygon';
-import { distance, forwardOf, onPlan, rightOf, type Vec3 } from '../../domain/geometry/vector';
+import { closestOnSegment } from '../../domain/geometry/polygon';
+import { forwardOf, onPlan, rightOf, type Vec3 } from '../../domain/geometry/vector';
 import { floorAt, stretchesOf } from '../../domain/venue/block';
 import { isCleared, type House } from '../../domain/venue/house';
 import type { Block } from '../../domain/venue/model';
-import { gridIndices, rgbOf, tinted, type Paint, type Shapes, type Uv } from './shapes';
+import { at, gridIndices, rgbOf, spanOf, tinted, type Paint, type Shapes, type Uv } from './shapes';
 
 /** Within this, each chair has its own shape. Beyond it, a row's backs are one striped strip. */
-const NEAR_M = 7;
+const NEAR_M = { taken: 5, empty: 10 };
 const BACK_TOP_M = 0.8;
 const PAN_M = 0.42;
 const FRAME: Paint = { colour: [0.2, 0.21, 0.23], finish: 'plain' };
@@ -65,7 +65,7 @@ function addChair(shapes: Shapes, block: Block, floor: Vec3): void {
       point(0.4, PAN_M, -0.23),
       point(-0.4, PAN_M, -0.23),
     ],
-    { colour, finish: 'plastic' },
+    { colour, finish: 'plastic', cellM: [1, 1] },
   );
   for (const side of [-0.36, 0.3]) {
     shapes.quad(
@@ -96,36 +96,29 @@ function runsOf(house: House, block: Block, rowIndex: number): [first: number, l
   return runs;
 }
 
-export function addChairs(shapes: Shapes, house: House, eye: Vec3): void {
+export function addChairs(shapes: Shapes, house: House, block: Block, eye: Vec3): void {
   const seat = onPlan(eye);
-  for (const block of house.blocks) {
-    const paint: Paint = { colour: rgbOf(block.seatColour), finish: 'chairs' };
-    const frame = frameOf(block);
-    const { outline } = block.deck;
-    const isNear = contains(outline, seat) || distance(closestOnOutline(outline, seat), seat) < NEAR_M;
-    const profile = house.closedBlocks.has(block) ? STRIP_PROFILE : STRIP_PROFILE.slice(0, 2);
-    const indices = gridIndices(profile.length, 2);
-    for (let rowIndex = 0; rowIndex < block.rowCount; rowIndex++) {
-      for (const [first, last] of runsOf(house, block, rowIndex)) {
-        const from = floorAt({ block, rowIndex, column: first - 0.5 });
-        const to = floorAt({ block, rowIndex, column: last + 0.5 });
-        if (
-          isNear &&
-          Math.hypot(distance(closestOnSegment(onPlan(from), onPlan(to), seat), seat), from[1] + 1 - eye[1]) <
-            NEAR_M
-        ) {
-          for (let column = first; column <= last; column++)
-            addChair(shapes, block, floorAt({ block, rowIndex, column }));
-          continue;
-        }
-        const points: Vec3[] = [];
-        const uvs: Uv[] = [];
-        for (const { upM, forwardM, v } of profile) {
-          points.push(frame(from, 0, upM, forwardM), frame(to, 0, upM, forwardM));
-          uvs.push([first, rowIndex + v], [last + 1, rowIndex + v]);
-        }
-        shapes.mesh(points, indices, paint, uvs);
+  const paint: Paint = { colour: rgbOf(block.seatColour), finish: 'chairs' };
+  const frame = frameOf(block);
+  const isEmpty = house.closedBlocks.has(block);
+  const nearM = isEmpty ? NEAR_M.empty : NEAR_M.taken;
+  const profile = isEmpty ? STRIP_PROFILE : STRIP_PROFILE.slice(0, 2);
+  const indices = gridIndices(profile.length, 2);
+  for (let rowIndex = 0; rowIndex < block.rowCount; rowIndex++) {
+    const floorOf = (column: number) => floorAt({ block, rowIndex, column });
+    for (const [first, last] of runsOf(house, block, rowIndex)) {
+      const [from, to] = [floorOf(first - 0.5), floorOf(last + 0.5)];
+      if (spanOf(at(closestOnSegment(onPlan(from), onPlan(to), seat), from[1]), eye) < nearM) {
+        for (let column = first; column <= last; column++) addChair(shapes, block, floorOf(column));
+        continue;
       }
+      const points: Vec3[] = [];
+      const uvs: Uv[] = [];
+      for (const { upM, forwardM, v } of profile) {
+        points.push(frame(from, 0, upM, forwardM), frame(to, 0, upM, forwardM));
+        uvs.push([first, rowIndex + v], [last + 1, rowIndex + v]);
+      }
+      shapes.mesh(points, indices, paint, uvs);
     }
   }
 }

@@ -2,8 +2,6 @@ import { dot, forwardOf, move, rightOf, subtract, type Vec2 } from '../../domain
 import { deckDepthOf } from '../../domain/venue/block';
 import type { Block } from '../../domain/venue/model';
 
-export type DeckFrame = ReturnType<typeof deckFrameOf>;
-
 /** A deck's own measures: metres to the right of the block's origin, and back from its front edge. */
 export function deckFrameOf(block: Block) {
   const [forward, right] = [forwardOf(block.facingDeg), rightOf(block.facingDeg)];
@@ -11,12 +9,18 @@ export function deckFrameOf(block: Block) {
   const depthM = deckDepthOf(block);
   const corners = outline.map((corner) => dot(subtract(corner, [block.originX, block.originZ]), right));
   const edge = (front: number, back: number) => (backM: number) => front + ((back - front) * backM) / depthM;
+  const seatAt = (rowIndex: number, column: number) =>
+    block.direction * (block.rowOffsets[rowIndex] + column * block.seatWidth);
   return {
     depthM,
     leftAt: edge(corners[0], corners[3]),
     rightAt: edge(corners[1], corners[2]),
-    seatAt: (rowIndex: number, column: number) =>
-      block.direction * (block.rowOffsets[rowIndex] + column * block.seatWidth),
+    seatAt,
+    /** The left and right ends of a row's chairs. */
+    rowEndsOf: (rowIndex: number) =>
+      [-0.5, block.seatsPerRow[rowIndex] - 0.5]
+        .map((column) => seatAt(rowIndex, column))
+        .sort((a, b) => a - b),
     point: (rightM: number, backM: number): Vec2 =>
       move(move(outline[0], right, rightM - corners[0]), forward, -backM),
   };

@@ -1,4 +1,4 @@
-import { CustomBlending, DoubleSide, OneFactor, ShaderMaterial, type Texture } from 'three';
+import { CustomBlending, DoubleSide, FrontSide, OneFactor, ShaderMaterial, type Texture } from 'three';
 import type { Roof, Venue } from '../../domain/venue/model';
 import { FINISH_NAMES, FINISHES, roofFinishOf } from './finishes';
 import { LIGHTING_GLSL, type LightingUniforms } from './lighting';
@@ -132,6 +132,7 @@ export function materialsOf(
   };
   const seeThrough = { transparent: true, depthWrite: false };
   return {
+    oneSided: new ShaderMaterial({ ...surface, side: FrontSide }),
     opaque: new ShaderMaterial(surface),
     sheer: new ShaderMaterial({ ...surface, ...seeThrough }),
     picture: new ShaderMaterial(picture),

@@ -75,19 +75,19 @@ const FLOODLIT_DUSK: Mood = {
 export const HOUSE_LIGHTS: Mood = {
   ...DAY,
   above: [0.8, 0.81, 0.83],
-  below: [0.68, 0.7, 0.7],
+  below: [0.8, 0.8, 0.82],
   key: [0.16, 0.155, 0.14],
-  spill: [0.16, 0.17, 0.14],
-  haze: [0.74, 0.78, 0.82],
-  hazeM: 1700,
+  spill: [0.16, 0.16, 0.15],
+  haze: [0.7, 0.75, 0.82],
+  hazeM: 2400,
 };
 
 export const SHOW: Mood = {
-  above: [0.25, 0.25, 0.39],
-  below: [0.16, 0.16, 0.28],
+  above: [0.25, 0.28, 0.42],
+  below: [0.17, 0.2, 0.33],
   key: [0.04, 0.05, 0.08],
-  spill: [0.55, 0.38, 0.62],
-  haze: [0.11, 0.09, 0.24],
+  spill: [0.62, 0.42, 0.62],
+  haze: [0.08, 0.08, 0.22],
   hazeM: 420,
   ...NIGHT_SKY,
   darkness: 1,

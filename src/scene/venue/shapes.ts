@@ -1,13 +1,18 @@
-import type { Polygon } from '../../domain/geometry/polygon';
-import type { Vec2, Vec3 } from '../../domain/geometry/vector';
+import { centroidOf, type Polygon } from '../../domain/geometry/polygon';
+import { onPlan, subtract, type Vec2, type Vec3 } from '../../domain/geometry/vector';
 import type { Colour, Prism } from '../../domain/venue/model';
 import { FINISH_NAMES, FINISHES, type FinishName } from './finishes';
 import type { Rgb } from './moods';
 import type { Openness } from './openness';
 
-/** Each pass is one material: surfaces that hide, surfaces with gaps, lit pictures, and light in the air. */
-export const PASSES = ['opaque', 'sheer', 'picture', 'glow'] as const;
-export type Pass = (typeof PASSES)[number];
+/**
+ * Each pass is one material: surfaces seen from one side, from both, surfaces with gaps, lit pictures, and
+ * light in the air.
+ */
+export type Pass = 'oneSided' | 'opaque' | 'sheer' | 'picture' | 'glow';
+
+export const UP: Vec3 = [0, 1, 0];
+export const DOWN: Vec3 = [0, -1, 0];
 
 export type Uv = readonly [u: number, v: number];
 
@@ -18,13 +23,15 @@ export interface Paint {
   colour: Rgb | ((point: Vec3, index: number) => Rgb);
   /** Besides the finishes, a part of the atlas: solid, veiling what is behind it, or adding light to it. */
   finish: FinishName | 'picture' | 'mist' | 'glow';
-  /** The size of the finish's cells. A quad takes a whole number of them; without this, one. */
+  /** The size of the finish's cells. A quad takes a whole number of them. */
   cellM?: Uv;
   /** For sheets that lie on the ground: how many others may cover this one. */
   under?: number;
+  /** For a large face of something closed: the way it faces, so that it costs nothing from behind. */
+  facing?: Vec3;
 }
 
-/** Triangles have no normals and no winding: the shader lights whichever side is seen. */
+/** Triangles have no normals: the shader lights whichever side is seen. */
 export interface Triangles {
   positions: number[];
   /** sRGB and baked openness, as bytes. */
@@ -67,6 +74,7 @@ export const heightOf = (quad: Quad) => Math.max(spanOf(quad[0], quad[3]), spanO
 
 export const prismOf = (outline: Polygon, bottomY: number, topY: number): Prism =>
   outline.map(([x, z]) => [x, z, bottomY, topY]);
+export const outlineOf = (prism: Prism): Polygon => prism.map(([x, z]) => [x, z]);
 export const topOf = (prism: Prism) => prism.map(([x, z, , topY]): Vec3 => [x, topY, z]);
 export const bottomOf = (prism: Prism) => prism.map(([x, z, bottomY]): Vec3 => [x, bottomY, z]);
 
@@ -93,10 +101,16 @@ export function gridIndices(rows: number, columns: number): number[] {
 const FINISH_INDICES = new Map<Paint['finish'], number>(FINISH_NAMES.map((name, index) => [name, index]));
 const byteOf = (share: number) => Math.min(255, Math.round(share * 255));
 
-function passOf({ finish }: Paint): Pass {
+function passOf({ finish, facing }: Paint): Pass {
   if (finish === 'picture') return finish;
   if (finish === 'mist' || finish === 'glow') return 'glow';
-  return FINISHES[finish].cellAlpha === undefined ? 'opaque' : 'sheer';
+  if (FINISHES[finish].cellAlpha !== undefined) return 'sheer';
+  return facing ? 'oneSided' : 'opaque';
+}
+
+function isAnticlockwise(a: Vec3, b: Vec3, c: Vec3, [x, y, z]: Vec3): boolean {
+  const turn = (u: number, v: number) => (b[u] - a[u]) * (c[v] - a[v]) - (b[v] - a[v]) * (c[u] - a[u]);
+  return x * turn(1, 2) + y * turn(2, 0) + z * turn(0, 1) > 0;
 }
 
 /** Collects painted faces by pass, for the model's builder and for what is added at run time. */
@@ -108,10 +122,14 @@ export class Shapes {
     this.opennessAt = opennessAt;
   }
 
-  mesh(points: readonly Vec3[], indices: readonly number[], paint: Paint, uvs?: readonly Uv[]): void {
-    const pass = passOf(paint);
+  trianglesOf(pass: Pass): Triangles {
     const triangles = this.passes.get(pass) ?? { positions: [], paints: [], patterns: [], indices: [] };
     this.passes.set(pass, triangles);
+    return triangles;
+  }
+
+  mesh(points: readonly Vec3[], indices: readonly number[], paint: Paint, uvs?: readonly Uv[]): void {
+    const triangles = this.trianglesOf(passOf(paint));
     const first = triangles.positions.length / 3;
     const finish = FINISH_INDICES.get(paint.finish) ?? (paint.finish === 'glow' ? 0 : 1);
     const { under = 0 } = paint;
@@ -126,7 +144,11 @@ export class Shapes {
       );
       triangles.patterns.push(uvs ? uvs[index][0] : 0, uvs ? uvs[index][1] : 0, finish, under);
     });
-    for (const index of indices) triangles.indices.push(first + index);
+    for (let corner = 0; corner < indices.length; corner += 3) {
+      const [a, b, c] = indices.slice(corner, corner + 3);
+      const isTurned = paint.facing && !isAnticlockwise(points[a], points[b], points[c], paint.facing);
+      triangles.indices.push(first + a, first + (isTurned ? c : b), first + (isTurned ? b : c));
+    }
   }
 
   /** A convex polygon. Unless `uvs` are given, its cells follow the plan's axes. */
@@ -144,8 +166,9 @@ export class Shapes {
 
   quad(quad: Quad, paint: Paint): void {
     const { cellM } = paint;
-    const across = cellM ? Math.max(1, Math.round(widthOf(quad) / cellM[0])) : 1;
-    const up = cellM ? Math.max(1, Math.round(heightOf(quad) / cellM[1])) : 1;
+    if (!cellM) return this.face(quad, paint);
+    const across = Math.max(1, Math.round(widthOf(quad) / cellM[0]));
+    const up = Math.max(1, Math.round(heightOf(quad) / cellM[1]));
     this.face(quad, paint, [
       [0, 0],
       [across, 0],
@@ -154,17 +177,22 @@ export class Shapes {
     ]);
   }
 
-  prism(prism: Prism, sides: Paint, ends: Paint = sides): void {
-    for (const side of sidesOf(prism)) this.quad(side, sides);
+  /** `firstSide` is 1 to leave the front open for something else. */
+  prism(prism: Prism, sides: Paint, ends: Paint = sides, firstSide = 0): void {
+    const middle = centroidOf(outlineOf(prism));
+    for (const side of sidesOf(prism).slice(firstSide)) {
+      this.quad(side, { ...sides, facing: at(subtract(onPlan(side[0]), middle), 0) });
+    }
     this.ends(prism, ends);
   }
 
   /** A prism's top, and its bottom where that is off the ground. */
   ends(prism: Prism, paint: Paint): void {
-    const isRaised = prism.some(([, , bottomY]) => bottomY > 0);
-    for (const end of isRaised ? [topOf(prism), bottomOf(prism)] : [topOf(prism)]) {
-      if (end.length === 4) this.quad([end[0], end[1], end[2], end[3]], paint);
-      else this.face(end, paint);
-    }
+    const addEnd = (end: Vec3[], facing: Vec3) =>
+      end.length === 4
+        ? this.quad([end[0], end[1], end[2], end[3]], { ...paint, facing })
+        : this.face(end, { ...paint, facing });
+    addEnd(topOf(prism), UP);
+    if (prism.some(([, , bottomY]) => bottomY > 0)) addEnd(bottomOf(prism), DOWN);
   }
 }

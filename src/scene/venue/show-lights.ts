@@ -6,7 +6,7 @@ import type { Stage } from '../../domain/venue/model';
 import { addBeam, addHalo } from './glows';
 import type { Lighting } from './lighting';
 import type { Rgb } from './moods';
-import { along, at, heightOf, sidesOf, spanOf, tinted, topOf, widthOf, type Shapes } from './shapes';
+import { along, at, heightOf, sidesOf, spanOf, tinted, outlineOf, widthOf, type Shapes } from './shapes';
 
 const CYAN: Rgb = [0.25, 0.7, 1];
 const PINK: Rgb = [1, 0.3, 0.75];
@@ -71,7 +71,7 @@ function addFloodlightGlare(shapes: Shapes, house: House, eye: Vec3, darkness: n
   for (const prism of house.solids.flatMap(({ kind, prisms }) => (kind === 'lights' ? prisms : []))) {
     const [front] = sidesOf(prism);
     const middle = along(front[0], front[2], 0.5);
-    const outward = subtract(onPlan(middle), centroidOf(topOf(prism).map(onPlan)));
+    const outward = subtract(onPlan(middle), centroidOf(outlineOf(prism)));
     if (dot(outward, subtract(onPlan(eye), onPlan(middle))) <= 0) continue;
     const radiusM = 2 * Math.sqrt(widthOf(front) * heightOf(front));
     addHalo(shapes, eye, { centre: before(middle, eye, radiusM), radiusM, colour });

@@ -10,7 +10,7 @@ import { along, gridIndices, tinted, type Shapes } from './shapes';
 const SKY_M = 3200;
 const CLOUDS_M = 2800;
 const SKYLINE_M = 1700;
-const ALTITUDES_DEG = [-12, 0, 2, 5, 9, 15, 24, 38, 60, 90];
+const ALTITUDES_DEG = [-3, 0, 2, 5, 9, 15, 24, 38, 60, 90];
 const SECTORS = 24;
 const CLOUDS = 34;
 const SKYLINE_BUILDINGS = 240;

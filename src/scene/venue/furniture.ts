@@ -1,0 +1,40 @@
+import { closestOnOutline, contains } from '../../domain/geometry/polygon';
+import { distance, onPlan, type Vec3 } from '../../domain/geometry/vector';
+import { rowFloorY } from '../../domain/venue/block';
+import type { House } from '../../domain/venue/house';
+import type { Block } from '../../domain/venue/model';
+import { addChairs } from './chairs';
+import { opennessOf } from './openness';
+import { addPlatform } from './platform';
+import { prismOf, Shapes } from './shapes';
+import { addAisleSteps, addTreads } from './treads';
+
+/** Furniture made for one eye serves any other within this: leaning, standing up, or the next seat. */
+export const SAME_PLACE_M = 1.5;
+/** Beyond this a full block is all people, and the rows painted on its deck are enough. */
+const ROWS_WITHIN_M = 22;
+const AISLES_WITHIN_M = 8;
+
+function rangeTo(block: Block, eye: Vec3): number {
+  const { outline } = block.deck;
+  const seat = onPlan(eye);
+  const acrossM = contains(outline, seat) ? 0 : distance(closestOnOutline(outline, seat), seat);
+  return Math.hypot(acrossM, Math.max(0, block.originY - eye[1], eye[1] - rowFloorY(block, block.rowCount)));
+}
+
+/** What the model leaves out: steps and chairs near this eye, empty chairs, and this show's small stages. */
+export function furnitureOf(house: House, eye: Vec3): Shapes {
+  const shapes = new Shapes(opennessOf(house));
+  for (const block of house.blocks) {
+    const rangeM = rangeTo(block, eye);
+    if (rangeM < ROWS_WITHIN_M || house.closedBlocks.has(block)) addChairs(shapes, house, block, eye);
+    if (block.rowRise === 0) continue;
+    if (rangeM < ROWS_WITHIN_M) addTreads(shapes, block, eye, SAME_PLACE_M);
+    if (rangeM < AISLES_WITHIN_M) addAisleSteps(shapes, block);
+  }
+  for (const { kind, outline, deckY } of house.platforms) {
+    // A runway ends inside the stages that it joins, so its deck lies just under theirs.
+    addPlatform(shapes, prismOf(outline, 0, kind === 'runway' ? deckY - 0.03 : deckY));
+  }
+  return shapes;
+}
