@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { mean, range } from 'remeda';
 import { STANDING, tinyBlock, tinyHouse } from '../../../test/fixtures/tiny-house';
 import { cross, distance, dot, move, onPlan, subtract, toRadians, unit, type Vec2 } from '../geometry/vector';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { range } from 'remeda';
 import { Ray, Vector3 } from 'three';
 import { tinyHouse } from '../../../test/fixtures/tiny-house';
