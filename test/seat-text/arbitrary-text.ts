@@ -2,7 +2,7 @@ import { KEYWORDS } from '@/domain/seat-text/keywords';
 import { placesOf, type Place } from '@/domain/venue/block';
 import type { House } from '@/domain/venue/house';
 import type { Venue } from '@/domain/venue/model';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 const oneOf = fc.constantFrom;
 

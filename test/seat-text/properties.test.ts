@@ -4,7 +4,7 @@ import { keyOf } from '@/domain/seats/key';
 import { labelOf } from '@/domain/seats/label';
 import { selectSeats } from '@/domain/seats/select';
 import { openHouse } from '@/domain/venue/house';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { mapValues } from 'remeda';
 import { compiledVenue, venueIds } from '../../tools/compiled-venues';
 import { areaTextsIn, mailedSeatsIn, seatLikeText } from './arbitrary-text';

@@ -37,7 +37,7 @@ export function explain(venue: Venue, { clue, before }: DeadEnd, clues: Clue[], 
 
   function nearestIn(query: SeatQuery): SeatQuery | null {
     let nearest = wanted ? { ...query, numbers: wanted } : query;
-    if (wanted && placesOf(nearest).length === 0) {
+    if (wanted && (field === 'number' || runsOf(nearest).length === 0)) {
       const spans = runsOf({ ...query, numbers: ANY_NUMBER }).map(spanOf);
       const span = firstBy(spans, (run) => Math.min(gapTo(run, wanted[0][0]), gapTo(run, wanted[0][1])));
       if (!span) return null;

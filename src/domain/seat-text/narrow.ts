@@ -37,8 +37,8 @@ function narrowed(venue: Venue, candidate: Candidate, meaning: SeatQuery): Candi
 const NO_SIDE: SeatQuery[] = [{ sides: [null] }];
 
 /** Every way to meet all the clues, which come in the order of an address; or how far the best attempt got. */
-export function meetAll(venue: Venue, clues: Clue[]): Candidate[] | DeadEnd {
-  let furthest = { depth: -1, before: wholeVenue(venue) };
+export function meetAll(venue: Venue, clues: Clue[], start = wholeVenue(venue)): Candidate[] | DeadEnd {
+  let furthest = { depth: -1, before: start };
   function meetFrom(depth: number, candidate: Candidate): Candidate[] {
     const clue = clues[depth];
     if (!clue) return [candidate];
@@ -55,7 +55,7 @@ export function meetAll(venue: Venue, clues: Clue[]): Candidate[] | DeadEnd {
   return met.length > 0 ? met : { clue: clues[furthest.depth], before: furthest.before };
 }
 
-const narrowAll = (venue: Venue, candidates: Candidate[], meanings: SeatQuery[] = []) =>
+export const narrowAll = (venue: Venue, candidates: Candidate[], meanings: SeatQuery[] = []) =>
   candidates.flatMap((candidate) => meanings.flatMap((meaning) => narrowed(venue, candidate, meaning)));
 
 /**
@@ -98,7 +98,10 @@ function hinted(venue: Venue, candidates: Candidate[], hint: Clue): Candidate[] 
         hint.field !== 'row' && results.some(({ blocks }) => blocks.length === candidate.blocks.length);
       return isIdle ? [candidate] : results;
     });
-    if (left.length > 0) return left;
+    // A gate of another part of the same stand says nothing, and counts as left out.
+    const isVain =
+      hint.field !== 'row' && group !== hint.meanings[0] && blockCountOf(left) === blockCountOf(candidates);
+    if (left.length > 0 && !isVain) return left;
   }
   return null;
 }

@@ -6,11 +6,9 @@ import { explain } from './dead-end';
 import { fieldsOf, fieldsSaidBy } from './field-values';
 import { MAX_CHOICES } from './limits';
 import { ERRORS, FIELD_ERRORS, NOTES, QUESTIONS } from './messages';
-import { applyHints, loosen, meetAll, type DeadEnd } from './narrow';
-import { placesFor } from './places';
+import { loosen, meetAll, type DeadEnd } from './narrow';
+import { firmOf, search } from './search';
 import type { FieldName, Found, Reading, SeatFields } from './types';
-
-const ADDRESS_ORDER: Clue['field'][] = ['level', 'side', 'block', 'row', 'number'];
 
 export const refusal = (fields: SeatFields, field: FieldName | 'text', message: Words): Reading => ({
   status: 'error',
@@ -19,42 +17,6 @@ export const refusal = (fields: SeatFields, field: FieldName | 'text', message: 
   message,
   nearest: null,
 });
-
-const firmOf = (clues: Clue[]) =>
-  ADDRESS_ORDER.flatMap((field) => clues.filter((clue) => clue.force === 'firm' && clue.field === field));
-
-function hintsOf(clues: Clue[]): Clue[] {
-  const namesArea = clues.some(
-    ({ field, force }) => force !== 'implied' && (field === 'level' || field === 'zone'),
-  );
-  return clues.filter(({ force }) => force === 'hint' || (force === 'implied' && !namesArea));
-}
-
-interface Outcome {
-  places: Found[];
-  setAside: Clue[];
-}
-
-function search(venue: Venue, clues: Clue[], preferred?: Layout): Outcome | DeadEnd {
-  const addressed = meetAll(venue, firmOf(clues));
-  if (!Array.isArray(addressed)) return addressed;
-  const { candidates, setAside } = applyHints(venue, addressed, hintsOf(clues));
-  const placed = candidates.filter(({ query }) => Object.keys(query).length > 0);
-  return { places: placesFor(venue, placed, preferred), setAside };
-}
-
-/** Where アリーナ names a stand, a ticket with a floor block still means the floor. */
-function searchOnFloor(venue: Venue, clues: Clue[], preferred?: Layout): Outcome | null {
-  const level = clues.find(({ loosely, field }) => loosely && field === 'level');
-  if (!level || !clues.some(({ field }) => field === 'block')) return null;
-  const outcome = search(
-    venue,
-    [{ ...level, meanings: [[level.loosely!]] }, ...clues.filter((clue) => clue !== level)],
-    preferred,
-  );
-  const isOnFloor = 'places' in outcome && outcome.places[0]?.seats.blocks[0].floorPlace;
-  return isOnFloor ? { ...outcome, setAside: [level, ...outcome.setAside] } : null;
-}
 
 /** A clue as a message quotes it. */
 function quote({ ticket }: Venue, { field, text, force }: Clue): Words {
@@ -128,8 +90,7 @@ function eitherWay(venue: Venue, deadEnd: DeadEnd, clues: Clue[], preferred?: La
 /** Intersects the clues with the venue's real seats. In a form, a contradiction is the later field's error. */
 export function resolve(venue: Venue, said: Clue[], source: 'text' | 'form', preferred?: Layout): Reading {
   const clues = loosen(venue, said);
-  let outcome = search(venue, clues, preferred);
-  if ('clue' in outcome) outcome = searchOnFloor(venue, clues, preferred) ?? outcome;
+  const outcome = search(venue, clues, preferred);
   if ('clue' in outcome) {
     const choice = source === 'text' ? eitherWay(venue, outcome, clues, preferred) : null;
     return (

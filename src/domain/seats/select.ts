@@ -99,7 +99,7 @@ function runsIn(venue: Venue, block: Block, query: SeatQuery, enough: number): S
   }
 
   const isThrough = countsThrough(block, query);
-  const named = asked && query.blocks && block.label && !isThrough ? floorPlace : null;
+  const named = asked && block.label && !isThrough ? floorPlace : null;
   const isRunning = named && !rows && !query.fromFront && !query.fromBack;
   const all = (isThrough ? throughRunsOf : isRunning ? runningRunsOf : ownRunsOf)(block);
   const indexes = rowIndexSpanOf(venue, block, query);
@@ -111,7 +111,7 @@ function runsIn(venue: Venue, block: Block, query: SeatQuery, enough: number): S
     for (let at = 0; asked && at < asked.length; at++) {
       const part = cut(run, asked[at]);
       if (part) runs.push(part);
-      else if (named && !isRunning && asked[at][0] > numberSpanOf(block)[1]) {
+      else if (named && query.blocks && !isRunning && asked[at][0] > numberSpanOf(block)[1]) {
         runs.push(...foldedRuns(run, asked[at], named.seatsAcross));
       }
     }
@@ -137,11 +137,34 @@ export function seatSetOf(query: SeatQuery, runs: SeatRun[]): SeatSet {
   return { query, runs, blocks, count };
 }
 
+/** How many of the query's row and number this block cannot check, and so matches whatever they are. */
+export function guessesOf({ knownTo }: Block, { rows, numbers, spots }: SeatQuery): number {
+  if (knownTo === 'seat' || spots) return 0;
+  return (numbers ? 1 : 0) + (rows && knownTo === 'block' ? 1 : 0);
+}
+
+/** A seat that is known to fit wins over an area that only might, unless the query names that area's block. */
+function withoutGuesses(seats: SeatSet): SeatSet {
+  const { query, blocks, runs } = seats;
+  const guesses = blocks.map((block) => guessesOf(block, query));
+  const fewest = Math.min(...guesses);
+  if (guesses.every((count) => count === fewest)) return seats;
+  const surest = blocks.filter((_, index) => guesses[index] === fewest);
+  const named = query.blocks
+    ? blocks.filter(({ label }) => !surest.some((block) => block.label === label))
+    : [];
+  const kept = new Set([...surest, ...named]);
+  return seatSetOf(
+    query,
+    runs.filter((run) => kept.has(run.block)),
+  );
+}
+
 /** Seats in closed blocks, or under a runway, are included: a ticket can still name them. */
 export function selectSeats(house: House, query: SeatQuery): SeatSet | null {
   const runs: SeatRun[] = [];
   for (const block of inArea(house.blocks, query)) {
     runs.push(...runsIn(house.venue, block, query, Infinity));
   }
-  return runs.length > 0 ? seatSetOf(query, runs) : null;
+  return runs.length > 0 ? withoutGuesses(seatSetOf(query, runs)) : null;
 }

@@ -1,0 +1,138 @@
+import { cached } from '../seats/cached';
+import { numberSpanOf } from '../seats/row-depth';
+import { guessesOf } from '../seats/select';
+import type { Block, Layout, Venue } from '../venue/model';
+import { standsOf, type Clue } from './clue';
+import { applyHints, meetAll, narrowAll, type Candidate, type DeadEnd } from './narrow';
+import { placesFor } from './places';
+import type { Found } from './types';
+
+interface Match {
+  candidates: Candidate[];
+  /** Hints that contradict the address. */
+  setAside: Clue[];
+}
+
+const ADDRESS_ORDER: Clue['field'][] = ['level', 'side', 'block', 'row', 'number'];
+
+export const firmOf = (clues: Clue[]) =>
+  clues
+    .filter(({ force }) => force === 'firm')
+    .sort((a, b) => ADDRESS_ORDER.indexOf(a.field) - ADDRESS_ORDER.indexOf(b.field));
+
+function hintsOf(clues: Clue[]): Clue[] {
+  const namesArea = clues.some(
+    ({ field, force }) => force !== 'implied' && (field === 'level' || field === 'zone'),
+  );
+  return clues.filter(({ force }) => force === 'hint' || (force === 'implied' && !namesArea));
+}
+
+/** A seat found on one level does not rule out the sideless centre block of another. */
+function withCentreLine(venue: Venue, candidates: Candidate[], start?: Candidate): Candidate[] {
+  const [{ query, blocks }] = candidates;
+  if (!query.sides?.[0] || !query.numbers || query.blocks || query.levels?.length === 1) return candidates;
+  const sided = (start ?? venue).blocks.filter(({ side }) => query.sides!.includes(side));
+  const levels = standsOf(sided).levels.filter((id) => !blocks.some((block) => block.floor === id));
+  const centre = { query: { ...query, sides: [null] }, blocks: (start ?? venue).blocks };
+  return [...candidates, ...narrowAll(venue, [centre], [{ levels }])];
+}
+
+function match(venue: Venue, clues: Clue[], start?: Candidate): Match | DeadEnd {
+  const addressed = meetAll(venue, firmOf(clues), start);
+  if (Array.isArray(addressed))
+    return applyHints(venue, withCentreLine(venue, addressed, start), hintsOf(clues));
+  // A gate still tells in which stand to look for the nearest seat.
+  const stands = clues.flatMap((clue) =>
+    clue.field === 'gate' ? [{ ...clue, meanings: clue.meanings.slice(1) }] : [],
+  );
+  return { ...addressed, before: applyHints(venue, [addressed.before], stands).candidates[0] };
+}
+
+/** Where アリーナ names a stand, a ticket with a floor block still means the floor. */
+function matchOnFloor(venue: Venue, clues: Clue[]): Match | null {
+  const level = clues.find(({ loosely, field }) => loosely && field === 'level');
+  if (!level?.loosely || !clues.some(({ field }) => field === 'block')) return null;
+  const found = match(venue, [
+    { ...level, meanings: [[level.loosely]] },
+    ...clues.filter((clue) => clue !== level),
+  ]);
+  const isOnFloor = 'candidates' in found && found.candidates[0].blocks[0].floorPlace;
+  return isOnFloor ? { ...found, setAside: [level, ...found.setAside] } : null;
+}
+
+function isAmongNumbersOf(blocks: Block[], { meanings }: Clue): boolean {
+  const spans = blocks.map(numberSpanOf);
+  const [min, max] = meanings[0]?.[0].numbers?.[0] ?? [0, 0];
+  return spans.some((span) => span[0] <= max) && spans.some((span) => span[1] >= min);
+}
+
+/**
+ * An area whose numbering is unknown fits any ticket. Unless the text points to it, a row or number that
+ * the known stands should have had is an error there, and not a seat in that area.
+ */
+function matchKnown(venue: Venue, clues: Clue[], guess: Match): Match | DeadEnd | null {
+  const [{ query }] = guess.candidates;
+  const fewest = Math.min(
+    ...guess.candidates.flatMap(({ blocks }) => blocks.map((block) => guessesOf(block, query))),
+  );
+  if (fewest === 0) return null;
+  const known = { query: {}, blocks: venue.blocks.filter((block) => guessesOf(block, query) < fewest) };
+  const area = match(
+    venue,
+    clues.filter(({ field }) => field !== 'row' && field !== 'number'),
+    known,
+  );
+  if (
+    'clue' in area ||
+    known.blocks.length === 0 ||
+    area.setAside.some((hint) => !guess.setAside.includes(hint))
+  )
+    return null;
+
+  const found = match(venue, clues, known);
+  if ('candidates' in found) return found.setAside.length > guess.setAside.length ? null : found;
+  const blocks = area.candidates.flatMap((candidate) => candidate.blocks);
+  const isRowGuessed = guess.candidates.every((candidate) =>
+    candidate.blocks.every(({ knownTo }) => knownTo === 'block'),
+  );
+  return (found.clue.field === 'row' ? isRowGuessed : isAmongNumbersOf(blocks, found.clue)) ? found : null;
+}
+
+/** The levels of a ballpark, less the small stands that are put out on the field for games only. */
+const mainLevelsOf = cached(({ levels, blocks, layouts }: Venue) => {
+  const isForGames = ({ layoutIds }: Block) =>
+    layoutIds?.every((id) => layouts.some((layout) => layout.id === id && layout.type === 'baseball'));
+  return {
+    levels: levels
+      .map(({ id }) => id)
+      .filter((id) => blocks.some((block) => block.floor === id && !isForGames(block))),
+  };
+});
+
+/** Those small stands repeat the main stand's rows and numbers, and their tickets always name them. */
+function inMainStands(venue: Venue, candidates: Candidate[]): Candidate[] {
+  const main = mainLevelsOf(venue);
+  const isMain = (block: Block) => main.levels.includes(block.floor);
+  return candidates.flatMap((candidate) => {
+    const { query, blocks } = candidate;
+    const isShared =
+      !blocks.every(isMain) &&
+      blocks.some((block) => isMain(block) && !block.floorPlace && guessesOf(block, query) === 0);
+    return isShared && !query.blocks && (query.rows || query.numbers)
+      ? narrowAll(venue, [candidate], [main])
+      : [candidate];
+  });
+}
+
+/** The separate places that the clues leave; or the clue at which there were no seats left. */
+export function search(
+  venue: Venue,
+  clues: Clue[],
+  preferred?: Layout,
+): { places: Found[]; setAside: Clue[] } | DeadEnd {
+  const first = match(venue, clues);
+  const found = ('clue' in first ? matchOnFloor(venue, clues) : matchKnown(venue, clues, first)) ?? first;
+  if ('clue' in found) return found;
+  const placed = found.candidates.filter(({ query }) => Object.keys(query).length > 0);
+  return { places: placesFor(venue, placed, preferred), setAside: found.setAside };
+}
