@@ -4,7 +4,7 @@ aliases: [ビッグエッグ, BIG EGG, 東京D]
 city: 東京・文京区 | Bunkyo, Tokyo
 kind: baseball
 dataVersion: 1
-fingerprints: [none]
+fingerprints: [d4fd00aa5eed]
 
 ticket:
   example: 1階 3塁側 B31ブロック 33列 130番
@@ -179,7 +179,7 @@ stands:
     seatWidth: 0.55
     aisleWidth: 0.5
     seats: fit<6
-    lastRow: 5 x26, 4 x8, 3 x8, 2 x6
+    lastRow: 5 x26, 4 x7, 3 x9, 2 x6
     gate: 30
     colour: '#7d2b35'
     copies: [{ flip: x, side: third, block: C50..C97, gate: 33 }]
@@ -227,17 +227,18 @@ solids:
   - { name: fence ribbons, kind: ribbon, colour: '#f47a1f', along: '63.3,80.6 /3~12 41.9,101.4 /2~7 26,111.7', bottom: 2.5, top: 3.7, depth: 0.1, copies: [flip: x] }
   - { name: outfield pillars, kind: pillar, colour: '#c9ccd0', shape: round, at: '71.7,89.6 58.6,103.2 44.6,114.4 28.5,124.6', width: 0.7, bottom: 9, top: 14, copies: [flip: x] }
   - { name: suites, kind: suites, colour: '#5b6068', along: '0,-51.5 /7~44 38.5,-34.5 48.6,-24', bottom: 14.4, top: 17.8, depth: 6, copies: [flip: x] }
-  - {
-      name: upper ribbon,
-      kind: ribbon,
-      colour: '#2f6bff',
-      along: '0,-47 3,-47 /6~38 35.4,-31 /8~14 73.4,12.6 /3~12 83.4,31.6 /6~50 78.4,70.4',
-      setback: -0.2,
-      bottom: 17.5,
-      top: 18.5,
-      depth: 0.15,
-      copies: [flip: x],
-    }
+  - { name: press seats, kind: wall, colour: '#6c737c', along: '-38.6,-36 -43.4,-31 -51.6,-21.4', depth: 8, top: 8>10.5 }
+  - { name: party boxes, kind: wall, colour: '#6c737c', along: '-57.8,-17.4 -75,2.8', depth: 5.5, top: 9>10.5 }
+  - { name: wall behind the balcony, kind: wall, colour: '#8b939c', along: '86.2,65.4 /7~14 75,85.4 /8~8 56,104.6', setback: 2.9, depth: 4, bottom: 14, top: 17.2, copies: [flip: x] }
+  - name: upper ribbon
+    kind: ribbon
+    colour: '#2f6bff'
+    along: 0,-47 3,-47 /6~38 35.4,-31 /8~14 73.4,12.6 /3~12 83.4,31.6 /6~50 78.4,70.4
+    setback: -0.2
+    depth: 0.15
+    bottom: 17.5
+    top: 18.5
+    copies: [flip: x]
   - { name: backstop net, kind: net, colour: '#2a2f33', along: '0,-21 2.2,-21 /6~42 22.9,-9.6', setback: -0.3, depth: 0.05, bottom: 1, top: 11, layouts: baseball, copies: [flip: x] }
   - { name: infield nets, kind: net, colour: '#2a2f33', along: '22.9,-9.6 51.2,24 59.4,36.4 64.4,47 68.8,56.5', setback: -0.2, depth: 0.05, bottom: 1, top: 3.6, layouts: baseball, copies: [flip: x] }
   - { name: backstop wall, kind: fence, colour: '#14513c', along: '0,-21 2.2,-21 /6~42 22.9,-9.6', setback: -0.35, depth: 0.3, top: 1.2, copies: [flip: x] }

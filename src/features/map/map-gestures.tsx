@@ -1,7 +1,6 @@
-import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import type { Vec2 } from '@/domain/geometry/vector';
+import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
+import { Platform, StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { between, distance, subtract, type Vec2 } from '@/domain/geometry/vector';
 
 const TAP_SLOP_POINTS = 8;
 const ZOOM_PER_WHEEL_POINT = 0.003;
@@ -21,29 +20,56 @@ interface Props {
   children: ReactNode;
 }
 
-function createDragger() {
-  let drag: Drag | undefined;
-  return (begin: Props['onDragFrom']) =>
-    Gesture.Pan()
-      .runOnJS(true)
-      .minDistance(TAP_SLOP_POINTS)
-      .averageTouches(true)
-      .onBegin(({ x, y }) => (drag = begin([x, y])))
-      .onChange(({ x, y, changeX, changeY }) => drag?.move([x, y], [changeX, changeY]))
-      .onFinalize(() => drag?.end?.());
+/** The middle of one or two fingers, and how far apart they are. */
+interface Grip {
+  point: Vec2;
+  spread: number;
 }
 
-/** Tap, drag, pinch and wheel, in the points of this surface. */
+interface Gesture {
+  /** The surface's corner on the page. */
+  origin: Vec2;
+  grip: Grip;
+  /** Null for as long as it may still be a tap. */
+  drag: Drag | null;
+}
+
+function gripOf({ nativeEvent }: GestureResponderEvent, origin: Vec2): Grip {
+  const [one, other = one] = nativeEvent.touches.map(({ pageX, pageY }) => subtract([pageX, pageY], origin));
+  return { point: between(one, other), spread: distance(one, other) };
+}
+
+/**
+ * Tap, drag, pinch and wheel, in the points of this surface. It uses React Native's own responder, because
+ * Gesture Handler would bring Reanimated into the bundle that every cold start parses.
+ */
 export function MapGestures({ label, onTap, onZoom, onDragFrom, children }: Props) {
   const surface = useRef<View>(null);
-  const [panFor] = useState(createDragger);
-  const tap = Gesture.Tap()
-    .runOnJS(true)
-    .maxDistance(TAP_SLOP_POINTS)
-    .onStart(({ x, y }) => onTap([x, y]));
-  const pinch = Gesture.Pinch()
-    .runOnJS(true)
-    .onChange(({ scaleChange, focalX, focalY }) => onZoom(scaleChange, [focalX, focalY]));
+  const current = useRef<Gesture>(null);
+
+  function begin(event: GestureResponderEvent) {
+    const { pageX, pageY, locationX, locationY } = event.nativeEvent;
+    const origin: Vec2 = [pageX - locationX, pageY - locationY];
+    current.current = { origin, grip: gripOf(event, origin), drag: null };
+  }
+
+  function follow(event: GestureResponderEvent) {
+    const gesture = current.current;
+    if (!gesture) return;
+    const [before, grip] = [gesture.grip, gripOf(event, gesture.origin)];
+    if (!gesture.drag && !grip.spread && distance(grip.point, before.point) < TAP_SLOP_POINTS) return;
+    gesture.drag ??= onDragFrom(before.point);
+    gesture.grip = grip;
+    // The middle jumps when a finger joins or leaves.
+    if (!grip.spread !== !before.spread) return;
+    gesture.drag.move(grip.point, subtract(grip.point, before.point));
+    if (grip.spread) onZoom(grip.spread / before.spread, grip.point);
+  }
+
+  function release() {
+    if (current.current?.drag) current.current.drag.end?.();
+    else if (current.current) onTap(current.current.grip.point);
+  }
 
   const onWheel = useEffectEvent((event: WheelEvent, box: DOMRect) => {
     event.preventDefault();
@@ -62,19 +88,23 @@ export function MapGestures({ label, onTap, onZoom, onDragFrom, children }: Prop
   }, []);
 
   return (
-    <GestureDetector gesture={Gesture.Race(tap, Gesture.Simultaneous(panFor(onDragFrom), pinch))}>
-      <View style={StyleSheet.absoluteFill} collapsable={false}>
-        <View
-          ref={surface}
-          testID="map"
-          accessible
-          role="img"
-          aria-label={label}
-          style={StyleSheet.absoluteFill}
-        >
-          {children}
-        </View>
-      </View>
-    </GestureDetector>
+    <View
+      ref={surface}
+      testID="map"
+      accessible
+      role="img"
+      aria-label={label}
+      style={[StyleSheet.absoluteFill, styles.surface]}
+      onStartShouldSetResponder={() => true}
+      onResponderTerminationRequest={() => false}
+      onResponderGrant={begin}
+      onResponderMove={follow}
+      onResponderRelease={release}
+      onResponderTerminate={() => current.current?.drag?.end?.()}
+    >
+      {children}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ surface: { touchAction: 'none', userSelect: 'none' } });
