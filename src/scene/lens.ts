@@ -1,10 +1,9 @@
 import { clamp } from 'remeda';
-import { PerspectiveCamera } from 'three';
-import { toDegrees, toRadians } from '../domain/geometry/vector';
+import { Frustum, Matrix4, PerspectiveCamera } from 'three';
+import { toDegrees, toRadians, type Vec3 } from '../domain/geometry/vector';
 import { fovDegOf } from '../domain/sight/optics';
 import type { Optics } from '../domain/sight/types';
 import type { PictureSize } from './messages';
-import type { Outlook } from './world';
 
 /** How far the head is turned from the point looked at: right and up are positive. */
 export interface Gaze {
@@ -47,7 +46,7 @@ const FAR_M = 4000;
 const STEEPEST_RAD = toRadians(89);
 
 /** A camera at the eye, not yet turned. */
-export function cameraAt({ eye }: Outlook, { widthPx, heightPx }: PictureSize, focalPx: number) {
+export function cameraAt(eye: Vec3, { widthPx, heightPx }: PictureSize, focalPx: number) {
   const camera = new PerspectiveCamera(
     toDegrees(2 * Math.atan(heightPx / 2 / focalPx)),
     widthPx / heightPx,
@@ -58,10 +57,14 @@ export function cameraAt({ eye }: Outlook, { widthPx, heightPx }: PictureSize, f
   return camera;
 }
 
-export function aimedCamera(outlook: Outlook, lens: Lens, gaze: Gaze): PerspectiveCamera {
-  const [x, y, z] = outlook.lookAt.map((value, axis) => value - outlook.eye[axis]);
+export function aimedCamera(
+  { eye, lookAt }: { eye: Vec3; lookAt: Vec3 },
+  lens: Lens,
+  gaze: Gaze,
+): PerspectiveCamera {
+  const [x, y, z] = lookAt.map((value, axis) => value - eye[axis]);
   const pitchRad = Math.atan2(y, Math.hypot(x, z)) + toRadians(gaze.pitchDeg);
-  const camera = cameraAt(outlook, lens, lens.focalPx);
+  const camera = cameraAt(eye, lens, lens.focalPx);
   camera.rotation.set(
     clamp(pitchRad, { min: -STEEPEST_RAD, max: STEEPEST_RAD }),
     Math.atan2(-x, -z) - toRadians(gaze.yawDeg),
@@ -71,3 +74,6 @@ export function aimedCamera(outlook: Outlook, lens: Lens, gaze: Gaze): Perspecti
   camera.updateMatrixWorld();
   return camera;
 }
+
+export const frustumOf = ({ projectionMatrix, matrixWorldInverse }: PerspectiveCamera) =>
+  new Frustum().setFromProjectionMatrix(new Matrix4().multiplyMatrices(projectionMatrix, matrixWorldInverse));

@@ -58,10 +58,10 @@ export function createPainter(canvas: HTMLCanvasElement) {
   function drawOutlook(
     outlook: Outlook,
     camera: PerspectiveCamera,
-    focalPx: number,
+    lens: Lens,
     target: WebGLRenderTarget | null,
   ) {
-    people.compose(outlook.gathering, outlook.lighting, camera, focalPx);
+    people.compose(outlook.gathering, outlook.lighting, camera, lens);
     renderer.setRenderTarget(target);
     renderer.clear();
     renderer.render(scene.add(outlook.structure), camera);
@@ -73,7 +73,7 @@ export function createPainter(canvas: HTMLCanvasElement) {
   }
 
   function drawSharp(outlook: Outlook, lens: Lens, gaze: Gaze, target: WebGLRenderTarget | null) {
-    drawOutlook(outlook, aimedCamera(outlook, lens, gaze), lens.focalPx, target);
+    drawOutlook(outlook, aimedCamera(outlook, lens, gaze), lens, target);
     drawVignette(lens);
   }
 

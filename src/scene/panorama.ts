@@ -2,7 +2,6 @@ import {
   Euler,
   Frustum,
   Group,
-  Matrix4,
   Mesh,
   PlaneGeometry,
   Quaternion,
@@ -13,7 +12,7 @@ import {
   type PerspectiveCamera,
 } from 'three';
 import { NAKED_EYE } from '../domain/sight/optics';
-import { cameraAt, lensOf, type Lens } from './lens';
+import { cameraAt, frustumOf, lensOf, type Lens } from './lens';
 import type { Painter } from './painter';
 import type { Outlook } from './world';
 
@@ -81,18 +80,17 @@ export function createPanorama({ renderer, drawOutlook }: Painter) {
   const probe = new Vector3();
   /** Which way the cube's front faces; null until something is drawn. */
   let front: Quaternion | null = null;
-  const covered = new Frustum();
+  let covered = new Frustum();
 
-  function drawPlate(index: number, outlook: Outlook, facing: Quaternion, cell: Vector4, focalPx: number) {
-    const camera = cameraAt(outlook, { widthPx: cell.width, heightPx: cell.height }, focalPx);
+  function drawPlate(index: number, outlook: Outlook, facing: Quaternion, cell: Vector4, lens: Lens) {
+    const { focalPx } = lens;
+    const camera = cameraAt(outlook.eye, { widthPx: cell.width, heightPx: cell.height }, focalPx);
     camera.quaternion.copy(facing);
     camera.updateMatrixWorld();
     store.viewport.copy(cell);
     store.scissor.copy(cell);
-    drawOutlook(outlook, camera, focalPx, store);
-    covered.setFromProjectionMatrix(
-      new Matrix4().multiplyMatrices(camera.projectionMatrix, camera.matrixWorldInverse),
-    );
+    drawOutlook(outlook, camera, lens, store);
+    covered = frustumOf(camera);
 
     const plate = plates[index];
     const [widthPx, heightPx] = [cell.width - OVERLAP_PX, cell.height - OVERLAP_PX];
@@ -116,10 +114,10 @@ export function createPanorama({ renderer, drawOutlook }: Painter) {
       return;
     const widthPx = Math.min(store.width, Math.round(PLATE_VIEWS.across * lens.widthPx));
     const heightPx = Math.min(store.height, Math.round(PLATE_VIEWS.up * lens.heightPx));
-    drawPlate(0, outlook, camera.quaternion, new Vector4(0, 0, widthPx, heightPx), lens.focalPx);
+    drawPlate(0, outlook, camera.quaternion, new Vector4(0, 0, widthPx, heightPx), lens);
   }
 
-  function coverWithCube(outlook: Outlook, facePx: number, camera: PerspectiveCamera) {
+  function coverWithCube(outlook: Outlook, lens: Lens, facePx: number, camera: PerspectiveCamera) {
     const cube = (front ??= camera.quaternion.clone());
     FACES.forEach((turn, index) => {
       if (plates[index].visible) return;
@@ -131,7 +129,7 @@ export function createPanorama({ renderer, drawOutlook }: Painter) {
         return -1.05 * probe.z >= Math.max(Math.abs(probe.x), Math.abs(probe.y));
       });
       const cell = new Vector4(index % COLUMNS, Math.floor(index / COLUMNS), 1, 1).multiplyScalar(facePx);
-      if (isSeen) drawPlate(index, outlook, facing, cell, facePx / 2 - OVERLAP_PX);
+      if (isSeen) drawPlate(index, outlook, facing, cell, { ...lens, focalPx: facePx / 2 - OVERLAP_PX });
     });
   }
 
@@ -141,16 +139,32 @@ export function createPanorama({ renderer, drawOutlook }: Painter) {
   }
   forget();
 
+  function resize(lens: Lens): number {
+    const facePx = Math.min(MAX_FACE_PX, 2 * Math.ceil(lensOf(NAKED_EYE, lens).focalPx + OVERLAP_PX));
+    store.setSize(COLUMNS * facePx, ROWS * facePx);
+    return facePx;
+  }
+
+  function present(camera: PerspectiveCamera) {
+    renderer.setRenderTarget(null);
+    renderer.render(group, camera);
+  }
+
   return {
     forget,
     draw(outlook: Outlook, lens: Lens, camera: PerspectiveCamera) {
-      const nakedFocalPx = lensOf(NAKED_EYE, lens).focalPx;
-      const facePx = Math.min(MAX_FACE_PX, 2 * Math.ceil(nakedFocalPx + OVERLAP_PX));
-      store.setSize(COLUMNS * facePx, ROWS * facePx);
+      const facePx = resize(lens);
       if (lens.isBinocular) coverWithPlate(outlook, lens, camera);
-      else coverWithCube(outlook, facePx, camera);
-      renderer.setRenderTarget(null);
-      renderer.render(group, camera);
+      else coverWithCube(outlook, lens, facePx, camera);
+      present(camera);
+    },
+    /** Just this view, by way of the store, which has no antialiasing: that halves its cost in software. */
+    draft(outlook: Outlook, lens: Lens, camera: PerspectiveCamera) {
+      resize(lens);
+      const cell = new Vector4(0, 0, lens.widthPx + 2 * OVERLAP_PX, lens.heightPx + 2 * OVERLAP_PX);
+      drawPlate(0, outlook, camera.quaternion, cell.min(new Vector4(0, 0, store.width, store.height)), lens);
+      present(camera);
+      forget();
     },
   };
 }

@@ -11,6 +11,12 @@ import type { World } from './world';
 const MAX_PIXEL_RATIO = 2.5;
 const MAX_PIXELS = 2_200_000;
 
+/** Where a sharp frame takes longer than this, a change of height or power is answered with a draft first. */
+const DRAFT_FROM_MS = 80;
+const REST_MS = 120;
+
+type Finish = 'cached' | 'draft' | 'sharp';
+
 /** What the head's turn is measured from. The turn lasts for as long as this stays the same. */
 const aimOf = (world: World, { blockId, rowIndex, column, lookAt }: Shot) =>
   [world.house.layout.modelAsset, blockId, rowIndex, column, lookAt].join();
@@ -24,6 +30,9 @@ export function createScreen(painter: Painter, post: (message: FromPage) => void
   let aim = '';
   let gaze = STRAIGHT_AHEAD;
   let isTurning = false;
+  let isAdjusting = false;
+  let sharpMs = 0;
+  let sharpening = 0;
   let isStale = false;
   let isBusy = false;
 
@@ -40,7 +49,7 @@ export function createScreen(painter: Painter, post: (message: FromPage) => void
     };
   }
 
-  function draw(world: World, shot: Shot) {
+  function draw(world: World, shot: Shot, finish: Finish) {
     const size = sizeOnScreen();
     if (canvas.width !== size.widthPx || canvas.height !== size.heightPx) {
       renderer.setSize(size.widthPx, size.heightPx, false);
@@ -49,12 +58,13 @@ export function createScreen(painter: Painter, post: (message: FromPage) => void
     const lens = lensOf(shot.optics, size);
     const outlook = world.outlookOf(shot);
     renderer.setViewport(lens.leftPx, lens.bottomPx, lens.widthPx, lens.heightPx);
-    if (!isTurning) return painter.drawSharp(outlook, lens, gaze, null);
-    panorama.draw(outlook, lens, aimedCamera(outlook, lens, gaze));
+    if (finish === 'sharp') return painter.drawSharp(outlook, lens, gaze, null);
+    const drawQuickly = finish === 'draft' ? panorama.draft : panorama.draw;
+    drawQuickly(outlook, lens, aimedCamera(outlook, lens, gaze));
     painter.drawVignette(lens);
   }
 
-  // Changes that arrive while the GPU works on a sharp frame merge into one next frame.
+  // Changes that arrive while the GPU works on a frame merge into one next frame.
   async function catchUp() {
     isBusy = true;
     while (isStale) {
@@ -62,10 +72,19 @@ export function createScreen(painter: Painter, post: (message: FromPage) => void
       isStale = false;
       if (!showing) continue;
       const { world, shot, id } = showing;
-      draw(world, shot);
-      if (isTurning) continue;
+      const finish = isTurning ? 'cached' : isAdjusting && sharpMs > DRAFT_FROM_MS ? 'draft' : 'sharp';
+      const startMs = performance.now();
+      isAdjusting = false;
+      window.clearTimeout(sharpening);
+      draw(world, shot, finish);
+      if (finish === 'cached') continue;
       await painter.finished();
-      if (!renderer.getContext().isContextLost()) post({ type: 'drawn', id });
+      if (finish === 'draft') {
+        sharpening = window.setTimeout(redraw, REST_MS);
+      } else if (!renderer.getContext().isContextLost()) {
+        sharpMs = performance.now() - startMs;
+        post({ type: 'drawn', id });
+      }
     }
     isBusy = false;
   }
@@ -111,6 +130,7 @@ export function createScreen(painter: Painter, post: (message: FromPage) => void
     /** Where the user has turned to, if this is the seat on screen. */
     gazeFor,
     show(world: World, shot: Shot, id: number) {
+      isAdjusting = aimOf(world, shot) === aim;
       gaze = gazeFor(world, shot);
       aim = aimOf(world, shot);
       showing = { world, shot, id };
@@ -119,7 +139,8 @@ export function createScreen(painter: Painter, post: (message: FromPage) => void
     },
     /** Drivers finish a shader only when it first draws, so this draws a frame and wipes it. */
     warmUp(world: World, shot: Shot) {
-      draw(world, shot);
+      draw(world, shot, 'sharp');
+      draw(world, shot, 'draft');
       renderer.getContext().flush();
       renderer.clear();
     },

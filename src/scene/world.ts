@@ -2,7 +2,7 @@ import { isDeepEqual, partition } from 'remeda';
 import type { Object3D } from 'three';
 import { distance, dot, onPlan, subtract, unit, type Vec3 } from '../domain/geometry/vector';
 import { eyeAt } from '../domain/sight/viewer';
-import { floorAt, type Place } from '../domain/venue/block';
+import { floorAt } from '../domain/venue/block';
 import { openHouse } from '../domain/venue/house';
 import type { Venue } from '../domain/venue/model';
 import { leaned, naturalLeanM } from './lean';

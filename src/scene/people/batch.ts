@@ -16,13 +16,14 @@ import {
 export function createBatch(
   material: Material,
   sizes: Record<string, number>,
-  vertexCount: number,
-  indices: Uint32Array,
+  maxVertices: number,
+  maxTriangles: number,
 ) {
   const stride = Object.values(sizes).reduce((sum, size) => sum + size);
-  const vertices = new Float32Array(vertexCount * stride);
+  const vertices = new Float32Array(maxVertices * stride);
+  const indices = new Uint32Array(3 * maxTriangles);
   const buffer = new InterleavedBuffer(vertices, stride).setUsage(DynamicDrawUsage);
-  const index = new BufferAttribute(indices, 1);
+  const index = new BufferAttribute(indices, 1).setUsage(DynamicDrawUsage);
   const geometry = new BufferGeometry().setIndex(index);
   let offset = 0;
   for (const [name, size] of Object.entries(sizes)) {
@@ -37,16 +38,17 @@ export function createBatch(
   return {
     mesh,
     vertices,
-    index,
+    indices,
     commit(floatCount: number, indexCount: number) {
       mesh.visible = indexCount > 0;
       geometry.setDrawRange(0, indexCount);
       markWritten(buffer, floatCount);
+      markWritten(index, indexCount);
     },
   };
 }
 
-export function markWritten(buffer: BufferAttribute | InterleavedBuffer, count: number) {
+function markWritten(buffer: BufferAttribute | InterleavedBuffer, count: number) {
   buffer.clearUpdateRanges();
   buffer.addUpdateRange(0, count);
   buffer.needsUpdate = true;

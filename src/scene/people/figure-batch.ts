@@ -1,6 +1,6 @@
 import { ShaderMaterial, type Texture } from 'three';
 import { LIGHTING_GLSL, type LightingUniforms } from '../venue/lighting';
-import { createBatch, markWritten } from './batch';
+import { createBatch } from './batch';
 import { STANCES } from './body';
 import type { Person } from './figure';
 import type { Piece } from './piece';
@@ -62,15 +62,15 @@ export function createFigureBatch(
     uniforms: { ...lights.uniforms, uPrints: { value: prints }, uInk: ink, uOpacity: { value: opacity } },
     transparent: opacity < 1,
   });
-  const indices = new Uint32Array(3 * maxTriangles);
+
   const maxVertices = maxTriangles;
   const batch = createBatch(
     material,
     { position: 3, normal: 3, uv: 2, dye: 3, shading: 3 },
     maxVertices,
-    indices,
+    maxTriangles,
   );
-  const { vertices } = batch;
+  const { vertices, indices } = batch;
   let floatCount = 0;
   let vertexCount = 0;
   let indexCount = 0;
@@ -122,10 +122,7 @@ export function createFigureBatch(
       if (fits) pieces.forEach((piece) => addPiece(person, piece));
       return fits;
     },
-    commit() {
-      batch.commit(floatCount, indexCount);
-      markWritten(batch.index, indexCount);
-    },
+    commit: () => batch.commit(floatCount, indexCount),
   };
 }
 

@@ -32,7 +32,7 @@ export interface Person {
   onTrolley?: boolean;
 }
 
-export const FINENESS = { fine: 0.9, middling: 0.45, coarse: SKETCHY };
+export const FINENESS = { fine: 1, good: 0.62, middling: 0.42, coarse: SKETCHY };
 
 const made = new Map<string, Piece[]>();
 

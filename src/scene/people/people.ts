@@ -1,12 +1,13 @@
-import { Box3, Frustum, Group, Matrix4, type PerspectiveCamera, type WebGLRenderer } from 'three';
+import { Box3, Group, type Frustum, type PerspectiveCamera, type WebGLRenderer } from 'three';
 import type { Vec3 } from '../../domain/geometry/vector';
 import { BODY, type Posture } from '../../domain/sight/viewer';
+import { frustumOf, type Lens } from '../lens';
 import { createLightingUniforms, type Lighting } from '../venue/lighting';
 import { rangeTo } from './crowd';
 import { FINENESS, piecesOf, shadowOf, type Person } from './figure';
 import { createFigureBatch } from './figure-batch';
 import { createPrintSheet } from './prints';
-import { createSpriteBatch } from './sprite-batch';
+import { createSpriteBatch, spriteTrianglesAt } from './sprite-batch';
 import { CELL, createSpriteSheet } from './sprite-sheet';
 
 /** Everyone who can be seen from one eye. Spectators come nearest first. */
@@ -19,25 +20,38 @@ export interface Gathering {
 }
 
 /** With the venue's 130,000, a frame stays within 300,000 triangles. */
-const TRIANGLES = { all: 164_000, figures: 64_000, ghosts: 16_000, leastForFigures: 24_000 };
-const MAX_SPRITES = (TRIANGLES.all - TRIANGLES.leastForFigures) / 2;
+const TRIANGLES = { figures: 60_000, ghosts: 18_000, sprites: 90_000 };
 const GHOST_OPACITY = 0.25;
 
 /**
- * A mesh is used where a head is at least so tall in the picture, until the figures have so many triangles.
+ * A mesh is used where a head is at least so tall in the picture, until so much of the figures' budget is spent.
  * Those left over are sprites.
  */
 const MESHES = [
-  { fineness: FINENESS.fine, headPx: 70, untilTriangles: 20_000 },
-  { fineness: FINENESS.middling, headPx: 28, untilTriangles: 44_000 },
-  { fineness: FINENESS.coarse, headPx: 20, untilTriangles: TRIANGLES.figures },
+  { fineness: FINENESS.fine, headPx: 110, untilSpent: 0.35 },
+  { fineness: FINENESS.good, headPx: 55, untilSpent: 0.55 },
+  { fineness: FINENESS.middling, headPx: 28, untilSpent: 0.8 },
+  { fineness: FINENESS.coarse, headPx: 22, untilSpent: 1 },
 ];
 
-const finenessFor = (headPx: number, triangles: number) =>
-  MESHES.find((mesh) => headPx >= mesh.headPx && triangles < mesh.untilTriangles)?.fineness;
+const finenessFor = (headPx: number, spent: number) =>
+  MESHES.find((mesh) => headPx >= mesh.headPx && spent < mesh.untilSpent)?.fineness;
 
-/** Takes in outstretched arms and a trolley. */
-const PERFORMER_REACH_M = 3;
+/** A narrower picture gets its share of the budget. */
+const FULL_BUDGET_PX = 900;
+
+/** Takes in outstretched arms, a bat and a trolley. */
+const CAST_REACH_M = 2.5;
+
+function within(frustum: Frustum, people: Person[], reachM = 0): Person[] {
+  const box = new Box3();
+  const halfM = CELL.widthM / 2 + reachM;
+  return people.filter(({ floor, crownM }) => {
+    box.min.set(floor[0] - halfM, floor[1] - reachM, floor[2] - halfM);
+    box.max.set(floor[0] + halfM, floor[1] + crownM + reachM, floor[2] + halfM);
+    return frustum.intersectsBox(box);
+  });
+}
 
 /** People look at the cast more closely than at the crowd. */
 const CAST_ATTENTION = 3;
@@ -48,65 +62,52 @@ export function createPeople(renderer: WebGLRenderer) {
   const figures = createFigureBatch(lights, prints, TRIANGLES.figures);
   const glass = createFigureBatch(lights, prints, TRIANGLES.ghosts, GHOST_OPACITY);
   const sheet = createSpriteSheet(renderer, figures);
-  const sprites = createSpriteBatch(lights, sheet.texture, MAX_SPRITES);
+  const sprites = createSpriteBatch(lights, sheet.texture, TRIANGLES.sprites);
   sprites.mesh.renderOrder = 5;
   glass.mesh.renderOrder = 20;
 
   let sheetPosture: Posture | null = null;
   renderer.domElement.addEventListener('webglcontextrestored', () => (sheetPosture = null));
 
-  const frustum = new Frustum();
-  const box = new Box3();
-  function isInView({ floor, crownM, spotlit }: Person) {
-    const reachM = spotlit ? PERFORMER_REACH_M : CELL.widthM / 2;
-    box.min.set(floor[0] - reachM, floor[1] - reachM, floor[2] - reachM);
-    box.max.set(floor[0] + reachM, floor[1] + crownM + reachM, floor[2] + reachM);
-    return frustum.intersectsBox(box);
-  }
-
-  /** Fills the batches for one camera, which shows a metre at a metre's distance as `focalPx` pixels. */
-  function compose(gathering: Gathering, lighting: Lighting, camera: PerspectiveCamera, focalPx: number) {
+  /** Fills the batches for one camera. */
+  function compose(gathering: Gathering, lighting: Lighting, camera: PerspectiveCamera, lens: Lens) {
     lights.set(lighting);
     if (sheetPosture !== gathering.posture) sheet.draw(gathering.posture);
     sheetPosture = gathering.posture;
 
     const eye: Vec3 = camera.position.toArray();
-    const headPxOf = (person: Person) => (BODY.headHeightM * focalPx) / rangeTo(person, eye);
-    frustum.setFromProjectionMatrix(
-      new Matrix4().multiplyMatrices(camera.projectionMatrix, camera.matrixWorldInverse),
-    );
+    const pixelAt = (person: Person) => rangeTo(person, eye) / lens.focalPx;
+    const budget = TRIANGLES.figures * Math.min(1, lens.widthPx / FULL_BUDGET_PX);
+    const finenessOf = (person: Person, attention = 1) =>
+      finenessFor((attention * BODY.headHeightM) / pixelAt(person), figures.triangleCount() / budget);
+    const frustum = frustumOf(camera);
     const batches = [figures, glass, sprites];
     batches.forEach((batch) => batch.clear());
 
-    for (const ghost of gathering.ghosts.filter(isInView))
+    for (const ghost of within(frustum, gathering.ghosts))
       glass.add(ghost, piecesOf(ghost, FINENESS.middling));
-    for (const actor of gathering.cast.filter(isInView)) {
-      figures.add(
-        actor,
-        piecesOf(
-          actor,
-          finenessFor(CAST_ATTENTION * headPxOf(actor), figures.triangleCount()) ?? FINENESS.coarse,
-        ),
-      );
+    for (const actor of within(frustum, gathering.cast, CAST_REACH_M)) {
+      figures.add(actor, piecesOf(actor, finenessOf(actor, CAST_ATTENTION) ?? FINENESS.coarse));
       glass.add(actor, shadowOf(actor));
     }
 
-    const inView = gathering.spectators.filter(isInView).slice(0, MAX_SPRITES - TRIANGLES.ghosts / 2);
-    const spare = () => TRIANGLES.all - figures.triangleCount() - glass.triangleCount() - 2 * inView.length;
+    const inView = within(frustum, gathering.spectators);
     let meshCount = 0;
     for (const person of inView) {
-      const fineness = finenessFor(headPxOf(person), figures.triangleCount());
-      if (!fineness || spare() < 0 || !figures.add(person, piecesOf(person, fineness))) break;
+      const fineness = finenessOf(person);
+      if (!fineness || !figures.add(person, piecesOf(person, fineness))) break;
       meshCount++;
     }
 
-    const penlightCount = Math.min(spare() / 2, MAX_SPRITES - inView.length);
-    for (let rank = inView.length - 1; rank >= 0; rank--) {
-      const person = inView[rank];
-      if (rank >= meshCount) sprites.addPerson(person, eye);
-      if (person.look.gesture === 'penlight' && rank < penlightCount) {
-        sprites.addPenlight(person, eye, rangeTo(person, eye) / focalPx);
-      }
+    // Should the budget run out, the farthest penlights go first, and then the farthest people.
+    let spare = TRIANGLES.sprites;
+    const affords = (person: Person) => (spare -= spriteTrianglesAt(pixelAt(person))) >= 0;
+    const drawn = inView.filter(affords);
+    const isLit = drawn.map((person) => person.look.gesture === 'penlight' && affords(person));
+    for (let rank = drawn.length - 1; rank >= 0; rank--) {
+      const pixelM = pixelAt(drawn[rank]);
+      if (rank >= meshCount) sprites.addPerson(drawn[rank], eye, pixelM);
+      if (isLit[rank]) sprites.addPenlight(drawn[rank], eye, pixelM);
     }
     batches.forEach((batch) => batch.commit());
   }

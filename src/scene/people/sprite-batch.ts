@@ -6,7 +6,7 @@ import { PENLIGHT, STANCES } from './body';
 import type { Person } from './figure';
 import { CELL, columnOf, rowOf } from './sprite-sheet';
 
-// `dyes` holds three colours as 24-bit numbers. A glow has no openness, and its strength in that place, negated.
+// `dyes` holds three colours as 24-bit numbers. Its last part is the openness, or −1 for a penlight.
 const VERTEX = /* glsl */ `
 ${LIGHTING_GLSL}
 attribute vec4 dyes;
@@ -28,7 +28,7 @@ void main() {
   vSkin = unpacked(dyes.x) * (isGlow ? vec3(1.0) : light);
   vHair = unpacked(dyes.y) * light;
   vClothes = unpacked(dyes.z) * light;
-  vHaze = vec4(haze, isGlow ? -dyes.w * (0.35 + 0.65 * uDarkness) : 0.0);
+  vHaze = vec4(haze, isGlow ? 0.35 + 0.65 * uDarkness : 0.0);
   gl_Position = projectionMatrix * viewMatrix * vec4(position, 1.0);
 }`;
 
@@ -45,16 +45,30 @@ void main() {
     float fromTube = length(vec2(vUv.x, max(abs(vUv.y) - 1.0, 0.0)));
     float halo = max(1.0 - fromTube, 0.0);
     float tube = 1.0 - smoothstep(0.14, 0.24, fromTube);
-    gl_FragColor = vec4(vSkin * min((halo * halo * 0.8 + tube * 0.6) * vHaze.a, 1.2) + 0.3 * tube, 0.6 * tube);
+    gl_FragColor = vec4(vSkin * min((halo * halo * 0.8 + tube * 0.6) * vHaze.a, 1.2) + 0.2 * tube, 0.8 * tube);
   }
 }`;
 
 const HALO_M = 0.075;
 /** A far penlight is smaller than a pixel, yet the eye sees it as a point of light. */
-const LEAST_HALO_PX = 1.3;
+const LEAST_HALO_PX = 1.7;
+
+const TOP = [
+  { side: 1, isTop: true },
+  { side: -1, isTop: true },
+];
+const RECTANGLE = {
+  corners: [...TOP, { side: -1, isTop: false }, { side: 1, isTop: false }],
+  order: [0, 1, 2, 0, 2, 3],
+};
+/** Where a pixel is wider than a leg, one triangle that narrows to the feet looks the same for half the cost. */
+const WEDGE = { corners: [...TOP, { side: 0, isTop: false }], order: [0, 1, 2] };
+const WEDGE_FROM_PIXEL_M = 0.07;
+
+export const spriteTrianglesAt = (pixelM: number) => (pixelM > WEDGE_FROM_PIXEL_M ? 1 : 2);
 
 /** Far people and all penlights, as upright quads that face the eye. Add them farthest first. */
-export function createSpriteBatch(lights: LightingUniforms, sheet: Texture, maxSprites: number) {
+export function createSpriteBatch(lights: LightingUniforms, sheet: Texture, maxTriangles: number) {
   const material = new ShaderMaterial({
     vertexShader: VERTEX,
     fragmentShader: FRAGMENT,
@@ -64,12 +78,11 @@ export function createSpriteBatch(lights: LightingUniforms, sheet: Texture, maxS
     blending: CustomBlending,
     blendSrc: OneFactor,
   });
-  const corners = [0, 1, 2, 1, 3, 2];
-  const indices = new Uint32Array(6 * maxSprites).map((_, at) => 4 * Math.floor(at / 6) + corners[at % 6]);
-  const batch = createBatch(material, { position: 3, uv: 2, dyes: 4 }, 4 * maxSprites, indices);
-  const { vertices } = batch;
+  const batch = createBatch(material, { position: 3, uv: 2, dyes: 4 }, 3 * maxTriangles, maxTriangles);
+  const { vertices, indices } = batch;
   let floatCount = 0;
-  let count = 0;
+  let vertexCount = 0;
+  let indexCount = 0;
 
   /** Reused for every sprite. */
   const quad = {
@@ -88,33 +101,35 @@ export function createSpriteBatch(lights: LightingUniforms, sheet: Texture, maxS
     openness: 0,
   };
 
-  function addQuad(eye: Vec3) {
+  function addQuad(eye: Vec3, pixelM: number) {
+    const { corners, order } = spriteTrianglesAt(pixelM) === 1 ? WEDGE : RECTANGLE;
+    for (let at = 0; at < order.length; at++) indices[indexCount++] = vertexCount + order[at];
     const scale = quad.halfWidthM / Math.sqrt((quad.x - eye[0]) ** 2 + (quad.z - eye[2]) ** 2);
     const rightX = (eye[2] - quad.z) * scale;
     const rightZ = (quad.x - eye[0]) * scale;
     let to = floatCount;
-    for (let corner = 0; corner < 4; corner++) {
-      const side = corner & 1 ? 1 : -1;
+    for (let at = 0; at < corners.length; at++) {
+      const { side, isTop } = corners[at];
       vertices[to++] = quad.x + side * rightX;
-      vertices[to++] = corner & 2 ? quad.topY : quad.bottomY;
+      vertices[to++] = isTop ? quad.topY : quad.bottomY;
       vertices[to++] = quad.z + side * rightZ;
-      vertices[to++] = corner & 1 ? quad.right : quad.left;
-      vertices[to++] = corner & 2 ? quad.top : quad.bottom;
+      vertices[to++] = (quad.left + quad.right + side * (quad.right - quad.left)) / 2;
+      vertices[to++] = isTop ? quad.top : quad.bottom;
       vertices[to++] = quad.skin;
       vertices[to++] = quad.hair;
       vertices[to++] = quad.clothes;
       vertices[to++] = quad.openness;
     }
     floatCount = to;
-    count++;
+    vertexCount += corners.length;
   }
 
   return {
     mesh: batch.mesh,
     clear() {
-      floatCount = count = 0;
+      floatCount = vertexCount = indexCount = 0;
     },
-    addPerson({ floor, facingRad, crownM, stance, look, openness }: Person, eye: Vec3) {
+    addPerson({ floor, facingRad, crownM, stance, look, openness }: Person, eye: Vec3, pixelM: number) {
       const column = columnOf(look, facingRad - Math.atan2(eye[0] - floor[0], eye[2] - floor[2]));
       quad.x = floor[0];
       quad.z = floor[2];
@@ -129,7 +144,7 @@ export function createSpriteBatch(lights: LightingUniforms, sheet: Texture, maxS
       quad.hair = look.colours.hair;
       quad.clothes = look.colours.top;
       quad.openness = openness;
-      addQuad(eye);
+      addQuad(eye, pixelM);
     },
     addPenlight({ floor, facingRad, crownM, look }: Person, eye: Vec3, pixelM: number) {
       const [x, y, z] = PENLIGHT.centre;
@@ -145,8 +160,8 @@ export function createSpriteBatch(lights: LightingUniforms, sheet: Texture, maxS
       quad.top = 2;
       quad.skin = look.glow;
       quad.openness = -1;
-      addQuad(eye);
+      addQuad(eye, pixelM);
     },
-    commit: () => batch.commit(floatCount, 6 * count),
+    commit: () => batch.commit(floatCount, indexCount),
   };
 }
