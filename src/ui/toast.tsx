@@ -83,6 +83,9 @@ const useStyles = themedStyles((colours) => ({
     flexDirection: 'row',
     alignItems: 'center',
     borderRadius: SIZE.radius,
+    // The light theme's toast would vanish on the dark 3D screen without it.
+    borderWidth: 1,
+    borderColor: colours.hairline,
     backgroundColor: colours.ink,
     pointerEvents: 'box-none',
   },

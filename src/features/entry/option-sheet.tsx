@@ -5,6 +5,9 @@ import { useLanguage } from '@/i18n/language';
 import { Chip } from '@/ui/chip';
 import { Sheet } from '@/ui/sheet';
 
+/** Options this short share one width, and so form a grid. */
+const CODE_CHARS = 3;
+
 interface Props {
   title: string;
   options: FieldGuide['options'];
@@ -33,7 +36,7 @@ export function OptionSheet({ title, options, value, onPick, onClose }: Props) {
               onClose();
               onPick(option.value);
             }}
-            style={styles.option}
+            style={option.value === '' ? styles.unset : option.label.length <= CODE_CHARS && styles.code}
           />
         ))}
       </View>
@@ -43,5 +46,6 @@ export function OptionSheet({ title, options, value, onPick, onClose }: Props) {
 
 const styles = StyleSheet.create({
   options: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  option: { minWidth: 59 },
+  unset: { width: '100%' },
+  code: { minWidth: 59, paddingHorizontal: 4 },
 });

@@ -35,7 +35,8 @@ export function Understood({ venue, listing, isInvalid }: Props) {
     );
   }
 
-  const facts = [t('seats', { count: reading.seats.count }), reading.layout.name[language]];
+  const { count } = reading.seats;
+  const facts = [count === 1 ? t('oneSeat') : t('range', { seats: count }), reading.layout.name[language]];
   if (priceYen !== null) facts.push(formatYen(priceYen));
   return (
     <View testID="understood" accessible aria-live="polite" style={styles.understood}>

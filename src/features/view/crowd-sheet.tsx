@@ -7,6 +7,7 @@ import { Segmented } from '@/ui/segmented';
 import { Sheet } from '@/ui/sheet';
 import { SliderField } from '@/ui/slider-field';
 import { SwitchRow } from '@/ui/switch-row';
+import { Text } from '@/ui/text';
 import { useSeatFlow } from '../seat-flow/use-seat-flow';
 import { Verdict } from './verdict';
 
@@ -81,6 +82,9 @@ export function CrowdSheet({ seat, stance, onStance, ...sheet }: Props) {
           />
         </>
       )}
+      <Text variant="caption" tone="inkSoft">
+        {t('answers:blockedExplained')}
+      </Text>
     </Sheet>
   );
 }

@@ -82,6 +82,9 @@ export function DetailsSheet({ seat, distanceM, answers, onFace, ...sheet }: Pro
       )}
       <Section title={t('details.obstacles')} style={SECTION}>
         <FactList facts={facts('body', 'obstacles', 'net')} />
+        <Text variant="caption" tone="inkSoft">
+          {tAnswers('blockedExplained')}
+        </Text>
       </Section>
       <Section title={t('details.position')} style={SECTION}>
         <FactList facts={facts('offAxis', 'row', 'aisle', 'height', 'side')} />

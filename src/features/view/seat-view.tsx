@@ -28,7 +28,10 @@ import { Picture } from './picture';
 import { SummaryRow } from './summary-row';
 
 /** A sheet whose effect shows in the picture takes this much of the window, and the picture makes room. */
-const PEEK = { share: 0.52, mostPoints: 480 };
+const PEEK_SHARE = 0.52;
+
+/** The most that each of those sheets can use, in points. */
+const SHEET_HEIGHTS = { crowd: 520, binoculars: 340, details: 560 };
 
 interface Props {
   seats: SeatSet;
@@ -46,7 +49,7 @@ export function SeatView({ seats, seat, label, distanceM }: Props) {
   const step = Flow.useSelector(({ value }) => value);
   const { status, show, recentre } = useScene(house);
 
-  const [sheet, setSheet] = useState<'crowd' | 'binoculars' | 'details' | null>(null);
+  const [sheet, setSheet] = useState<keyof typeof SHEET_HEIGHTS | null>(null);
   const [stance, setStance] = useState(UPRIGHT);
   const [facedKind, setFacedKind] = useState<Approach['kind'] | null>(null);
 
@@ -69,7 +72,8 @@ export function SeatView({ seats, seat, label, distanceM }: Props) {
     recentre();
   }
 
-  const peekHeight = Math.min(PEEK.mostPoints, Math.round(PEEK.share * useWindowDimensions().height));
+  const window = useWindowDimensions();
+  const peekHeight = sheet ? Math.min(SHEET_HEIGHTS[sheet], Math.round(PEEK_SHARE * window.height)) : 0;
   const underSheet = { height: peekHeight - useSafeAreaInsets().bottom };
   const peek = { peekHeight, onClose: () => setSheet(null) };
   const closeStep = () => send({ type: 'sheet.closed' });

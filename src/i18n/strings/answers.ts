@@ -8,6 +8,8 @@ export const answers = defineStrings({
     looking: { down: 'looking down', up: 'looking up', both: 'minus is looking up' },
     straightAhead: '{{percent}} straight ahead',
     nobodyAhead: 'No one in front',
+    blockedExplained:
+      '“Blocked” is what stays hidden in a typical crowd when you lean a little to see between heads. “Straight ahead” is the worst case, with a head right in your line of sight.',
     label: {
       binoculars: 'Binoculars',
       nakedEye: 'Naked eye',
@@ -115,6 +117,8 @@ export const answers = defineStrings({
     looking: { down: '見下ろし', up: '見上げ', both: 'マイナスは見上げ' },
     straightAhead: '真正面は{{percent}}',
     nobodyAhead: '前に人なし',
+    blockedExplained:
+      '「隠れる割合」は、少し体を傾けて頭の間から見たときの目安です。「真正面」は、前の人の頭がちょうど視線に重なった場合の値です。',
     label: {
       binoculars: '双眼鏡',
       nakedEye: '肉眼',

@@ -61,7 +61,7 @@ export const view = defineStrings({
       title: 'マイ双眼鏡',
       power: '双眼鏡の倍率',
       knowsFov: '実視界を指定する',
-      fovHint: '本体や仕様表に書かれています。指定しない場合は{{angle}}です。',
+      fovHint: '本体や仕様表に記載。未指定なら{{angle}}です。',
       fov: '実視界',
     },
     crowd: {
