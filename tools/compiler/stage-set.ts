@@ -21,7 +21,7 @@ const COLOURS = {
 type SetPieces = Partial<Record<keyof typeof COLOURS, Prism[]>>;
 type Range = [from: number, to: number];
 
-const TRUSS_M = 0.7;
+const TRUSS_M = 0.9;
 const HANDS = [-1, 1];
 
 /** A box by its place across the stage, back from the front edge, and above the floor. */
@@ -54,7 +54,7 @@ function endSetOf(stage: Stage, source: StageSource): SetPieces {
   const openingM = source.proscenium ? widthM : widthM - 2 * wingM;
   const wingFrontM = source.proscenium ? 0.4 : 0.55 * openDepthM;
   const screenBottomY = deckY + 0.35 * heightM;
-  const screenHeights: Range = [screenBottomY, Math.min(trussY - 0.5, screenBottomY + screenM * 0.62)];
+  const screenHeights: Range = [screenBottomY, Math.min(trussY - 1.5, screenBottomY + screenM * 0.8)];
   const trussHeights: Range = [trussY - TRUSS_M, trussY];
   const eachSide = (acrossM: number, ...rest: [widthM: number, backM: Range, heights: Range]) =>
     HANDS.map((hand) => boxOn(stage, hand * acrossM, ...rest));
@@ -66,9 +66,11 @@ function endSetOf(stage: Stage, source: StageSource): SetPieces {
       screenM > 0
         ? eachSide(wingAcrossM, screenM, [wingFrontM - 0.35, wingFrontM - 0.05], screenHeights)
         : [],
-    truss: [0.5, openDepthM / 2].map((backM) =>
-      boxOn(stage, 0, openingM, [backM, backM + TRUSS_M], trussHeights),
-    ),
+    truss: [
+      boxOn(stage, 0, widthM, [0.5, 0.5 + TRUSS_M], trussHeights),
+      boxOn(stage, 0, openingM, [openDepthM / 2, openDepthM / 2 + TRUSS_M], trussHeights),
+      ...eachSide((openingM - TRUSS_M) / 2, TRUSS_M, [0.5 + TRUSS_M, openDepthM], trussHeights),
+    ],
     speaker: eachSide(openingM / 2 - 0.7, 1.2, [0.4, 1.3], [trussY - 0.4 * heightM, trussY - TRUSS_M]),
   };
 }

@@ -4,6 +4,7 @@ import { addDeckEdges } from './deck-edges';
 import { addDeckTop } from './decks';
 import { glbOf } from './glb';
 import { addGround } from './ground';
+import { addHangers } from './hangers';
 import { Parts } from './parts';
 import { addRoof } from './roof';
 import { addShell } from './shell';
@@ -21,6 +22,7 @@ export function buildModel(house: House): Promise<Uint8Array> {
     addDeckBack(works, block);
   }
   addSolids(parts, house);
+  addHangers(works);
   addRoof(parts, house);
   addShell(works);
   addGround(works);

@@ -9,6 +9,8 @@ import { addDoorway, addRail } from './fittings';
 import type { Parts } from './parts';
 
 const DOOR_M = 2.3;
+/** Neighbouring decks overlap by this, so that rounding opens no crack between them. */
+const LAP_M = 0.02;
 /** Where the shade changes along a rake, it is baked at this many rows' interval. */
 const SHADE_ROWS = 6;
 
@@ -36,8 +38,8 @@ function addRake(parts: Parts, block: Block, { firstRow, lastRow, left, right }:
       knots.map(({ row }): Uv => [0, row]),
     );
   };
-  addStrip([left, seatsLeft], { ...CONCRETE, finish: 'steps' });
-  addStrip([seatsRight, right], { ...CONCRETE, finish: 'steps' });
+  addStrip([(backM) => left(backM) - LAP_M, seatsLeft], { ...CONCRETE, finish: 'steps' });
+  addStrip([seatsRight, (backM) => right(backM) + LAP_M], { ...CONCRETE, finish: 'steps' });
   addStrip([seatsLeft, seatsRight], { colour: rgbOf(block.seatColour), finish: 'rows' });
 }
 
@@ -71,7 +73,11 @@ export function addDeckTop(parts: Parts, block: Block): void {
   const { point, leftAt, rightAt, depthM } = deckFrameOf(block);
   const rowsM = block.rowCount * block.rowDepth;
   if (depthM - rowsM < 0.01) return;
-  const walkway = [point(leftAt(rowsM), rowsM), point(rightAt(rowsM), rowsM), ...block.deck.outline.slice(2)];
+  const [front, back] = [rowsM - LAP_M, depthM + LAP_M].map((backM) => [
+    point(leftAt(backM) - LAP_M, backM),
+    point(rightAt(backM) + LAP_M, backM),
+  ]);
+  const walkway = [...front, ...back.reverse()];
   parts.of('deck').face(
     walkway.map((corner) => at(corner, rowFloorY(block, block.rowCount - 1))),
     { ...CONCRETE, facing: UP },

@@ -27,11 +27,12 @@ const DIMMED = 0.55;
 /** A scoreboard shows the line-up of panels that best fits its shape. */
 const LINE_UPS: RegionName[][] = [
   ['closeUp'],
-  ['wide'],
-  ['closeUp', 'wide'],
-  ['closeUp', 'wide', 'graphic'],
-  ['graphic', 'closeUp', 'wide', 'closeUp', 'graphic'],
-  ['graphic', 'wide', 'closeUp', 'graphic', 'wide', 'closeUp'],
+  ['score'],
+  ['scoreboard'],
+  ['closeUp', 'scoreboard'],
+  ['closeUp', 'scoreboard', 'graphic'],
+  ['graphic', 'closeUp', 'scoreboard', 'closeUp', 'graphic'],
+  ['score', 'graphic', 'closeUp', 'scoreboard', 'closeUp', 'graphic', 'score'],
 ];
 
 /** A prism's front, with left and right as they are for someone who looks at it. */

@@ -130,20 +130,20 @@ const addFlag: DrawPrism = (shapes, prism, colour, { layout }) => {
   else shapes.quad(cloth, { colour, finish: 'padding', cellM: [0.8, 99] });
 };
 
-/** An LED wall in a dark frame. */
+/** An LED wall. */
 const addBackdrop: DrawPrism = (shapes, prism) => {
   const front = frontOf(prism);
-  shapes.face(front, PICTURE, croppedUvsOf('wide', widthOf(front) / heightOf(front)));
+  shapes.face(front, PICTURE, croppedUvsOf('backdrop', widthOf(front) / heightOf(front)));
   addCasing(shapes, prism);
 };
 
-/** Black drapes, with upright bars of light on the side that faces the house. */
+/** Scaffolding hung with black, with upright bars of light on the side that faces the house. */
 const addWing: DrawPrism = (shapes, prism, colour) => {
   const front = frontOf(prism);
   const lightAt = ([, y]: Quad[0]) =>
     along([0.9, 0.25, 0.7], [0.2, 0.55, 1], (y - front[0][1]) / heightOf(front));
   shapes.quad(front, { colour: lightAt, finish: 'lightBars', cellM: [1.2, 99] });
-  addCasing(shapes, prism, { colour, finish: 'drapes', cellM: [0.5, 99] });
+  addCasing(shapes, prism, { colour: tinted(colour, 1.6), finish: 'staging', cellM: [2.2, 2.2] });
 };
 
 const DRAW: Record<SolidKind, DrawSolid> = {
@@ -179,7 +179,7 @@ const DRAW: Record<SolidKind, DrawSolid> = {
   truss: each((shapes, prism, colour) => {
     const [a, b, c, d] = bottomOf(prism);
     const faces = prism.length === 4 ? [...sidesOf(prism), [a, b, c, d] as const] : sidesOf(prism);
-    for (const face of faces) addLattice(shapes, face, colour);
+    for (const face of faces) addLattice(shapes, face, colour, 'truss');
   }),
   speaker: clad('cabinets', [9, 0.45]),
 };

@@ -1,5 +1,5 @@
 import { boundsOf, contains } from '@/domain/geometry/polygon';
-import { cross, subtract, type Vec2 } from '@/domain/geometry/vector';
+import type { Vec2 } from '@/domain/geometry/vector';
 import { deckPrismOf } from '@/domain/venue/block';
 import { isOnFloor, type House } from '@/domain/venue/house';
 import type { Prism, SolidKind } from '@/domain/venue/model';
@@ -28,11 +28,12 @@ const CELL_M = 8;
 const keyOf = (column: number, row: number) => column * 4096 + row;
 const cellOf = (metres: number) => Math.floor(metres / CELL_M);
 
-function layerOf(kind: Layer['kind'], prism: Prism, point: Vec2): Layer {
-  const [first, second, third] = outlineOf(prism);
-  const [one, other, offset] = [second, third, point].map((to) => subtract(to, first));
-  const [u, v] = [cross(offset, other), cross(one, offset)].map((area) => area / cross(one, other) || 0);
-  const heightOf = (end: 2 | 3) => prism[0][end] * (1 - u - v) + prism[1][end] * u + prism[2][end] * v;
+function layerOf(kind: Layer['kind'], [a, b, c]: Prism, point: Vec2): Layer {
+  const areaOf = (one: readonly number[], other: readonly number[]) =>
+    (one[0] - a[0]) * (other[1] - a[1]) - (one[1] - a[1]) * (other[0] - a[0]);
+  const u = areaOf(point, c) / areaOf(b, c) || 0;
+  const v = areaOf(b, point) / areaOf(b, c) || 0;
+  const heightOf = (end: 2 | 3) => a[end] * (1 - u - v) + b[end] * u + c[end] * v;
   return { kind, bottomY: heightOf(2), topY: heightOf(3) };
 }
 

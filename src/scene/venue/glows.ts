@@ -28,14 +28,16 @@ export function addHalo(
   );
 }
 
+export interface Beam {
+  from: Vec3;
+  to: Vec3;
+  colour: Rgb;
+}
+
 /** How wide a beam is at its end, as a share of its length. */
 const BEAM_SPREAD = 0.17;
 
-export function addBeam(
-  shapes: Shapes,
-  eye: Vec3,
-  { from, to, colour }: { from: Vec3; to: Vec3; colour: Rgb },
-): void {
+export function addBeam(shapes: Shapes, eye: Vec3, { from, to, colour }: Beam): void {
   const axis = new Vector3(...to).sub(new Vector3(...from));
   const across = new Vector3(...eye)
     .sub(new Vector3(...from))

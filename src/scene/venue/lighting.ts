@@ -4,7 +4,7 @@ import { toDegrees, toRadians, type Vec3 } from '../../domain/geometry/vector';
 import { sunDirectionAt } from '../../domain/sight/sun';
 import type { House } from '../../domain/venue/house';
 import type { Site } from '../../domain/venue/model';
-import { blendMoods, HOUSE_LIGHTS, SHOW, SKIES, type Mood } from './moods';
+import { blendMoods, HOUSE_LIGHTS, LAMPS_UNDER_ROOF, SHOW, SKIES, type Mood } from './moods';
 import { opennessOf, type Openness } from './openness';
 import { SUN_MAP_SIZE, SUN_MAP_TOP_Y, sunMapOf, type SunMap } from './sun-map';
 
@@ -59,8 +59,7 @@ export function lightingOf(house: House, at: Date | null): Lighting {
   const toSun = at ? sunDirectionAt(site, at) : usualSunAt(site, stage !== null);
   const mood = openAirMoodOf(toSun, stage !== null);
   const sunlight = toSun[1] > 0 && { toKey: toSun, sunMap: sunMapOf(house, toSun) };
-  const { above, below, spill, darkness } = indoors;
-  const underRoof = building.roof && !stage && { above, below, spill, darkness };
+  const underRoof = building.roof && !stage && LAMPS_UNDER_ROOF;
   return { ...mood, ...lamps, ...sunlight, ...underRoof, toSun };
 }
 

@@ -1,25 +1,27 @@
 import { CustomBlending, DoubleSide, FrontSide, OneFactor, ShaderMaterial, type Texture } from 'three';
-import type { Roof, Venue } from '../../domain/venue/model';
+import type { House } from '../../domain/venue/house';
+import type { Roof } from '../../domain/venue/model';
 import { FINISH_NAMES, FINISHES, roofFinishOf } from './finishes';
 import { LIGHTING_GLSL, type LightingUniforms } from './lighting';
 import { rgbOf, type Pass } from './shapes';
 
+/** Dark paint is lifted this much in a darkened hall, as the eye lifts it, so that the building still reads. */
+const DARK_ADAPTATION = 0.45;
+
 const SURFACE_VERTEX = /* glsl */ `
 uniform vec4 uFinishes[${4 * FINISH_NAMES.length}];
+uniform float uLift, uDarkness;
 in vec4 paint, pattern;
-out vec3 vFromEye, vCell;
-flat out vec4 vLines, vLineColour, vCellColour, vGlow;
-flat out vec2 vRelief;
+out vec3 vFromEye, vCell, vPaint;
+flat out vec4 vLines, vLineLook, vCellLook, vGlow;
 
 void main() {
   int finish = 4 * int(pattern.z + 0.5);
-  vec4 line = uFinishes[finish + 1];
-  vec4 cell = uFinishes[finish + 2];
   vLines = uFinishes[finish];
-  vLineColour = vec4(paint.rgb * line.rgb, line.a);
-  vCellColour = vec4(paint.rgb * cell.x, cell.y);
-  vRelief = cell.zw;
+  vLineLook = uFinishes[finish + 1];
+  vCellLook = uFinishes[finish + 2];
   vGlow = uFinishes[finish + 3];
+  vPaint = mix(paint.rgb, sqrt(paint.rgb), uLift * uDarkness);
   vCell = vec3(pattern.xy, paint.a);
   vFromEye = position - cameraPosition;
   // A sheet under others slides away along the line of sight: it looks the same, and always loses the depth test.
@@ -29,9 +31,8 @@ void main() {
 const SURFACE_FRAGMENT = /* glsl */ `
 ${LIGHTING_GLSL}
 uniform sampler2D uGrain;
-in vec3 vFromEye, vCell;
-flat in vec4 vLines, vLineColour, vCellColour, vGlow;
-flat in vec2 vRelief;
+in vec3 vFromEye, vCell, vPaint;
+flat in vec4 vLines, vLineLook, vCellLook, vGlow;
 
 vec4 linesUpTo(vec4 place) {
   return floor(place) * vLines + min(fract(place), vLines);
@@ -49,7 +50,7 @@ void main() {
 
   float chance = fract(dot(vCell.xy - within, vec2(0.7549, 0.5698)) + 0.31);
   vec2 edge = 2.0 * within - 1.0;
-  float relief = vRelief.x * (fract(chance * chance * 43.7) - 0.5) + vRelief.y * (0.45 - 0.68 * dot(edge, edge));
+  float relief = vCellLook.z * (fract(chance * chance * 43.7) - 0.5) + vCellLook.w * (0.45 - 0.68 * dot(edge, edge));
   relief = 1.0 + relief * clamp(1.4 - 1.6 * max(pixel.x, pixel.y), 0.0, 1.0);
 
   vec3 point = cameraPosition + vFromEye;
@@ -60,11 +61,11 @@ void main() {
     vec3 light = lightAt(point, normal, vCell.z, vCell.z);
   #endif
   float grain = texture(uGrain, (point.xz + point.y * vec2(0.8, -0.6)) / 14.0).r - 0.5;
-  light = mix(light, vec3(1.0), vLineColour.a) * (1.0 + vGlow.a * grain);
+  light = vPaint * mix(light, vec3(1.0), vLineLook.a) * (1.0 + vGlow.a * grain);
 
-  float cellAlpha = cellShare * vCellColour.a;
+  float cellAlpha = cellShare * vCellLook.y;
   float alpha = cellAlpha + 1.0 - cellShare;
-  vec3 colour = (vCellColour.rgb * light + vGlow.rgb) * relief * cellAlpha + vLineColour.rgb * light * (1.0 - cellShare);
+  vec3 colour = (vCellLook.x * light + vGlow.rgb) * relief * cellAlpha + vLineLook.rgb * light * (1.0 - cellShare);
   gl_FragColor = vec4(hazed(colour / max(alpha, 1e-3), length(vFromEye)), alpha);
 }`;
 
@@ -88,6 +89,7 @@ void main() {
   gl_FragColor = texture(uAtlas, vUv, -0.5) * vTint;
 }`;
 
+/** Four vectors a finish: the shader's `vLines`, `vLineLook`, `vCellLook` and `vGlow`. */
 function finishTableOf(roof: Roof | null): number[] {
   return FINISH_NAMES.flatMap((name) => {
     const { lines = [0, 0], lineTint = 1, cellTint = 1, cellAlpha = 1 } = FINISHES[name];
@@ -105,9 +107,9 @@ function finishTableOf(roof: Roof | null): number[] {
   });
 }
 
-/** Two programs serve the four passes: each costs about 100 ms to compile on a software renderer. */
+/** Two programs serve all the passes: each costs about 100 ms to compile on a software renderer. */
 export function materialsOf(
-  venue: Venue,
+  { venue, layout }: House,
   lights: LightingUniforms,
   textures: { atlas: Texture; grain: Texture },
 ): Record<Pass, ShaderMaterial> {
@@ -119,6 +121,7 @@ export function materialsOf(
     uniforms: {
       ...lights.uniforms,
       uFinishes: { value: new Float32Array(finishTableOf(venue.building.roof)) },
+      uLift: { value: layout.stage ? DARK_ADAPTATION : 0 },
       uGrain: { value: textures.grain },
     },
   };

@@ -24,7 +24,11 @@ const NIGHT_SKY = {
   horizon: [0.12, 0.14, 0.26],
   cloud: [0.14, 0.15, 0.24],
 } as const;
-const DUSK_SKY = { zenith: [0.1, 0.15, 0.38], horizon: [0.93, 0.56, 0.42], cloud: [0.6, 0.38, 0.5] } as const;
+const DUSK_SKY = {
+  zenith: [0.1, 0.15, 0.38],
+  horizon: [0.93, 0.56, 0.42],
+  cloud: [0.42, 0.3, 0.48],
+} as const;
 
 const DAY: Mood = {
   above: [0.66, 0.7, 0.79],
@@ -82,12 +86,19 @@ export const HOUSE_LIGHTS: Mood = {
   hazeM: 2400,
 };
 
+/** Laid over a sky's mood where a roof has open sides or a glass wall: the key light is then the sun's. */
+export const LAMPS_UNDER_ROOF: Partial<Mood> = {
+  above: [0.92, 0.92, 0.93],
+  below: [0.74, 0.74, 0.77],
+  spill: HOUSE_LIGHTS.spill,
+};
+
 export const SHOW: Mood = {
-  above: [0.25, 0.28, 0.42],
-  below: [0.17, 0.2, 0.33],
+  above: [0.22, 0.25, 0.39],
+  below: [0.08, 0.11, 0.22],
   key: [0.04, 0.05, 0.08],
-  spill: [0.62, 0.42, 0.62],
-  haze: [0.08, 0.08, 0.22],
+  spill: [0.7, 0.46, 0.74],
+  haze: [0.06, 0.06, 0.2],
   hazeM: 420,
   ...NIGHT_SKY,
   darkness: 1,

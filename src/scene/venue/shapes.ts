@@ -145,7 +145,9 @@ export class Shapes {
       triangles.patterns.push(uvs ? uvs[index][0] : 0, uvs ? uvs[index][1] : 0, finish, under);
     });
     for (let corner = 0; corner < indices.length; corner += 3) {
-      const [a, b, c] = indices.slice(corner, corner + 3);
+      const a = indices[corner];
+      const b = indices[corner + 1];
+      const c = indices[corner + 2];
       const isTurned = paint.facing && !isAnticlockwise(points[a], points[b], points[c], paint.facing);
       triangles.indices.push(first + a, first + (isTurned ? c : b), first + (isTurned ? b : c));
     }

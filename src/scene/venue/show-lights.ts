@@ -1,23 +1,18 @@
 import { range } from 'remeda';
-import { centroidOf } from '../../domain/geometry/polygon';
+import { centroidOf, contains, rectangle } from '../../domain/geometry/polygon';
 import { dot, forwardOf, move, onPlan, rightOf, subtract, type Vec3 } from '../../domain/geometry/vector';
 import type { House } from '../../domain/venue/house';
 import type { Stage } from '../../domain/venue/model';
-import { addBeam, addHalo } from './glows';
+import { ceilingOf } from '../../domain/venue/roof';
+import { addBeam, addHalo, type Beam } from './glows';
 import type { Lighting } from './lighting';
 import type { Rgb } from './moods';
+import { uvsOf } from './pictures/regions';
 import { along, at, heightOf, sidesOf, spanOf, tinted, outlineOf, widthOf, type Shapes } from './shapes';
 
 const CYAN: Rgb = [0.25, 0.7, 1];
 const PINK: Rgb = [1, 0.3, 0.75];
 const WARM: Rgb = [1, 0.88, 0.7];
-const STAGE_HAZE: Rgb = [0.3, 0.16, 0.46];
-
-interface Beam {
-  from: Vec3;
-  to: Vec3;
-  colour: Rgb;
-}
 
 const spread = (count: number) => range(0, count).map((index) => (2 * index) / (count - 1) - 1);
 
@@ -25,15 +20,18 @@ const spread = (count: number) => range(0, count).map((index) => (2 * index) / (
 function endStageBeams({ centre, facingDeg, widthM, depthM, deckY, trussY }: Stage): Beam[] {
   const place = (across: number, forwardM: number, y: number) =>
     at(move(move(centre, rightOf(facingDeg), (across * widthM) / 2), forwardOf(facingDeg), forwardM), y);
-  const fan = spread(8).map((across, index) => ({
-    from: place(across * 0.92, depthM / 2, trussY - 1),
-    to: place(across * 2.6, depthM / 2 + widthM * 0.7, trussY * (index % 3 === 1 ? 1.25 : 2)),
-    colour: Math.abs(index - 3.5) % 2 < 1 ? PINK : CYAN,
-  }));
-  const spots = spread(6).map((across) => ({
-    from: place(across * 0.66, depthM / 2, trussY - 1),
+  const fan = spread(10).map((across, index) => {
+    const isSteep = Math.abs(index - 4.5) % 2 < 1;
+    return {
+      from: place(across * 0.94, depthM / 2 - 0.5, trussY - 1.2),
+      to: place(across * 2.3, depthM / 2 + widthM * (isSteep ? 0.4 : 0.8), trussY * (isSteep ? 2.5 : 1.7)),
+      colour: isSteep ? CYAN : PINK,
+    };
+  });
+  const spots = spread(5).map((across) => ({
+    from: place(across * 0.42, depthM / 2 - 0.5, trussY - 1.2),
     to: place(across * 0.25, 0, deckY - 0.3 * trussY),
-    colour: tinted(WARM, 0.7),
+    colour: tinted(WARM, 0.5),
   }));
   return [...fan, ...spots];
 }
@@ -44,7 +42,7 @@ function roundStageBeams({ centre, widthM, depthM, deckY, trussY }: Stage): Beam
     const place = (outM: number, y: number) => at(move(centre, forwardOf(index * 22.5), outM), y);
     const from = place(radiusM, trussY - 1);
     return index % 2
-      ? { from, to: place(radiusM * 2 + 22, trussY * 0.55), colour: index % 4 === 1 ? PINK : CYAN }
+      ? { from, to: place(radiusM * 2.4 + 16, trussY * (index % 4 === 1 ? 1.5 : 2.2)), colour: index % 4 === 1 ? PINK : CYAN }
       : { from, to: place(radiusM * 0.2, deckY - 0.3 * trussY), colour: tinted(WARM, 0.6) };
   });
 }
@@ -53,11 +51,27 @@ function roundStageBeams({ centre, widthM, depthM, deckY, trussY }: Stage): Beam
 const before = (point: Vec3, eye: Vec3, byM: number) =>
   along(point, eye, Math.min(0.5, byM / spanOf(point, eye)));
 
-function addStageLights(shapes: Shapes, stage: Stage, eye: Vec3, darkness: number): void {
-  const middle = at(stage.centre, (stage.deckY + stage.trussY) / 2);
-  addHalo(shapes, eye, { centre: middle, radiusM: stage.widthM * 1.3, colour: tinted(STAGE_HAZE, darkness) });
+/** Where a rising beam lands on the roof, it shows the roof's pattern. */
+function addPool(shapes: Shapes, { venue, layout }: House, { from, to, colour }: Beam): void {
+  const { roof } = venue.building;
+  if (!roof) return;
+  const ceilingAt = ceilingOf(roof, layout.rim);
+  const landing = range(1, 40)
+    .map((step) => along(from, to, step / 20))
+    .find((point) => point[1] > ceilingAt(onPlan(point)));
+  if (!landing || !contains(layout.rim, onPlan(landing))) return;
+  const sizeM = 8 + 0.4 * spanOf(from, landing);
+  const corners = rectangle(onPlan(landing), 0, sizeM, sizeM).map((corner) =>
+    at(corner, ceilingAt(corner) - 0.8),
+  );
+  shapes.face(corners, { colour: tinted(colour, 0.6), finish: 'glow' }, uvsOf('halo'));
+}
+
+function addStageLights(shapes: Shapes, house: House, stage: Stage, eye: Vec3, darkness: number): void {
   for (const beam of stage.inTheRound ? roundStageBeams(stage) : endStageBeams(stage)) {
-    addBeam(shapes, eye, { ...beam, colour: tinted(beam.colour, 0.75 * darkness) });
+    const seen = { ...beam, colour: tinted(beam.colour, 0.75 * darkness) };
+    addBeam(shapes, eye, seen);
+    addPool(shapes, house, seen);
     addHalo(shapes, eye, {
       centre: before(beam.from, eye, 2),
       radiusM: 1.5,
@@ -81,6 +95,6 @@ function addFloodlightGlare(shapes: Shapes, house: House, eye: Vec3, darkness: n
 /** Light that shows in the air: a concert's beams and haze, or the glare round a ballpark's lamps. */
 export function addShowLights(shapes: Shapes, house: House, eye: Vec3, { darkness }: Lighting): void {
   const { stage } = house.layout;
-  if (stage) addStageLights(shapes, stage, eye, darkness);
+  if (stage) addStageLights(shapes, house, stage, eye, darkness);
   else addFloodlightGlare(shapes, house, eye, darkness);
 }

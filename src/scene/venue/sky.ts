@@ -29,12 +29,12 @@ function skyColourOf({ zenith, horizon, darkness }: Lighting, toSun: Vec3, [x, y
   return along(zenith, horizon, lowness * (1 - 0.7 * darkness * (1 - sunward)));
 }
 
-function addClouds(shapes: Shapes, { cloud, horizon }: Lighting): void {
+function addClouds(shapes: Shapes, { cloud, horizon, darkness }: Lighting): void {
   for (const index of range(0, CLOUDS)) {
     const height = (index / CLOUDS) ** 1.8;
     const [leftDeg, baseDeg] = [index * 137.5, 2 + 36 * height];
     const widthDeg = (16 + 26 * height) * (0.7 + 0.6 * chanceOf(index));
-    const topDeg = baseDeg + widthDeg * 0.36;
+    const topDeg = baseDeg + widthDeg * (0.2 + 0.2 * chanceOf(index, 1)) * (1 - 0.5 * darkness);
     shapes.face(
       [
         toward(leftDeg, baseDeg, CLOUDS_M),
@@ -43,7 +43,7 @@ function addClouds(shapes: Shapes, { cloud, horizon }: Lighting): void {
         toward(leftDeg, topDeg, CLOUDS_M),
       ],
       { colour: along(horizon, cloud, 0.6 + 0.4 * height), finish: 'mist' },
-      uvsOf(index % 3 ? 'cloud' : 'wisp', index % 2 ? [0, 1] : [1, 0]),
+      uvsOf('clouds', index % 2 ? [0, 1] : [1, 0], index % 3 ? [0, 0.5] : [0.5, 1]),
     );
   }
 }

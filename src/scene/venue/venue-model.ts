@@ -44,11 +44,11 @@ function airOf(house: House, eye: Vec3, lighting: Lighting): Shapes {
   return shapes;
 }
 
-export async function loadVenueModel(bytes: ArrayBuffer, { venue, layout }: House): Promise<VenueModel> {
+export async function loadVenueModel(bytes: ArrayBuffer, house: House): Promise<VenueModel> {
   const shapes = await readShapes(bytes);
   const lights = createLightingUniforms();
-  const textures = { atlas: createAtlas(layout.stage !== null), grain: createGrain() };
-  const materials = materialsOf(venue, lights, textures);
+  const textures = { atlas: createAtlas(house), grain: createGrain() };
+  const materials = materialsOf(house, lights, textures);
   const layers = [createLayer(materials), createLayer(materials), createLayer(materials)];
   const [building, furniture, air] = layers;
   building.draw(shapes);

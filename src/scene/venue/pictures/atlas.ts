@@ -1,7 +1,8 @@
-import { entries } from 'remeda';
 import { CanvasTexture, LinearMipmapNearestFilter } from 'three';
-import { chanceOf } from '../chance';
+import type { House } from '../../../domain/venue/house';
+import { createPen } from '../../pen';
 import { box, linear, oval, radial, shape, type Context } from './brush';
+import { drawClouds } from './clouds';
 import { drawBackdrop, drawEqualiser, drawSinger } from './concert';
 import { drawBall, drawBatter, drawScoreboard } from './game';
 import { ATLAS, REGIONS, type RegionName } from './regions';
@@ -31,53 +32,35 @@ function drawBeam(context: Context): void {
   }
 }
 
-const cloudOf = (seed: number, heightPx: number) => (context: Context) => {
-  for (let puff = 0; puff < 64; puff++) {
-    const across = chanceOf(puff, seed);
-    const fullness = Math.sin(Math.PI * across);
-    const rise = (puff / 64) * (0.5 + 0.5 * chanceOf(Math.floor(across * 6), seed + 1));
-    const place = [
-      26 + 204 * across,
-      96 - heightPx * rise * fullness,
-      8 + 16 * fullness * chanceOf(puff, seed + 2),
-    ];
-    const colour = puff < 18 ? '#d3dcea' : puff < 30 ? '#edf1f8' : '#ffffff';
-    oval(context, radial(context, place, [`${colour}d0`, `${colour}90`, `${colour}00`]), place);
-  }
-};
-
 function drawFlag(context: Context): void {
   box(context, '#fff', [0, 0, 192, 128]);
   oval(context, '#bc002d', [96, 64, 38]);
 }
 
 /** Every picture in the venue, drawn in code. All of them are invented. */
-export function createAtlas(isConcert: boolean): CanvasTexture {
-  const painters: Record<RegionName, (context: Context) => void> = {
-    closeUp: isConcert ? drawSinger : drawBatter,
-    graphic: isConcert ? drawEqualiser : drawBall,
-    wide: isConcert ? drawBackdrop : drawScoreboard,
-    ribbon: drawRibbon,
-    halo: drawHalo,
-    beam: drawBeam,
-    cloud: cloudOf(1, 72),
-    wisp: cloudOf(5, 34),
-    flag: drawFlag,
-    white: (context) => box(context, '#fff', [0, 0, 64, 128]),
-  };
-  const canvas = Object.assign(document.createElement('canvas'), ATLAS);
-  // This keeps the canvas on the CPU. On the GPU, each kind of fill would compile a shader first.
-  const context = canvas.getContext('2d', { willReadFrequently: true });
-  if (!context) throw new Error('No 2D canvas for the venue’s pictures');
-  for (const [name, paint] of entries(painters)) {
+export function createAtlas({ venue, layout }: House): CanvasTexture {
+  const context = createPen({ widthPx: ATLAS.width, heightPx: ATLAS.height });
+  const paint = (name: RegionName, draw: (context: Context) => void, drawnWidth = REGIONS[name][2]) => {
     const [left, top, width, height] = REGIONS[name];
     context.save();
     context.translate(left, top);
     context.clip(new Path2D(`M0 0h${width}v${height}H0z`));
-    paint(context);
+    context.scale(width / drawnWidth, width / drawnWidth);
+    draw(context);
     context.restore();
-  }
-  const texture = new CanvasTexture(canvas);
+  };
+  paint('closeUp', layout.stage ? drawSinger : drawBatter, 512);
+  paint('graphic', layout.stage ? drawEqualiser : drawBall, 512);
+  if (layout.stage) paint('backdrop', drawBackdrop);
+  else paint('scoreboard', drawScoreboard);
+  if (venue.site) paint('clouds', drawClouds);
+  paint('ribbon', drawRibbon);
+  paint('halo', drawHalo);
+  paint('beam', drawBeam);
+  paint('flag', drawFlag);
+  box(context, '#fff', REGIONS.white);
+
+  const texture = new CanvasTexture(context.canvas);
   texture.flipY = false;
   texture.premultiplyAlpha = true;
   texture.minFilter = LinearMipmapNearestFilter;

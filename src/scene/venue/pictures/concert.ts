@@ -45,26 +45,27 @@ export function drawSinger(context: Context): void {
 }
 
 export function drawBackdrop(context: Context): void {
-  box(
-    context,
-    radial(context, [512, 150, 520], ['#ff62c0', '#7327d8', '#1c1f96', '#0b0d3d']),
-    [0, 0, 1024, 288],
-  );
-  const rays = radial(context, [512, 150, 520], ['#ffffff70', '#62d9ff40', '#62d9ff08']);
+  const middle = [512, 180, 520];
+  box(context, radial(context, middle, ['#e0449f', '#4d1cae', '#151a78', '#090b33']), [0, 0, 1024, 416]);
+  const rays = radial(context, middle, ['#ffffff50', '#62d9ff38', '#62d9ff08']);
   for (let ray = 0; ray < 28; ray++) {
     const [from, to] = [ray, ray + 0.35].map((turn) => (turn * Math.PI) / 14);
-    const end = (angle: number) => `${512 + 600 * Math.cos(angle)} ${150 + 600 * Math.sin(angle)}`;
-    shape(context, rays, `M512 150L${end(from)}L${end(to)}z`);
+    const end = (angle: number) => `${512 + 600 * Math.cos(angle)} ${180 + 600 * Math.sin(angle)}`;
+    shape(context, rays, `M512 180L${end(from)}L${end(to)}z`);
   }
-  [58, 104, 168, 250, 350].forEach((size, index) => {
-    const diamond = `M${512 - size} 135l${size}-${size}l${size} ${size}l-${size} ${size}z`;
-    stroke(context, index % 2 ? '#ff7ad955' : '#6fe6ff55', 11, diamond);
-    stroke(context, index % 2 ? '#ffe0f6' : '#e0faff', 3, diamond);
+  [62, 118, 196, 296, 420].forEach((size, index) => {
+    const diamond = `M${512 - size} 180l${size}-${size}l${size} ${size}l-${size} ${size}z`;
+    stroke(context, index % 2 ? '#ff7ad955' : '#6fe6ff55', 12, diamond);
+    stroke(context, index % 2 ? '#ffd0f0' : '#c8f4ff', 3, diamond);
   });
-  oval(context, radial(context, [512, 135, 70], ['#ffffff', '#ffd9f488', '#ffd9f400']), [512, 135, 70]);
+  oval(context, radial(context, [512, 180, 70], ['#ffffff', '#ffd9f466', '#ffd9f400']), [512, 180, 70]);
   drawSparks(context, 1024, 90, 3);
   // Performers stand against the foot of this picture, and show best on a dark ground.
-  box(context, linear(context, [0, 190, 0, 98], ['#0b0a2e00', '#0b0a2ee0']), [0, 190, 1024, 98]);
+  box(
+    context,
+    linear(context, [0, 260, 0, 156], ['#0b0a2e00', '#0b0a2eb0', '#0b0a2ef0']),
+    [0, 260, 1024, 156],
+  );
 }
 
 export function drawEqualiser(context: Context): void {

@@ -1,21 +1,23 @@
 import type { Uv } from '../shapes';
 
-export const ATLAS = { width: 1024, height: 768 };
+export const ATLAS = { width: 1024, height: 1024 };
 
-export type Region = readonly [left: number, top: number, width: number, height: number];
+type Region = readonly [left: number, top: number, width: number, height: number];
 
-/** Where each picture lies in the atlas, in pixels. The first three differ between a game and a concert. */
+/** Where each picture lies in the atlas, in pixels. A game's scoreboard and a concert's backdrop share a place. */
 export const REGIONS = {
-  closeUp: [0, 0, 512, 288],
-  graphic: [512, 0, 512, 288],
-  wide: [0, 288, 1024, 288],
-  ribbon: [0, 584, 1024, 40],
-  halo: [0, 640, 128, 128],
-  beam: [128, 640, 128, 128],
-  cloud: [256, 640, 256, 128],
-  wisp: [512, 640, 256, 128],
-  flag: [768, 640, 192, 128],
-  white: [960, 640, 64, 128],
+  closeUp: [0, 0, 768, 432],
+  graphic: [768, 0, 256, 144],
+  clouds: [768, 160, 256, 256],
+  scoreboard: [0, 432, 1024, 288],
+  /** The scoreboard without its line-ups. */
+  score: [182, 432, 660, 288],
+  backdrop: [0, 432, 1024, 416],
+  ribbon: [0, 848, 1024, 40],
+  halo: [0, 896, 128, 128],
+  beam: [128, 896, 128, 128],
+  flag: [768, 896, 192, 128],
+  white: [960, 896, 64, 128],
 } satisfies Record<string, Region>;
 
 export type RegionName = keyof typeof REGIONS;
