@@ -1,5 +1,5 @@
 import { EMPTY_FIELDS, guidesFor, readFields } from '@/domain/seat-text/fields';
-import { readPaste, readSeat } from '@/domain/seat-text/read';
+import { placesIn, readPaste, readSeat } from '@/domain/seat-text/read';
 import { keyOf } from '@/domain/seats/key';
 import { labelOf } from '@/domain/seats/label';
 import { selectSeats } from '@/domain/seats/select';
@@ -36,12 +36,7 @@ describe.each(venueIds())('%s', (id) => {
   it('gives an area back from its label in either language, and from its stored query', () => {
     const lost = fc.sample(areaTextsIn(house), RUNS).flatMap((text) => {
       const reading = readSeat(venue, text, layout);
-      const places =
-        reading.status === 'choose'
-          ? reading.choices.slice(0, 3)
-          : reading.status === 'found'
-            ? [reading]
-            : [];
+      const places = placesIn(reading).slice(0, 3);
       return places.flatMap(({ layout: own, seats }) => {
         const stored = selectSeats(openHouse(venue, own), JSON.parse(JSON.stringify(seats.query)));
         if (!stored || keyOf(stored) !== keyOf(seats)) return [`${text}: its query`];

@@ -1,6 +1,6 @@
-import { firstBy } from 'remeda';
-import { extentOf } from '../seats/address';
-import { codeOf, codesOf, stepsBetween } from '../seats/codes';
+import { firstBy, sortBy } from 'remeda';
+import { codeOf, codeRangesOf, stepsBetween } from '../seats/codes';
+import { blocksWithSeats } from '../seats/select';
 import type { SeatQuery, SeatRun, Span } from '../seats/types';
 import type { Layout, Venue, Words } from '../venue/model';
 import type { Clue } from './clue';
@@ -8,7 +8,7 @@ import { blockElsewhere, FIELD_ERRORS, noSuchNumber, noSuchRow } from './message
 import type { DeadEnd } from './narrow';
 import { acrossLayouts, placesFor } from './places';
 import type { FieldName } from './types';
-import { gapTo, inShort, numbersNear, rowRangesOf } from './valid-values';
+import { gapTo, inShort, numbersNear, rowsOf } from './valid-values';
 
 export interface Fault {
   field: FieldName | 'text';
@@ -18,7 +18,6 @@ export interface Fault {
 
 const ANY_NUMBER: Span[] = [[0, Infinity]];
 
-const firstCodeOf = (clue: Clue) => codeOf(clue.text.split(/[〜・]/)[0]);
 const spanOf = ({ number, count }: SeatRun): Span => [number, number + count - 1];
 
 /** Names the field that left no seats, with the values that would have done and the closest seat. */
@@ -55,11 +54,13 @@ export function explain(venue: Venue, { clue, before }: DeadEnd, clues: Clue[], 
   }
   const { sides } = clue.meanings.at(-1)?.[0] ?? {};
   const area = sides && !before.query.sides ? { ...before.query, sides } : before.query;
-  const anyRow = { rows: codesOf(venue).rows.map(({ label }) => label), ...area };
-  const runs = runsOf(anyRow);
-  const withNumber = wanted ? runsOf({ ...anyRow, numbers: wanted }) : [];
-  const rows = extentOf(withNumber.length > 0 ? withNumber : runs).rows;
-  const row = firstBy(rows, (label) => stepsBetween(codeOf(label), firstCodeOf(clue)))!;
-  const message = noSuchRow(clue.text, inShort(rowRangesOf(venue, runs)), venue.ticket.rowWord);
+  const rows = rowsOf([{ query: area, blocks: before.blocks }]);
+  const asked = codeOf(clue.text.split(/[〜・]/)[0]);
+  const byCloseness = sortBy(rows.map(codeOf), (code) => stepsBetween(code, asked)).map(({ label }) => label);
+  const numbered = blocksWithSeats(venue, before.blocks, { ...area, rows, numbers: wanted });
+  const hasSeats = (query: SeatQuery) => blocksWithSeats(venue, numbered, query).length > 0;
+  const row =
+    byCloseness.find((near) => hasSeats({ ...area, rows: [near], numbers: wanted })) ?? byCloseness[0];
+  const message = noSuchRow(clue.text, inShort(codeRangesOf(venue, 'rows', rows)), venue.ticket.rowWord);
   return { field, message, nearest: nearestIn({ ...area, rows: [row] }) };
 }

@@ -28,8 +28,10 @@ function typedClueOf(venue: Venue, name: keyof typeof UNITS, typed: string): Clu
     const { tokens } = tokenise(lexiconOf(venue), rewrite(phrase));
     if (
       tokens.some(
-        ({ sense }, index) =>
-          sense.kind === 'text' || (index === 0 && sense.kind !== 'value' && sense.kind !== 'unit'),
+        ({ sense, text: token }, index) =>
+          sense.kind === 'text' ||
+          token === '.' ||
+          (index === 0 && sense.kind !== 'value' && sense.kind !== 'unit'),
       )
     )
       continue;

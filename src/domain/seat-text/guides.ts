@@ -1,12 +1,12 @@
 import { extentOf } from '../seats/address';
-import { codeRangesOf, codesOf, rowLabelsOf, type CodeField } from '../seats/codes';
+import { codeRangesOf, codesOf, type CodeField } from '../seats/codes';
 import { writeRanges } from '../seats/label';
 import type { Term, Venue } from '../venue/model';
 import { FIELD_ORDER, formCluesOf } from './form';
 import { applyHints, meetAll, type Candidate } from './narrow';
 import { placesFor } from './places';
 import type { FieldGuide, FieldName, SeatFields } from './types';
-import { inShort } from './valid-values';
+import { inShort, rowsOf } from './valid-values';
 
 /** A field offers what the fields before it leave. */
 function leftBefore(venue: Venue, fields: SeatFields, name: FieldName): Candidate[] {
@@ -65,10 +65,7 @@ function guideFor(venue: Venue, fields: SeatFields, name: FieldName): FieldGuide
         blocks.map((block) => block.label),
       );
     case 'row':
-      return ofCodes(
-        'rows',
-        blocks.flatMap((block) => (fields.block ? block.rowLabels : rowLabelsOf(block))),
-      );
+      return ofCodes('rows', rowsOf(candidates));
     case 'number': {
       const hasRow = candidates.every(({ query }) => query.rows);
       const runs = hasRow ? placesFor(venue, candidates).flatMap(({ seats }) => seats.runs) : [];

@@ -79,7 +79,11 @@ function* passagesOf(mentions: Mention[]): Generator<Passage> {
  */
 function boundaryIn(passages: Passage[]): number {
   const heard = new Set<string>();
-  const lastPlaced = passages.map(({ places }) => places.length > 0).lastIndexOf(true, -2);
+  // A block that comes after a row may already be the next listing's.
+  const next = passages[passages.length - 1].places;
+  const lastPlaced = passages
+    .map(({ places }) => places.some((place) => place !== 'block' || next.includes(place)))
+    .lastIndexOf(true, -2);
   let boundary = passages.length - 1;
   for (const [index, { topics, followsBlank }] of passages.entries()) {
     if (index > Math.max(lastPlaced, 0)) {
@@ -104,7 +108,7 @@ export function* listingsOf(mentions: Mention[]): Generator<Mention[]> {
       const boundary = boundaryIn(passages);
       yield passages.slice(0, boundary).flatMap((done) => done.mentions);
       passages = passages.slice(boundary);
-      places = new Set();
+      places = new Set(passages.flatMap((kept) => kept.places));
       isPriced = false;
     }
     for (const place of passage.places) places.add(place);

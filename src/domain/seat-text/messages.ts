@@ -1,5 +1,5 @@
 import type { Ticket, Words } from '../venue/model';
-import { MAX_FIELD_CHARS, MAX_LISTINGS, MAX_PASTE_CHARS } from './limits';
+import { MAX_FIELD_CHARS, MAX_PASTE_CHARS } from './limits';
 
 const PASTE_LIMIT = MAX_PASTE_CHARS.toLocaleString('en');
 
@@ -87,8 +87,8 @@ export const NOTES = {
     ja: 'この場所は列と番号の並びが分かっていないため、エリア全体を表示します',
     en: 'The rows and numbering here are not known, so the whole area is shown',
   },
-  moreListings: {
-    ja: `最初の${MAX_LISTINGS}件だけを読み取りました`,
-    en: `Only the first ${MAX_LISTINGS} listings were read`,
-  },
+  moreListings: (count: number): Words => ({
+    ja: `最初の${count}件だけを読み取りました`,
+    en: `Only the first ${count} listings were read`,
+  }),
 };

@@ -1,6 +1,6 @@
 import { sortBy, sumBy } from 'remeda';
 import { cached } from '../seats/cached';
-import { blocksWithSeats } from '../seats/select';
+import { blocksWithSeats, guessesOf } from '../seats/select';
 import type { SeatQuery } from '../seats/types';
 import type { Block, Venue } from '../venue/model';
 import { both, standsOf, type Clue } from './clue';
@@ -89,13 +89,22 @@ export function loosen(venue: Venue, clues: Clue[]): Clue[] {
 
 const blockCountOf = (candidates: Candidate[]) => sumBy(candidates, ({ blocks }) => blocks.length);
 
+/** Beside seats that are known to fit, areas that only might fit are never selected, and so are no loss. */
+function losesSeats({ query, blocks }: Candidate, result: Candidate): boolean {
+  const [before, after] = [blocks, result.blocks].map((some) =>
+    some.filter((block) => guessesOf(block, query) === 0),
+  );
+  return query.blocks || before.length === 0
+    ? result.blocks.length < blocks.length
+    : after.length < before.length;
+}
+
 /** The candidates that a hint leaves, or null if none. One that it does not narrow keeps its shorter query. */
 function hinted(venue: Venue, candidates: Candidate[], hint: Clue): Candidate[] | null {
   for (const group of hint.meanings) {
     const left = candidates.flatMap((candidate) => {
       const results = narrowAll(venue, [candidate], group);
-      const isIdle =
-        hint.field !== 'row' && results.some(({ blocks }) => blocks.length === candidate.blocks.length);
+      const isIdle = hint.field !== 'row' && results.some((result) => !losesSeats(candidate, result));
       return isIdle ? [candidate] : results;
     });
     // A gate of another part of the same stand says nothing, and counts as left out.

@@ -1,10 +1,11 @@
+import { sumBy } from 'remeda';
 import { keyOf } from '../seats/key';
 import type { Layout, Venue, Words } from '../venue/model';
 import { cluesOf } from './clues';
 import { EMPTY_FIELDS } from './field-values';
 import { fold } from './fold';
 import { lexiconOf } from './lexicon';
-import { MAX_LISTINGS, MAX_PASTE_CHARS } from './limits';
+import { MAX_LISTED_SEATS, MAX_LISTINGS, MAX_PASTE_CHARS } from './limits';
 import { listingsOf, priceIn } from './listings';
 import { mentionsOf, type Mention } from './mentions';
 import { ERRORS, NOTES } from './messages';
@@ -12,7 +13,7 @@ import { withoutProse } from './prose';
 import { refusal, resolve } from './resolve';
 import { rewrite } from './rewrites';
 import { tokenise } from './tokenise';
-import type { Listing, Reading } from './types';
+import type { Found, Listing, Reading } from './types';
 
 export { MAX_PASTE_CHARS };
 
@@ -27,12 +28,15 @@ function readListing(venue: Venue, mentions: Mention[], layout?: Layout): Readin
   return resolve(venue, clues, 'text', layout);
 }
 
+export const placesIn = (reading: Reading): Found[] =>
+  reading.status === 'found' ? [reading] : reading.status === 'choose' ? reading.choices : [];
+
 /** A ticket's stub repeats its seat. Two offers of one range at different prices are two listings. */
 function repeats(earlier: Listing, { reading, priceYen }: Listing): boolean {
   if (priceYen !== null && earlier.priceYen !== null && priceYen !== earlier.priceYen) return false;
-  if (reading.status === 'error' || earlier.reading.status !== 'found') return false;
+  if (earlier.reading.status !== 'found') return false;
   const known = earlier.reading.seats;
-  return (reading.status === 'found' ? [reading] : reading.choices).some(
+  return placesIn(reading).some(
     ({ seats }) =>
       seats.count === known.count && seats.blocks[0] === known.blocks[0] && keyOf(seats) === keyOf(known),
   );
@@ -52,9 +56,13 @@ export function readPaste(venue: Venue, text: string, layout?: Layout): Listing[
   const listings: Listing[] = [];
   let count = 0;
   for (const mentions of listingsOf(withoutProse(mentionsOf(lexicon, tokens), tokens))) {
-    if (++count > MAX_LISTINGS) {
+    const seatCount = sumBy(
+      listings.flatMap(({ reading }) => placesIn(reading)),
+      ({ seats }) => seats.count,
+    );
+    if (++count > MAX_LISTINGS || seatCount > MAX_LISTED_SEATS) {
       const { reading } = listings[0];
-      if (reading.status === 'found') reading.notes.push(NOTES.moreListings);
+      if (reading.status === 'found') reading.notes.push(NOTES.moreListings(count - 1));
       return listings;
     }
     const listing = { reading: readListing(venue, mentions, layout), priceYen: priceIn(mentions) };

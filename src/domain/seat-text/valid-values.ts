@@ -1,17 +1,24 @@
 import { firstBy } from 'remeda';
-import { extentOf, type Ranges } from '../seats/address';
-import { codeRangesOf } from '../seats/codes';
+import type { Ranges } from '../seats/address';
+import { rowLabelsOf } from '../seats/codes';
 import { writeRanges } from '../seats/label';
 import type { SeatRun, Span } from '../seats/types';
-import type { Venue, Words } from '../venue/model';
+import type { Words } from '../venue/model';
 import { joinSpans } from './clue';
+import type { Candidate } from './narrow';
 
 const RANGES_SHOWN = 3;
 
 export const gapTo = ([min, max]: Span, value: number) => Math.max(min - value, value - max, 0);
 
-export const rowRangesOf = (venue: Venue, runs: SeatRun[]): Ranges =>
-  codeRangesOf(venue, 'rows', extentOf(runs).rows);
+export function rowsOf(candidates: Candidate[]): string[] {
+  const rows = new Set<string>();
+  for (const { query, blocks } of candidates) {
+    for (const block of blocks)
+      (query.blocks ? block.rowLabels : rowLabelsOf(block)).forEach((row) => rows.add(row));
+  }
+  return [...rows];
+}
 
 export const numberRangesOf = (runs: SeatRun[]) =>
   joinSpans(runs.map(({ number, count }) => [number, number + count - 1]));

@@ -7,6 +7,7 @@ import type { Venue } from '../venue/model';
 import { joinSpans, standsOf, type Clue } from './clue';
 import type { Shape } from './keywords';
 import type { Values } from './mentions';
+import { levelsOf } from './venue-words';
 
 type CodeRange = [first: Code, last: Code];
 
@@ -96,10 +97,17 @@ function blockAndRow(venue: Venue, ranges: CodeRange[]): SeatQuery[] {
 
 function blockMeanings(venue: Venue, ranges: CodeRange[], values: Values): SeatQuery[][] {
   const exact = { blocks: labelsIn(venue, 'blocks', ranges) };
-  const { prefix, number } = ranges[0][0];
+  const { label, prefix, number } = ranges[0][0];
   if (!prefix || number === null) return [[exact], [{ blocks: bandOf(venue, ranges) }]];
   const isShortForm = !values.unit && values.ranges[0][0].includes('-');
-  return isShortForm ? [[exact, ...blockAndRow(venue, ranges)]] : [[exact], blockAndRow(venue, ranges)];
+  if (isShortForm) return [[exact, ...blockAndRow(venue, ranges)]];
+  // Floor blocks are not called エリア, nor written B07, unless the text says that they are on the floor.
+  const isStandLike = values.doubtful || (/[A-Z]0/.test(label) && exact.blocks.includes(label));
+  return [
+    isStandLike ? [{ ...exact, levels: levelsOf(venue).stands }] : [],
+    [exact],
+    blockAndRow(venue, ranges),
+  ];
 }
 
 const sidesWith = (venue: Venue, affix: 'rowSuffix' | 'numberPrefix', letter: string) =>

@@ -91,11 +91,12 @@ function cut(run: SeatRun, span: Span): SeatRun | null {
 function runsIn(venue: Venue, block: Block, query: SeatQuery, enough: number): SeatRun[] {
   const { floorPlace, knownTo } = block;
   const rows = knownTo !== 'block' || query.spots ? query.rows : undefined;
-  const asked = knownTo === 'seat' ? query.numbers : query.spots;
+  let asked = knownTo === 'seat' ? query.numbers : query.spots;
   if (knownTo === 'seat' && query.spots) return [];
   if (asked?.length === 1 && !floorPlace) {
     const own = numberSpanOf(block);
     if (asked[0][0] > own[1] || asked[0][1] < own[0]) return [];
+    if (asked[0][0] <= own[0] && asked[0][1] >= own[1]) asked = undefined;
   }
 
   const isThrough = countsThrough(block, query);
@@ -130,9 +131,9 @@ export function blocksWithSeats(venue: Venue, blocks: Block[], query: SeatQuery)
 export function seatSetOf(query: SeatQuery, runs: SeatRun[]): SeatSet {
   const blocks: Block[] = [];
   let count = 0;
-  for (const run of runs) {
-    if (blocks[blocks.length - 1] !== run.block) blocks.push(run.block);
-    count += run.count;
+  for (let index = 0, block; index < runs.length; index++) {
+    if (runs[index].block !== block) blocks.push((block = runs[index].block));
+    count += runs[index].count;
   }
   return { query, runs, blocks, count };
 }

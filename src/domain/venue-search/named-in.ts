@@ -1,21 +1,34 @@
 import { sortBy, unique } from 'remeda';
 import { fold } from '../seat-text/fold';
 import { MAX_PASTE_CHARS } from '../seat-text/limits';
+import { cached } from '../seats/cached';
 import type { VenueSummary } from '../venue/model';
-import { namesOf, plainOf } from './names';
+import { namesOf, SEPARATORS } from './names';
 
-/** Spaces are folded away, so short Latin nicknames turn up inside other words: SSA in "message". */
-const SHORT_LATIN = /^[A-Z\d]{1,5}$/;
+/** A name with any spacing, but never inside a longer English word. */
+function patternOf(name: string): RegExp {
+  const characters = [...name];
+  const [start, end] = [characters[0], characters.at(-1)].map((character = '') => /[A-Z]/.test(character));
+  const body = characters
+    .map((character) => character.replace(/[$()*+?[\\\]^{|}]/, '\\$&'))
+    .join("[ ・.'’-]{0,3}");
+  return new RegExp(`${start ? '(?<![A-Z])' : ''}${body}${end ? '(?![A-Z])' : ''}`);
+}
+
+const spellingsOf = cached((venue: VenueSummary) =>
+  namesOf(venue).map((name) => fold(name).replace(SEPARATORS, '')),
+);
 
 /** The venues that a paste names, in the order in which it names them. */
 export function venuesNamedIn(summaries: VenueSummary[], text: string): VenueSummary[] {
   if (text.length > MAX_PASTE_CHARS) return [];
-  const plain = plainOf(text);
-  const latinWords = new Set(fold(text).match(/[A-Z]+/g));
+  const folded = fold(text);
+  const joined = folded.replace(SEPARATORS, '');
   const mentions = summaries.flatMap((venue) =>
-    namesOf(venue)
-      .plain.filter((name) => (SHORT_LATIN.test(name) ? latinWords.has(name) : plain.includes(name)))
-      .map((name) => ({ venue, start: plain.indexOf(name), end: plain.indexOf(name) + name.length })),
+    spellingsOf(venue).flatMap((name) => {
+      const match = joined.includes(name) && patternOf(name).exec(folded);
+      return match ? [{ venue, start: match.index, end: match.index + match[0].length }] : [];
+    }),
   );
   // One venue's nickname can be part of another's full name.
   const whole = mentions.filter(
