@@ -11,7 +11,7 @@ interface Props extends Omit<TouchableProps, 'children'> {
   figure?: string;
   leading?: ReactNode;
   /** What a tap does, shown at the right edge. */
-  icon?: IconName;
+  icon?: IconName | null;
 }
 
 /** A ruled row that runs edge to edge. */
@@ -37,7 +37,7 @@ export function ListRow({ label, caption, figure, leading, icon = 'chevronRight'
           {figure}
         </Text>
       )}
-      <Icon name={icon} size={20} />
+      {icon && <Icon name={icon} size={20} />}
     </Touchable>
   );
 }

@@ -1,14 +1,8 @@
 import type { TFunction } from 'i18next';
-import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import { entries } from 'remeda';
 import { formatAngle, formatMetres, formatPercent } from '@/domain/format';
-import { answersOf } from '@/domain/sight/answers';
 import { detailAt } from '@/domain/sight/optics';
-import { sightDistanceM } from '@/domain/sight/readouts';
 import type { Answers, Obstacle } from '@/domain/sight/types';
-import { eyeAt, type Viewer } from '@/domain/sight/viewer';
-import type { Place } from '@/domain/venue/block';
 import type { House } from '@/domain/venue/house';
 
 type Translate = TFunction<'answers'>;
@@ -72,18 +66,3 @@ export const answerRowsOf = (t: Translate, house: House, answers: Answers, dista
   entries(valuesOf(t, house, answers, distanceM)).flatMap(([id, value]) =>
     value === null ? [] : [{ id, label: t(`label.${id}`), value }],
   );
-
-/** Gives a function that works out a seat's answers and words them. */
-export function useAnswerRows() {
-  const { t } = useTranslation('answers');
-  return useCallback(
-    (house: House, place: Place, viewer: Viewer) =>
-      answerRowsOf(
-        t,
-        house,
-        answersOf(house, place, viewer),
-        sightDistanceM(eyeAt(place, viewer), house.target),
-      ),
-    [t],
-  );
-}

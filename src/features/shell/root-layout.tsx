@@ -4,7 +4,6 @@ import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useLayoutEffect, useMemo } from 'react';
 import { Platform } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { i18n } from '@/i18n/i18n';
 import { languageOf } from '@/i18n/language';
 import { FigureFontProvider } from '@/ui/figure-font';
@@ -17,20 +16,18 @@ import { useSettings } from '../settings/use-settings';
 
 export function RootLayout() {
   return (
-    <GestureHandlerRootView>
-      <I18nextProvider i18n={i18n}>
-        <FigureFontProvider>
-          <ToastProvider>
-            <ServicesProvider>
-              <FollowLanguage />
-              <SeatFlowProvider>
-                <RootStack />
-              </SeatFlowProvider>
-            </ServicesProvider>
-          </ToastProvider>
-        </FigureFontProvider>
-      </I18nextProvider>
-    </GestureHandlerRootView>
+    <I18nextProvider i18n={i18n}>
+      <FigureFontProvider>
+        <ToastProvider>
+          <ServicesProvider>
+            <FollowLanguage />
+            <SeatFlowProvider>
+              <RootStack />
+            </SeatFlowProvider>
+          </ServicesProvider>
+        </ToastProvider>
+      </FigureFontProvider>
+    </I18nextProvider>
   );
 }
 

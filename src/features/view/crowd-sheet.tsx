@@ -1,21 +1,31 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { keys } from 'remeda';
 import type { Seat } from '@/domain/seats/types';
 import { bodyInViewOf } from '@/domain/sight/crowd';
-import { BODY, HEIGHT_RANGE_CM, SOLE_RANGE_CM, type Viewer } from '@/domain/sight/viewer';
+import { BODY, SOLE_RANGE_CM, type Viewer } from '@/domain/sight/viewer';
 import { Segmented } from '@/ui/segmented';
 import { Sheet } from '@/ui/sheet';
 import { SliderField } from '@/ui/slider-field';
 import { SwitchRow } from '@/ui/switch-row';
 import { Text } from '@/ui/text';
 import { useSeatFlow } from '../seat-flow/use-seat-flow';
+import { HeightFields } from '../settings/height-fields';
 import { Verdict } from './verdict';
 
 const POSTURES = ['seated', 'standing'] as const;
 
+/** With none, the viewer leans to the gap between heads, as the leading Blocked figure assumes. */
+const LEANS_M = { auto: null, left: -BODY.leanM, upright: 0, right: BODY.leanM };
+
 /** Ways to explore a blocked seat. They change the picture, never the figures. */
-export const UPRIGHT = { leanM: 0, seeThrough: false };
-type Stance = typeof UPRIGHT;
+interface Stance {
+  leanM: number | null;
+  seeThrough: boolean;
+}
+
+export const USUAL_STANCE: Stance = { leanM: LEANS_M.auto, seeThrough: false };
 
 interface Props {
   seat: Seat;
@@ -34,20 +44,7 @@ export function CrowdSheet({ seat, stance, onStance, ...sheet }: Props) {
 
   return (
     <Sheet {...sheet} title={t('crowd.title')} pinned={<Verdict words={t(`answers:body.${bodyInView}`)} />}>
-      <SliderField
-        label={t('common:selfHeight')}
-        unit="cm"
-        range={HEIGHT_RANGE_CM}
-        value={viewer.selfHeightCm}
-        onChange={(selfHeightCm) => change({ selfHeightCm })}
-      />
-      <SliderField
-        label={t('common:frontHeight')}
-        unit="cm"
-        range={HEIGHT_RANGE_CM}
-        value={viewer.frontHeightCm}
-        onChange={(frontHeightCm) => change({ frontHeightCm })}
-      />
+      <HeightFields heights={viewer} onChange={change} />
       <Segmented
         label={t('common:posture.label')}
         options={POSTURES.map((value) => ({ value, label: t(`common:posture.${value}`) }))}
@@ -65,16 +62,17 @@ export function CrowdSheet({ seat, stance, onStance, ...sheet }: Props) {
       )}
       {stance && (
         <>
-          <Segmented
-            label={t('crowd.lean')}
-            options={[
-              { value: -BODY.leanM, label: t('crowd.left') },
-              { value: 0, label: t('crowd.upright') },
-              { value: BODY.leanM, label: t('crowd.right') },
-            ]}
-            value={stance.leanM}
-            onChange={(leanM) => onStance({ ...stance, leanM })}
-          />
+          <View style={styles.lean}>
+            <Text aria-hidden variant="caption" tone="inkSoft">
+              {t('crowd.lean')}
+            </Text>
+            <Segmented
+              label={t('crowd.lean')}
+              options={keys(LEANS_M).map((value) => ({ value, label: t(`crowd.${value}`) }))}
+              value={keys(LEANS_M).find((lean) => LEANS_M[lean] === stance.leanM) ?? null}
+              onChange={(lean) => onStance({ ...stance, leanM: LEANS_M[lean] })}
+            />
+          </View>
           <SwitchRow
             label={t('crowd.seeThrough')}
             value={stance.seeThrough}
@@ -88,3 +86,5 @@ export function CrowdSheet({ seat, stance, onStance, ...sheet }: Props) {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ lean: { gap: 4 } });

@@ -20,7 +20,7 @@ import { useSeatFlow } from '../seat-flow/use-seat-flow';
 import { ShareSheet } from '../share/share-sheet';
 import { ActionBar } from './action-bar';
 import { BinocularsSheet } from './binoculars-sheet';
-import { CrowdSheet, UPRIGHT } from './crowd-sheet';
+import { CrowdSheet, USUAL_STANCE } from './crowd-sheet';
 import { DetailsSheet } from './details-sheet';
 import { MagnificationBar } from './magnification-bar';
 import { MapFallback } from './map-fallback';
@@ -50,7 +50,7 @@ export function SeatView({ seats, seat, label, distanceM }: Props) {
   const { status, show, recentre } = useScene(house);
 
   const [sheet, setSheet] = useState<keyof typeof SHEET_HEIGHTS | null>(null);
-  const [stance, setStance] = useState(UPRIGHT);
+  const [stance, setStance] = useState(USUAL_STANCE);
   const [facedKind, setFacedKind] = useState<Approach['kind'] | null>(null);
 
   // The answers cast many rays, and lie under the Crowd sheet, so they wait until it closes.
