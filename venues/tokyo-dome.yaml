@@ -41,7 +41,7 @@ zones:
   d: 指定席D | Reserved D
   sky: スカイシート | Sky Seat | スカイシートA, スカイシートB, スカイシートC
   home: 巨人応援席 | Home supporters | ジャイアンツ応援席, ホーム応援席
-  visitor: ビジター応援席 | Visiting supporters | ビジター, ビジターチーム応援席
+  visitor: ビジター応援席 | Visiting supporters | ビジター応援, ビジターチーム応援席
 
 field:
   fence: -70.7,70.7 /4~-16 -42.1,101.6 /4~-14 -9,120.4 /4~-36 9,120.4 /4~-14 42.1,101.6 /4~-16 70.7,70.7

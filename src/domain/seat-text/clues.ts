@@ -4,7 +4,7 @@ import { bareClues } from './bare-values';
 import { constrains, type Clue } from './clue';
 import { lexiconOf } from './lexicon';
 import { MAX_CLUES, MAX_LIST_LENGTH } from './limits';
-import { tagsIn } from './listings';
+import { isAddress, tagsIn, topicOf } from './listings';
 import type { Mention, ValuesMention } from './mentions';
 import { clueOf } from './values';
 import { levelsOf } from './venue-words';
@@ -85,18 +85,43 @@ function valuesClues(venue: Venue, values: ValuesMention, all: ValuesMention[], 
   return doubtful && clue.meanings.length === 0 && !/^[A-Z]\d\d?$/.test(clue.text) ? [] : [clue];
 }
 
-const repeatKeyOf = (mention: Mention) =>
-  mention.kind === 'values'
-    ? mention.quantity &&
-      `${mention.quantity} ${mention.ranges} ${mention.shapes} ${mention.doubtful} ${mention.bracket > 0}`
-    : mention.kind === 'word'
-      ? `${mention.clues[0].text} ${mention.clues[0].force} ${mention.bracket > 0}`
-      : mention.kind;
+function repeatKeyOf(mention: Mention): string {
+  const isBracketed = mention.bracket > 0;
+  if (mention.kind === 'word') return [mention.clues[0].text, mention.clues[0].force, isBracketed].join();
+  if (mention.kind !== 'values') return mention.kind;
+  return [mention.quantity, mention.ranges, mention.shapes, mention.doubtful, isBracketed].join();
+}
+
+/** A long mail repeats itself, and the stray numbers on its other lines are not part of the seat. */
+function abridged(listing: Mention[]): Mention[] {
+  const seatLines = new Set(listing.filter(isAddress).map(({ line }) => line));
+  return uniqueBy(
+    listing.filter((mention) => topicOf(mention) !== 'bare' || seatLines.has(mention.line)),
+    repeatKeyOf,
+  );
+}
+
+/**
+ * A site's tag is exact where the seller's words are loose. Beside it, a block or level that the venue lacks
+ * is only another name for the place; and our estimate of what its gate serves must not cut its numbers.
+ */
+function trustingTag(clues: Clue[]): Clue[] {
+  const told = clues
+    .filter(({ tagged, meanings }) => tagged && meanings.length > 0)
+    .map(({ field }) => field);
+  if (!told.includes('block') && !told.includes('row')) return clues;
+  return clues.flatMap((clue): Clue[] => {
+    const { field, meanings } = clue;
+    if (field === 'gate' && told.includes('side') && told.includes('number')) return [];
+    return [
+      (field === 'block' || field === 'level') && meanings.length === 0 ? { ...clue, force: 'hint' } : clue,
+    ];
+  });
+}
 
 /** What one listing says of its seat; null where it says too much to be one. */
 export function cluesOf(venue: Venue, listing: Mention[]): Clue[] | null {
-  // A long mail repeats itself, and its stray numbers are not part of the seat.
-  const said = listing.length > MAX_CLUES ? uniqueBy(listing.filter(repeatKeyOf), repeatKeyOf) : listing;
+  const said = listing.length > MAX_CLUES ? abridged(listing) : listing;
   if (said.length > MAX_CLUES) return null;
   const mentions = joinLists(said);
   const values = mentions.filter((mention) => mention.kind === 'values');
@@ -109,21 +134,9 @@ export function cluesOf(venue: Venue, listing: Mention[]): Clue[] | null {
       mention.clues[0].meanings[0][0].levels?.every((id) => levelsOf(venue).floor.includes(id)),
   );
   const clues = mentions.flatMap((mention) => {
-    const own =
-      mention.kind === 'word'
-        ? mention.clues
-        : mention.kind === 'values'
-          ? valuesClues(venue, mention, values, onFloor)
-          : [];
+    if (mention.kind !== 'word' && mention.kind !== 'values') return [];
+    const own = mention.kind === 'word' ? mention.clues : valuesClues(venue, mention, values, onFloor);
     return tags.has(mention.bracket) ? own.map((clue) => ({ ...clue, tagged: true })) : own;
   });
-  // Beside a site's tag, a block or level that the venue lacks is only the seller's own name for the place.
-  const isTagged = clues.some(
-    ({ tagged, field, meanings }) => tagged && (field === 'block' || field === 'row') && meanings.length > 0,
-  );
-  const isUnknown = ({ field, meanings }: Clue) =>
-    (field === 'block' || field === 'level') && meanings.length === 0;
-  return unique(clues)
-    .map((clue): Clue => (isTagged && isUnknown(clue) ? { ...clue, force: 'hint' } : clue))
-    .concat(values.some(({ quantity }) => !quantity) ? bareClues(venue, values) : []);
+  return [...trustingTag([...new Set(clues)]), ...bareClues(venue, values)];
 }

@@ -14,8 +14,9 @@ const LIST_STEP = 10;
 
 function continuesList(joint: string, previous: string, next: string): boolean {
   const [a, b] = [codeOf(previous), codeOf(next)];
-  if (a.number === null || b.number === null) return a.number === b.number;
-  if (a.prefix || b.prefix) return Boolean(a.prefix && b.prefix);
+  if (a.number === null || b.number === null)
+    return a.number === b.number || (joint === 'and' && a.number === null && b.prefix !== '');
+  if (a.prefix || b.prefix) return Boolean(b.prefix && (a.prefix || joint === 'and'));
   return b.number > a.number && (joint === 'and' || b.number - a.number <= LIST_STEP);
 }
 

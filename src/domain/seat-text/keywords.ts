@@ -32,7 +32,9 @@ export type Sense =
   | { kind: 'shape'; shape: Shape }
   | { kind: 'origin'; quantity: 'fromFront' | 'fromBack' }
   | { kind: 'priceLabel'; role: 'reference' | 'fee' }
-  | { kind: 'value' | 'price' | 'to' | 'dash' | 'and' | 'comma' | 'colon' | 'line' | 'open' | 'close' }
+  /** It has a `label` where a block or row is named by a word: テラスA. */
+  | { kind: 'value'; label?: string }
+  | { kind: 'price' | 'to' | 'dash' | 'and' | 'comma' | 'colon' | 'line' | 'open' | 'close' }
   /** `text` is a word that means nothing here; a `mark` (symbols, particles) does not even part its neighbours. */
   | { kind: 'class' | 'near' | 'denial' | 'seatless' | 'notice' | 'suffix' | 'text' | 'mark' };
 

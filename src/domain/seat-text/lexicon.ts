@@ -2,7 +2,7 @@ import { cached } from '../seats/cached';
 import { codesOf } from '../seats/codes';
 import type { Venue } from '../venue/model';
 import { KEYWORDS, type Sense } from './keywords';
-import { INFIELD, isNumberedLevel, OUTFIELD, spellingKeyOf } from './spellings';
+import { INFIELD, isCode, isNumberedLevel, OUTFIELD, spellingKeyOf } from './spellings';
 import { venueWordsOf } from './venue-words';
 
 /** A trie of spellings. */
@@ -50,6 +50,10 @@ export const lexiconOf = cached((venue: Venue): Lexicon => {
   }
   for (const [spellings, sense] of KEYWORDS) {
     for (const key of spellingKeyOf(spellings).split('|')) add(root, key, sense, /^[A-Z.]{6}/.test(key));
+  }
+
+  for (const { label } of [...codesOf(venue).blocks, ...codesOf(venue).rows]) {
+    if (!isCode(label)) add(root, spellingKeyOf(label), { kind: 'value', label }, true);
   }
 
   let hasNumberedLevels = false;

@@ -75,6 +75,14 @@ export const NOTES = {
     ja: `「${text.ja}」はほかの内容と合わないため、使っていません`,
     en: `“${text.en}” does not match the rest, so it was left out`,
   }),
+  unknown: (text: Words): Words => ({
+    ja: `「${text.ja}」はこの会場のデータにないため、使っていません`,
+    en: `“${text.en}” is not in this venue's data, so it was left out`,
+  }),
+  oneOfRange: {
+    ja: '指定の範囲のうち、データにあるのはこの1席だけです',
+    en: 'This is the only seat of the range that is in the model',
+  },
   folded: {
     ja: '通し番号をブロックの幅に当てはめたため、左右の位置はおおよそです',
     en: 'The number runs on across the floor, so its place within the row is approximate',

@@ -31,9 +31,11 @@ function quote({ ticket }: Venue, { field, text, force }: Clue): Words {
   return { ja: ja.replace('{}', text), en: en.replace('{}', text) };
 }
 
-function notesOn({ query, runs, blocks }: SeatSet): Words[] {
+function notesOn({ query, runs, blocks, count }: SeatSet): Words[] {
   const notes = runs.some((run) => run.approximate) ? [NOTES.folded] : [];
   if (query.spots) return notes;
+  const isRange = (query.rows?.length ?? 0) > 1 || query.numbers?.some(([min, max]) => min < max);
+  if (isRange && count === 1) notes.push(NOTES.oneOfRange);
   if ((query.rows || query.numbers) && blocks.some((block) => block.knownTo === 'block'))
     notes.push(NOTES.knownToBlock);
   else if (query.numbers && blocks.some((block) => block.knownTo === 'row')) notes.push(NOTES.knownToRow);
@@ -121,6 +123,9 @@ export function resolve(venue: Venue, said: Clue[], source: 'text' | 'form', pre
     layout,
     seats,
     fields: { ...own, gate: own.gate || fields.gate, aisle: own.aisle || fields.aisle },
-    notes: [...notesOn(seats), ...setAside.map((clue) => NOTES.setAside(quote(venue, clue)))],
+    notes: [
+      ...notesOn(seats),
+      ...setAside.map((clue) => NOTES[clue.meanings.length > 0 ? 'setAside' : 'unknown'](quote(venue, clue))),
+    ],
   };
 }

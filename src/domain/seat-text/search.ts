@@ -113,15 +113,14 @@ const mainLevelsOf = cached(({ levels, blocks, layouts }: Venue) => {
 function inMainStands(venue: Venue, candidates: Candidate[]): Candidate[] {
   const main = mainLevelsOf(venue);
   const isMain = (block: Block) => main.levels.includes(block.floor);
-  return candidates.flatMap((candidate) => {
-    const { query, blocks } = candidate;
-    const isShared =
-      !blocks.every(isMain) &&
-      blocks.some((block) => isMain(block) && !block.floorPlace && guessesOf(block, query) === 0);
-    return isShared && !query.blocks && (query.rows || query.numbers)
-      ? narrowAll(venue, [candidate], [main])
-      : [candidate];
-  });
+  const hasMainSeat = ({ query, blocks }: Candidate) =>
+    !query.blocks &&
+    (query.rows || query.numbers) &&
+    blocks.some((block) => isMain(block) && !block.floorPlace && guessesOf(block, query) === 0);
+  if (!candidates.some(hasMainSeat)) return candidates;
+  return candidates.flatMap((candidate) =>
+    candidate.blocks.every(isMain) ? [candidate] : narrowAll(venue, [candidate], [main]),
+  );
 }
 
 /** The separate places that the clues leave; or the clue at which there were no seats left. */
@@ -134,5 +133,5 @@ export function search(
   const found = ('clue' in first ? matchOnFloor(venue, clues) : matchKnown(venue, clues, first)) ?? first;
   if ('clue' in found) return found;
   const placed = found.candidates.filter(({ query }) => Object.keys(query).length > 0);
-  return { places: placesFor(venue, placed, preferred), setAside: found.setAside };
+  return { places: placesFor(venue, inMainStands(venue, placed), preferred), setAside: found.setAside };
 }

@@ -3,6 +3,9 @@ import { fold } from './fold';
 /** A spelling as the lexicon files it. Spaces are optional in every word of a venue. */
 export const spellingKeyOf = (spelling: string) => fold(spelling).replace(/ /g, '');
 
+/** What the tokeniser reads as a value unaided: 12, K, B31, 321A. */
+export const isCode = (label: string) => /^(?:[A-Z]{1,3}|[A-Z]-)?\d+[A-Z]?$|^[A-Z]{1,3}$/.test(label);
+
 const group = (spellings: string) => spellings.split('|').map(spellingKeyOf);
 
 export const FIRST_BASE = group(

@@ -1,6 +1,7 @@
-import type { Sense } from './keywords';
+import type { Quantity, Sense } from './keywords';
 import type { Branch, Lexicon } from './lexicon';
 import { MAX_TOKENS } from './limits';
+import { isCode } from './spellings';
 
 export interface Token {
   sense: Sense;
@@ -31,12 +32,14 @@ function matchAt(pattern: RegExp, text: string, index: number): string | undefin
   return pattern.exec(text)?.[0];
 }
 
-/** Whether the last tokens are a label that waits for its value: the E of "Row E" is not the east side. */
-function awaitsValue(tokens: Token[]): boolean {
+/** What a label at the end still waits for. "Row E" holds no east side, and "Row 3 Level 5" no 3 LEVEL. */
+function awaitedIn(tokens: Token[]): Quantity | null {
   const end = tokens.length - (tokens[tokens.length - 1]?.sense.kind === 'colon' ? 2 : 1);
   const sense = tokens[end]?.sense;
-  if (sense?.kind !== 'unit' || sense.stands === 'after' || sense.quantity === 'number') return false;
-  return sense.stands === 'before' || tokens[end - 1]?.sense.kind !== 'value';
+  if (sense?.kind !== 'unit' || sense.stands === 'after') return null;
+  return sense.stands === 'before' || end < tokens.length - 1 || tokens[end - 1]?.sense.kind !== 'value'
+    ? sense.quantity
+    : null;
 }
 
 /** Whether a spelling found between `start` and `end` is a word there, and not part of something longer. */
@@ -51,9 +54,15 @@ function standsAlone(
   const last = text[end - 1];
   const next = text[end];
   if (isDigit(last) ? isDigit(next) : isLetter(last) && isLetter(next)) return false;
+  if (sense.kind === 'value') return true;
   const endsInCode = isDigit(last) || (isLetter(last) && !(end - start > 2 && isLetter(text[end - 3])));
   if (endsInCode && (isDigit(next) || matchAt(UNIT_AHEAD, text, end))) return false;
-  if (endsInCode && end - start <= 2 && awaitsValue(before)) return false;
+  const awaited = awaitedIn(before);
+  if (
+    awaited &&
+    (text[start + 1] === ' ' ? isDigit(text[start]) : awaited !== 'number' && isCode(text.slice(start, end)))
+  )
+    return false;
   if (sense.kind !== 'word') return true;
 
   // ペンライト holds no ライト, but a team's name (…ズ, …ス, …ツ) may run on into it.
@@ -113,7 +122,8 @@ export function tokenise(lexicon: Lexicon, text: string): { tokens: Token[]; isW
     else sense = isKatakana(character) || isKanji(character) ? TEXT : MARK;
 
     const repeats = (sense === TEXT || sense === MARK) && tokens[tokens.length - 1]?.sense === sense;
-    if (!repeats) tokens.push({ sense, text: text.slice(start, end), glued, line });
+    const label = sense.kind === 'value' ? sense.label : undefined;
+    if (!repeats) tokens.push({ sense, text: label ?? text.slice(start, end), glued, line });
     if (character === '\n') line++;
     if (COUNTED.includes(sense.kind) && ++known > MAX_TOKENS) return { tokens, isWhole: false };
   }

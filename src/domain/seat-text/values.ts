@@ -61,6 +61,8 @@ const isBetween = (code: Code, first: Code, last: Code) =>
 /** A1~B3 is a rectangle of floor blocks: letters A to B, numbers 1 to 3. */
 function isWithin(code: Code, [first, last]: CodeRange): boolean {
   if (first.prefix === last.prefix) return code.prefix === first.prefix && isBetween(code, first, last);
+  const isAlike = (end: Code) => end.prefix !== '' && (end.number === null) === (code.number === null);
+  if (!isAlike(first) || !isAlike(last)) return false;
   if (code.number === null || first.number === null || last.number === null)
     return isBetween(code, first, last);
   return (

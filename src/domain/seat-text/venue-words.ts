@@ -9,6 +9,7 @@ import {
   ARENA,
   FIRST_BASE,
   INFIELD,
+  isCode,
   isNumberedLevel,
   LEFT_FIELD,
   likelySpellingsOf,
@@ -74,7 +75,7 @@ function namesOf(venue: Venue): Map<string, Named> {
     if (sides) fillIn(field, { sides });
   }
   for (const { label } of codesOf(venue).gates) {
-    if (/^[A-Z]{0,3}\d+[A-Z]?$|^[A-Z]$/.test(label)) continue;
+    if (isCode(label)) continue;
     const formats = [...Object.values(venue.ticket.gateFormat), '{}ゲート'];
     fillIn(
       formats.map((format) => spellingKeyOf(format.replace('{}', label))),
@@ -102,6 +103,12 @@ export function venueWordsOf(venue: Venue): Map<string, Clue[]> {
     meanings: meaningsOf(named),
   });
 
+  function widerLevelsOf(text: string): string[] {
+    if (ARENA.includes(text)) return floor;
+    if (text.endsWith('ネット裏')) return names.get(INFIELD[0])?.levels ?? stands;
+    return /[内外]野|ライト|レフト|スタンド/.test(text) ? stands : [];
+  }
+
   function cluesOf(text: string, named: Named): Clue[] {
     const { levels, sides, zones } = named;
     if (!levels && !sides) return [hint(text, named)];
@@ -111,11 +118,7 @@ export function venueWordsOf(venue: Venue): Map<string, Clue[]> {
     const orZones = zones && !narrows && !(levels && sides) ? { zones } : {};
     const clues: Clue[] = [];
     if (levels) {
-      const wider = ARENA.includes(text)
-        ? floor
-        : /[内外]野|ライト|レフト|スタンド|ネット裏/.test(text)
-          ? stands
-          : [];
+      const wider = widerLevelsOf(text);
       const loosely = wider.some((id) => !levels.includes(id)) ? { levels: wider } : undefined;
       clues.push({
         field: 'level',

@@ -93,8 +93,9 @@ export function addressOf(venue: Venue, { query, runs, blocks, count }: SeatSet)
     const present = terms.filter(({ id }) => blocks.some((block) => block[key] === id));
     return present.length === 1 || isAsked ? present : [];
   };
-  const levels = named(venue.levels, 'floor', query.levels !== undefined);
   const sides = hasSides ? named(venue.sides, 'side', query.sides !== undefined) : [];
+  const isSideEnough = !query.levels && (count === 1 || !namesMore(venue, query, [], sides));
+  const levels = named(venue.levels, 'floor', !isSideEnough);
   // Words alone cannot say "on neither side", or "on this level and not its namesake".
   const needsMore =
     count > 1 &&

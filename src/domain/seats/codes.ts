@@ -57,7 +57,7 @@ export const stepsBetween = (a: Code, b: Code) =>
 
 /**
  * The fewest ranges that cover the `wanted` labels. A range may pass over labels that are `harmless`, and
- * over no other of the venue's. Rows also break where a letter or number is skipped.
+ * over no other of the venue's. With none harmless, rows also break where the venue skips a letter or number.
  */
 export function codeRangesOf(
   venue: Venue,
@@ -75,7 +75,7 @@ export function codeRangesOf(
   all.forEach((code, index) => {
     if (wantedLabels.has(code.label)) {
       const steps = open ? stepsBetween(open[1], code) : Infinity;
-      if (open && steps < (field === 'rows' ? 2 : Infinity)) open[1] = code;
+      if (open && steps < (field === 'rows' && harmless.length === 0 ? 2 : Infinity)) open[1] = code;
       else ranges.push((open = [code, code]));
     } else if (open && !harmlessLabels.has(code.label)) {
       if (!isTwinOfWanted(code, all[index - 1]) && !isTwinOfWanted(code, all[index + 1])) open = null;
