@@ -1,4 +1,5 @@
 import { isOnFloor, type House } from '@/domain/venue/house';
+import { clearanceOf } from './clearance';
 import { addDeckBack } from './deck-backs';
 import { addDeckEdges } from './deck-edges';
 import { addDeckTop } from './decks';
@@ -14,7 +15,7 @@ import { surroundingsOf } from './surroundings';
 /** A layout's GLB, from the same blocks and prisms that the sightlines test. */
 export function buildModel(house: House): Promise<Uint8Array> {
   const parts = new Parts(house);
-  const works = { house, parts, layersAt: surroundingsOf(house) };
+  const works = { house, parts, layersAt: surroundingsOf(house), clearanceOver: clearanceOf(house) };
   for (const block of house.blocks) {
     if (isOnFloor(block)) continue;
     addDeckTop(parts, block);

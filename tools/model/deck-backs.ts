@@ -11,6 +11,7 @@ import type { Layer, Works } from './surroundings';
 const WIDEST_WALKWAY_M = 7;
 const LOOK_BACK_M = 30;
 const STRIDE_M = 0.5;
+const PARAPET_M = 1.1;
 const CONCOURSE_M = 3.2;
 const HIGHEST_CEILING_M = 14;
 const CEILINGS: Layer['kind'][] = ['deck', 'suites', 'building'];
@@ -62,20 +63,23 @@ export function addDeckBack(works: Works, block: Block): void {
     ({ kind, bottomY }) => CEILINGS.includes(kind) && bottomY > y,
   );
   const ceilingY = Math.min(...overhead.map(({ bottomY }) => bottomY));
-  if (ceilingY < y + HIGHEST_CEILING_M) {
+  const clearY = works.clearanceOver([left, right], y);
+  if (clearY < y + PARAPET_M) {
+    addRail(decoration, at(left, y), at(right, y), 1);
+  } else if (ceilingY < Math.min(clearY, y + HIGHEST_CEILING_M)) {
     const lintelY = Math.min(ceilingY, y + CONCOURSE_M);
     decoration.quad(upright(left, right, y, lintelY), { ...wall, finish: 'concourse', cellM: [4.5, 9] });
     decoration.quad(upright(left, right, lintelY, ceilingY + 0.2), {
       ...wall,
       colour: tinted(wall.colour, 0.7),
     });
-  } else if (roof && wallTopY > y + CONCOURSE_M) {
+  } else if (roof && Math.min(clearY, wallTopY) > y + CONCOURSE_M) {
     decoration.quad(upright(left, right, y, y + 2.6), wall);
     const share = 1.7 / distance(left, right);
     if (share < 0.4)
       addDoorway(decoration, [left, between(left, right, share)], forwardOf(block.facingDeg), [y, y + 2.4]);
   } else {
-    decoration.quad(upright(left, right, y, y + 1.1), wall);
-    addRail(decoration, at(left, y + 1.1), at(right, y + 1.1), 0.9);
+    decoration.quad(upright(left, right, y, y + PARAPET_M), wall);
+    addRail(decoration, at(left, y + PARAPET_M), at(right, y + PARAPET_M), 0.9);
   }
 }

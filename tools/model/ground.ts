@@ -147,7 +147,7 @@ export function addGround(works: Works): void {
   const lowest = INFIELD_SHEETS + painted.length + 1;
   if (venue.site) {
     const horizon = range(0, 24).map((step) => move(centroidOf(rim), forwardOf(step * 15), LAND_M));
-    addSheet(shapes, [horizon, rim], { colour: LAND, finish: 'earth', under: lowest + 2 });
+    addSheet(shapes, [horizon, rim], { colour: LAND, finish: 'foliage', under: lowest + 2 });
   }
   const field = layout.stage ? null : venue.field;
   const colour = field ? PAVING : rgbOf(venue.building.floorColour);

@@ -14,7 +14,7 @@ const WINDOW = { heightM: 6, withinM: 6 };
 export function addShell({ house, parts, layersAt }: Works): void {
   const {
     venue,
-    layout: { rim },
+    layout: { rim, stage },
     solids,
   } = house;
   const { wallTopY, wallColour, roof } = venue.building;
@@ -29,7 +29,12 @@ export function addShell({ house, parts, layersAt }: Works): void {
         .filter((prism) => distance(closestOnOutline(outlineOf(prism), point), point) < WINDOW.withinM)
         .map((prism) => prism[0][2]),
     );
-  const colour = ([, y]: Vec3) => tinted(rgbOf(wallColour), 0.62 + 0.3 * Math.min(1, y / wallTopY));
+  // A game is lit from the roof, and a show from the stage.
+  const colour = ([, y]: Vec3) =>
+    tinted(
+      rgbOf(wallColour),
+      stage ? 0.9 - 0.6 * Math.min(1, y / wallTopY) : 0.65 + 0.3 * Math.min(1, y / wallTopY),
+    );
 
   const standTopAt = (point: Vec2) =>
     layersAt(move(point, unit(subtract(centroidOf(rim), point)), 3)).find(isSolidDeck)?.topY ?? 0;

@@ -4,6 +4,7 @@ import { deckPrismOf } from '@/domain/venue/block';
 import { isOnFloor, type House } from '@/domain/venue/house';
 import type { Prism, SolidKind } from '@/domain/venue/model';
 import { outlineOf } from '@/scene/venue/shapes';
+import type { ClearanceOver } from './clearance';
 import type { Parts } from './parts';
 
 /** A deck or solid, where a plumb line passes through it. */
@@ -20,6 +21,7 @@ export interface Works {
   house: House;
   parts: Parts;
   layersAt: LayersAt;
+  clearanceOver: ClearanceOver;
 }
 
 export const isSolidDeck = ({ kind, bottomY }: Layer) => kind === 'deck' && bottomY < 0.01;

@@ -22,37 +22,39 @@ export interface Finish {
   shine?: number;
   /** Light that the cells give out. */
   glow?: Rgb;
+  /** Beyond the floodlights: it darkens at night, and its glow turns to lamplight. */
+  isOutside?: boolean;
 }
 
 const TABLE = {
   plain: {},
   concrete: { grain: 0.1 },
   panels: { lines: [0.012, 0.02], lineTint: 0.72, variety: 0.06, grain: 0.04 },
-  cladding: { lines: [0.07, 0.025], lineTint: 0.7, variety: 0.1, swell: 0.1 },
+  cladding: { lines: [0.1, 0.015], lineTint: 0.76, variety: 0.05 },
   padding: { lines: [0.02, 0], lineTint: 0.6, variety: 0.05, swell: 0.16 },
   beams: { lines: [0.07, 0.05], lineTint: 0.62, variety: 0.06, swell: 0.12 },
   downlights: { lines: [0.96, 0.96], glow: [0.9, 0.82, 0.62], swell: 1, grain: 0.05 },
   doorway: { lines: [0.1, 0.1], cellTint: 0.1, glow: [0.08, 0.07, 0.055], swell: 0.7 },
   concourse: { lines: [0.2, 0.22], cellTint: 0.25, glow: [0.2, 0.175, 0.14], variety: 0.7, swell: 0.5 },
   suites: { lines: [0.05, 0.3], cellTint: 0.14, glow: [0.37, 0.32, 0.25], variety: 0.9, swell: 0.45 },
-  windows: { lines: [0.3, 0.5], cellTint: 0.3, glow: [0.17, 0.19, 0.2], variety: 1.1 },
+  windows: { lines: [0.22, 0.48], cellTint: 0.4, glow: [0.09, 0.14, 0.2], variety: 0.55, isOutside: true },
   lamps: { lines: [0.22, 0.22], lineTint: 0.45, glow: [1.5, 1.47, 1.35], swell: 0.55 },
   lit: { shine: 1 },
   lightWall: { lines: [0.04, 0.06], lineTint: 0.3, variety: 0.2, swell: 0.3, shine: 0.4 },
   lightBars: { lines: [0.12, 0], cellTint: 0.12, swell: -0.9, shine: 1 },
-  chairs: { lines: [0.12, 0], lineTint: 0.35, variety: 0.08, swell: 0.22 },
+  chairs: { lines: [0.12, 0], lineTint: 0.45, variety: 0.08, swell: 0.22 },
   rows: { lines: [0, 0.45], lineTint: 0.4, cellTint: 0.95 },
   steps: { lines: [0, 0.35], lineTint: 0.8, cellTint: 1.2 },
   plastic: { swell: 0.16 },
   cabinets: { lines: [0.04, 0.14], lineTint: 2.2, swell: 0.5, glow: [0.03, 0.03, 0.04] },
   drapes: { lines: [0.4, 0], lineTint: 0.65, variety: 0.35 },
-  boards: { lines: [0.015, 0.015], lineTint: 0.6, variety: 0.12, glow: [0.13, 0.11, 0.2] },
+  boards: { lines: [0.015, 0.015], lineTint: 0.9, variety: 0.07, glow: [0.03, 0.04, 0.08] },
   sheeting: { lines: [0.012, 0.012], lineTint: 0.8, variety: 0.05, grain: 0.08 },
-  grass: { lines: [0.5, 0], lineTint: 0.93, cellTint: 1.05, grain: 0.13 },
-  earth: { grain: 0.17 },
-  foliage: { grain: 0.7 },
+  grass: { lines: [0.5, 0], lineTint: 0.93, cellTint: 1.05, grain: 0.24 },
+  earth: { grain: 0.26 },
+  foliage: { grain: 0.9, isOutside: true },
   chalk: { lines: [0.125, 0], cellAlpha: 0 },
-  net: { lines: [0.045, 0.045], cellAlpha: 0 },
+  net: { lines: [0.034, 0.034], cellAlpha: 0 },
   railing: { lines: [0.022, 0.07], cellAlpha: 0 },
   glazing: { lines: [0.04, 0.03], lineTint: 0.3, cellAlpha: 0.16 },
   lattice: { lines: [0.16, 0.16, 0.09, 0.09], cellAlpha: 0 },

@@ -6,7 +6,7 @@ import type { House } from '../../domain/venue/house';
 import type { Site } from '../../domain/venue/model';
 import { blendMoods, HOUSE_LIGHTS, LAMPS_UNDER_ROOF, SHOW, SKIES, type Mood } from './moods';
 import { opennessOf, type Openness } from './openness';
-import { SUN_MAP_SIZE, SUN_MAP_TOP_Y, sunMapOf, type SunMap } from './sun-map';
+import { SUN_MAP_SIZE, SUN_MAP_SLACK_M, SUN_MAP_TOP_Y, sunMapOf, type SunMap } from './sun-map';
 
 export interface Lighting extends Mood {
   /** Toward the sun, wherever it is; null where no sky shows. */
@@ -76,7 +76,7 @@ uniform sampler2D uSunMap;
 
 float sunlitAt(vec3 point) {
   vec2 cell = clamp((uSunMatrix * vec4(point, 1.0)).xy - 0.5, 0.0, ${SUN_MAP_SIZE - 2}.0);
-  vec4 lit = step(texelFetch(uSunMap, ivec2(cell), 0) * ${SUN_MAP_TOP_Y}.0, vec4(max(point.y, 0.0) + 0.6));
+  vec4 lit = step(texelFetch(uSunMap, ivec2(cell), 0) * ${SUN_MAP_TOP_Y}.0, vec4(max(point.y, 0.0) + ${SUN_MAP_SLACK_M}));
   vec2 share = fract(cell);
   vec2 rows = mix(lit.xz, lit.yw, share.x);
   return mix(rows.x, rows.y, share.y);

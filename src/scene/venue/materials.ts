@@ -21,7 +21,10 @@ void main() {
   vLineLook = uFinishes[finish + 1];
   vCellLook = uFinishes[finish + 2];
   vGlow = uFinishes[finish + 3];
-  vPaint = mix(paint.rgb, sqrt(paint.rgb), uLift * uDarkness);
+  float night = max(-vLineLook.a, 0.0) * uDarkness;
+  vLineLook.a = max(vLineLook.a, 0.0);
+  vGlow.rgb *= 1.0 + night * vec3(4.0, 1.7, 0.0);
+  vPaint = mix(paint.rgb, sqrt(paint.rgb), uLift * uDarkness) * (1.0 - 0.8 * night);
   vCell = vec3(pattern.xy, paint.a);
   vFromEye = position - cameraPosition;
   // A sheet under others slides away along the line of sight: it looks the same, and always loses the depth test.
@@ -42,10 +45,11 @@ void main() {
   vec2 within = fract(vCell.xy);
   vec2 pixel = fwidth(vCell.xy) + 1e-3;
 
-  // The exact share of this pixel that each set of lines covers, so that far patterns fade and never shimmer.
+  // The exact share of this pixel that each set of lines covers; their mean once cells are too small to show.
   vec4 middle = vec4(within, within.x + within.y, within.x - within.y) + 0.5 * vLines;
   vec4 reach = 0.5 * vec4(pixel, vec2(pixel.x + pixel.y));
-  vec4 clear = 1.0 - (linesUpTo(middle + reach) - linesUpTo(middle - reach)) / (2.0 * reach);
+  vec4 covered = (linesUpTo(middle + reach) - linesUpTo(middle - reach)) / (2.0 * reach);
+  vec4 clear = 1.0 - mix(covered, vLines, clamp(6.0 * reach - 0.9, 0.0, 1.0));
   float cellShare = clear.x * clear.y * clear.z * clear.w;
 
   float chance = fract(dot(vCell.xy - within, vec2(0.7549, 0.5698)) + 0.31);
@@ -89,7 +93,7 @@ void main() {
   gl_FragColor = texture(uAtlas, vUv, -0.5) * vTint;
 }`;
 
-/** Four vectors a finish: the shader's `vLines`, `vLineLook`, `vCellLook` and `vGlow`. */
+/** Four vectors a finish: the shader's `vLines`, `vLineLook`, `vCellLook` and `vGlow`. A shine of −1 is outside. */
 function finishTableOf(roof: Roof | null): number[] {
   return FINISH_NAMES.flatMap((name) => {
     const { lines = [0, 0], lineTint = 1, cellTint = 1, cellAlpha = 1 } = FINISHES[name];
@@ -100,7 +104,7 @@ function finishTableOf(roof: Roof | null): number[] {
         : [lineTint, lineTint, lineTint];
     return [
       [lines[0], lines[1], lines[2] ?? 0, lines[3] ?? 0],
-      [...lineTints, shine],
+      [...lineTints, FINISHES[name].isOutside ? -1 : shine],
       [cellTint, cellAlpha, variety, swell],
       [...glow, grain],
     ].flat();

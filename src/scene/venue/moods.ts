@@ -25,15 +25,15 @@ const NIGHT_SKY = {
   cloud: [0.14, 0.15, 0.24],
 } as const;
 const DUSK_SKY = {
-  zenith: [0.1, 0.15, 0.38],
-  horizon: [0.93, 0.56, 0.42],
-  cloud: [0.42, 0.3, 0.48],
+  zenith: [0.09, 0.18, 0.47],
+  horizon: [1, 0.67, 0.55],
+  cloud: [0.4, 0.33, 0.56],
 } as const;
 
 const DAY: Mood = {
-  above: [0.66, 0.7, 0.79],
+  above: [0.65, 0.68, 0.77],
   below: [0.56, 0.57, 0.56],
-  key: [0.52, 0.46, 0.33],
+  key: [0.48, 0.41, 0.28],
   spill: [0.06, 0.07, 0.05],
   haze: [0.76, 0.85, 0.94],
   hazeM: 1700,

@@ -3,7 +3,7 @@ import type { Rgb } from './moods';
 import { heightOf, partOf, sidesOf, type Shapes } from './shapes';
 
 const SKIRT: Rgb = [0.14, 0.14, 0.17];
-const DECK: Rgb = [0.4, 0.4, 0.46];
+const DECK: Rgb = [0.2, 0.22, 0.28];
 const EDGE_LIGHT: Rgb = [0.55, 0.9, 1];
 const EDGE_LIGHT_M = 0.09;
 

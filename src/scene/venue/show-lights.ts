@@ -2,7 +2,7 @@ import { range } from 'remeda';
 import { centroidOf, contains, rectangle } from '../../domain/geometry/polygon';
 import { dot, forwardOf, move, onPlan, rightOf, subtract, type Vec3 } from '../../domain/geometry/vector';
 import type { House } from '../../domain/venue/house';
-import type { Stage } from '../../domain/venue/model';
+import type { SolidKind, Stage } from '../../domain/venue/model';
 import { ceilingOf } from '../../domain/venue/roof';
 import { addBeam, addHalo, type Beam } from './glows';
 import type { Lighting } from './lighting';
@@ -14,6 +14,8 @@ const CYAN: Rgb = [0.25, 0.7, 1];
 const PINK: Rgb = [1, 0.3, 0.75];
 const WARM: Rgb = [1, 0.88, 0.7];
 
+const prismsOf = ({ solids }: House, wanted: SolidKind) =>
+  solids.flatMap(({ kind, prisms }) => (kind === wanted ? prisms : []));
 const spread = (count: number) => range(0, count).map((index) => (2 * index) / (count - 1) - 1);
 
 /** A fan from the truss out over the floor, and spots that cross on the deck. */
@@ -42,7 +44,11 @@ function roundStageBeams({ centre, widthM, depthM, deckY, trussY }: Stage): Beam
     const place = (outM: number, y: number) => at(move(centre, forwardOf(index * 22.5), outM), y);
     const from = place(radiusM, trussY - 1);
     return index % 2
-      ? { from, to: place(radiusM * 2.4 + 16, trussY * (index % 4 === 1 ? 1.5 : 2.2)), colour: index % 4 === 1 ? PINK : CYAN }
+      ? {
+          from,
+          to: place(radiusM * 2.4 + 16, trussY * (index % 4 === 1 ? 1.5 : 2.2)),
+          colour: index % 4 === 1 ? PINK : CYAN,
+        }
       : { from, to: place(radiusM * 0.2, deckY - 0.3 * trussY), colour: tinted(WARM, 0.6) };
   });
 }
@@ -52,7 +58,7 @@ const before = (point: Vec3, eye: Vec3, byM: number) =>
   along(point, eye, Math.min(0.5, byM / spanOf(point, eye)));
 
 /** Where a rising beam lands on the roof, it shows the roof's pattern. */
-function addPool(shapes: Shapes, { venue, layout }: House, { from, to, colour }: Beam): void {
+function addRoofPool(shapes: Shapes, { venue, layout }: House, { from, to, colour }: Beam): void {
   const { roof } = venue.building;
   if (!roof) return;
   const ceilingAt = ceilingOf(roof, layout.rim);
@@ -64,14 +70,42 @@ function addPool(shapes: Shapes, { venue, layout }: House, { from, to, colour }:
   const corners = rectangle(onPlan(landing), 0, sizeM, sizeM).map((corner) =>
     at(corner, ceilingAt(corner) - 0.8),
   );
-  shapes.face(corners, { colour: tinted(colour, 0.6), finish: 'glow' }, uvsOf('halo'));
+  shapes.face(corners, { colour: tinted(colour, 0.4), finish: 'glow' }, uvsOf('pool'));
+}
+
+/** A pool of light on each deck, and a row of lamps along the foot of the backdrop. */
+function addDeckLights(shapes: Shapes, house: House, stage: Stage, eye: Vec3): void {
+  const spot = rectangle(
+    onPlan(house.target),
+    stage.facingDeg,
+    Math.min(24, stage.widthM),
+    stage.inTheRound ? stage.depthM : 7,
+  );
+  for (const outline of [spot, ...house.platforms.map((platform) => platform.outline)]) {
+    shapes.face(
+      outline.map((corner) => at(corner, stage.deckY + 0.02)),
+      { colour: tinted(WARM, 0.8), finish: 'glow' },
+      uvsOf('pool'),
+    );
+  }
+  for (const [foot, end] of prismsOf(house, 'backdrop').map((prism) => sidesOf(prism)[0])) {
+    const count = 2 * Math.round(spanOf(foot, end) / 4);
+    for (const index of range(0, count)) {
+      const place = move(onPlan(along(foot, end, (index + 0.5) / count)), forwardOf(stage.facingDeg), 0.6);
+      const from = at(place, stage.deckY + 0.3);
+      const to = at(move(place, rightOf(stage.facingDeg), index % 2 ? 1.5 : -1.5), stage.deckY + 6);
+      addBeam(shapes, eye, { from, to, colour: tinted(CYAN, 0.5) });
+      addHalo(shapes, eye, { centre: from, radiusM: 0.4, colour: [0.8, 0.95, 1] });
+    }
+  }
 }
 
 function addStageLights(shapes: Shapes, house: House, stage: Stage, eye: Vec3, darkness: number): void {
+  addDeckLights(shapes, house, stage, eye);
   for (const beam of stage.inTheRound ? roundStageBeams(stage) : endStageBeams(stage)) {
     const seen = { ...beam, colour: tinted(beam.colour, 0.75 * darkness) };
     addBeam(shapes, eye, seen);
-    addPool(shapes, house, seen);
+    addRoofPool(shapes, house, seen);
     addHalo(shapes, eye, {
       centre: before(beam.from, eye, 2),
       radiusM: 1.5,
@@ -82,7 +116,7 @@ function addStageLights(shapes: Shapes, house: House, stage: Stage, eye: Vec3, d
 
 function addFloodlightGlare(shapes: Shapes, house: House, eye: Vec3, darkness: number): void {
   const colour = tinted([0.9, 0.93, 1], 0.25 + 0.75 * darkness);
-  for (const prism of house.solids.flatMap(({ kind, prisms }) => (kind === 'lights' ? prisms : []))) {
+  for (const prism of prismsOf(house, 'lights')) {
     const [front] = sidesOf(prism);
     const middle = along(front[0], front[2], 0.5);
     const outward = subtract(onPlan(middle), centroidOf(outlineOf(prism)));

@@ -8,6 +8,8 @@ import { raiseTo, type GridPoint } from './raster';
 
 export const SUN_MAP_SIZE = 768;
 export const SUN_MAP_TOP_Y = 76;
+/** A point is in shade only this far under what stops its ray, so that no surface shades itself. */
+export const SUN_MAP_SLACK_M = 0.3;
 
 /** The venue as the sun sees it: for each ray, the height at which it is stopped. */
 export interface SunMap {

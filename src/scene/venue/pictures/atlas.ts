@@ -17,10 +17,17 @@ function drawRibbon(context: Context): void {
   }
 }
 
-function drawHalo(context: Context): void {
-  const fading = ['ff', '90', '48', '24', '10', '06', '00'].map((alpha) => `#ffffff${alpha}`);
-  oval(context, radial(context, [64, 64, 60], fading), [64, 64, 60]);
-}
+/** A disc of light, by its alphas from the middle out. */
+const glowOf = (alphas: string[]) => (context: Context) =>
+  oval(
+    context,
+    radial(
+      context,
+      [64, 64, 60],
+      alphas.map((alpha) => `#ffffff${alpha}`),
+    ),
+    [64, 64, 60],
+  );
 
 /** A cone with soft sides that opens upward and fades as it goes. */
 function drawBeam(context: Context): void {
@@ -55,7 +62,8 @@ export function createAtlas({ venue, layout }: House): CanvasTexture {
   else paint('scoreboard', drawScoreboard);
   if (venue.site) paint('clouds', drawClouds);
   paint('ribbon', drawRibbon);
-  paint('halo', drawHalo);
+  paint('halo', glowOf(['ff', '90', '48', '24', '10', '06', '00']));
+  paint('pool', glowOf(['b0', '9c', '68', '28', '00']));
   paint('beam', drawBeam);
   paint('flag', drawFlag);
   box(context, '#fff', REGIONS.white);

@@ -16,6 +16,7 @@ export const REGIONS = {
   ribbon: [0, 848, 1024, 40],
   halo: [0, 896, 128, 128],
   beam: [128, 896, 128, 128],
+  pool: [256, 896, 128, 128],
   flag: [768, 896, 192, 128],
   white: [960, 896, 64, 128],
 } satisfies Record<string, Region>;
