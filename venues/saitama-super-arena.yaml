@@ -4,7 +4,7 @@ aliases: [GMOアリーナさいたま, じーえむおーありーなさいた�
 city: さいたま・中央区 | Chuo, Saitama
 kind: concert
 dataVersion: 1
-fingerprints: [5acd441e12e6]
+fingerprints: [ff9e828971a5]
 
 ticket:
   example: 200レベル 214扉 15列 280番
@@ -121,7 +121,7 @@ stands:
     seats: 0 4 7 11 16 22*3, 22, 23, 22, 0 4 7 11 16 22*3
     align: end, centre x3, start
     gate: 233..237 & 234..238
-    copies: [{ turn: 180, add: '-442, -444 x2, -447 x2', gate: 213..217 & 214..218 }]
+    copies: [{ turn: 180, add: '-442, -444 x2, -447 x2', seats: '0 4 7 11 16 22*3, 22, 23, 22, 16*5 22*3', gate: 213..217 & 214..218 }]
 
   - name: 200 lettered ends
     <<: *lettered
@@ -131,7 +131,7 @@ stands:
     rise: 0.135
     first: '-, 149'
     last: 147, -
-    seats: 12>25
+    seats: 12 13 14 15 17 18 19 20 22 23 24 25
     align: end, start
     gate: 207 208, 209 210
     copies: [{ turn: 180, add: 322, gate: '221 222, 223 224', layouts: centre }]
@@ -180,7 +180,7 @@ stands:
     lastRow: 12, 19, 24 x3, 19, 12
     first: '- x3, 621, 644, 666, 688'
     last: 576, 598, 620, - x4
-    seats: 8 10 12 13 13 14 15 12 10 7 4 2, 22*12 21 19 16 13 10 7 4, 22*20 21 16 11 10, 23, 22*20 21 16 11 10, 22*12 21 19 16 13 10 7 4, 8 10 12 13 13 14 15 12 10 7 4 2
+    seats: 8 10 12 13 13 15 15 12 10 7 4 2, 22*12 21 19 16 13 10 7 4, 22*20 21 16 11 10, 23, 22*20 21 16 11 10, 22*12 21 19 16 13 10 7 4, 8 10 12 13 13 15 15 12 10 7 4 2
     align: end x3, centre, start x3
     omit: { 5-10: 574-579 596-601 618-623 641-646 663-668 686-690 }
     gate: 425..431 & 426..432
@@ -235,7 +235,7 @@ solids:
     along: 0,57 21.2,57 30.9,54.9 38.6,52.3 48.6,47.6 53.7,39.8 53.7,0
     top: 16.2
     copies: [flip: x, flip: y, turn: 180]
-  - { <<: *concourseWall, layouts: *stadiumMode, along: '0,70.3 29.2,70.3 29.2,57 56.2,57 65.9,54.9 73.6,52.3 83.6,47.6 88.7,39.8 88.7,0' }
+  - { <<: *concourseWall, layouts: *stadiumMode, along: '27.4,65 27.4,57 56.2,57 65.9,54.9 73.6,52.3 83.6,47.6 88.7,39.8 88.7,0' }
 
 layouts:
   - id: end
