@@ -4,7 +4,7 @@ aliases: [有アリ, 東京有明アリーナ, Tokyo Ariake Arena]
 city: 東京・江東区 | Koto, Tokyo
 kind: concert
 dataVersion: 1
-fingerprints: [73b4630d17df]
+fingerprints: [8a8dc28dbb54]
 
 ticket:
   example: 2階 Bブロック 18列 45番
@@ -93,7 +93,7 @@ stands:
     first: 1, 10..122/16
     seats: 9, 16 x7, 9
     align: end x2, centre x5, start x2
-    omit: { 4-5 7-10: 31-36 63-68 95-100, 22: 15-20 47-52 79-84 111-116 }
+    omit: { 4-5 7-10: 31-36 63-68 95-100, 22: 16-19 48-51 80-83 112-115 }
     gate: 22 x3, 22 23, 23, 23 24, 24 x3
     bands:
       - { rows: 1-5, walkway: 1.7, numbers: { 1: 18-113, 2: 17-114, 3: 16-115, 4-5: 15-116 } }
@@ -134,25 +134,25 @@ stands:
     back: -42.4,46.6 -49.9,39.1
     rows: 1-4
     aisleWidth: 0.4
-    first: 199
-    seats: 18
-    numbers: { 1: 200-213, 2: 199-215 }
+    first: 197
+    seats: 20
+    numbers: { 1: 200-213, 2: 199-215, 3: 198-216 }
     gate: 29
     copies: [{ turn: 180, block: H, gate: 32 }]
 
   - name: 4階 high corner, rear
     <<: *fourth
-    edge: -42.9,51.7 -46.3,48.3
+    edge: -43.2,51.4 -46.8,47.8
     rows: 8-12
     height: 19.2
     aisleWidth: 0.6
     first: 191
-    seats: 8
+    seats: 9
     gate: 29
     copies: [{ turn: 180, block: H, gate: 32 }]
 
 solids:
-  - { name: stowed seats, kind: wall, colour: '#24262a', along: '0,27.25 34.3,27.25 38,23.55 38,-23.55 34.3,-27.25 0,-27.25', depth: 4.4, top: 4.45, copies: [flip: x] }
+  - { name: stowed seats, kind: wall, colour: '#24262a', along: '-34.3,27.25 34.3,27.25 38,23.55 38,-23.55 34.3,-27.25', depth: 4.4, top: 4.45, copies: [turn: 180] }
   - { name: VIP boxes, kind: suites, colour: '#55504a', along: '22.25,40.3 /5 -22.25,40.3', depth: 3.8, bottom: 9.6, top: 13 }
   - { name: wall under the boxes, kind: wall, colour: '#55504a', along: '22.25,40.1 -22.25,40.1', depth: 4, top: 9.6 }
   - { name: wall under 4階, kind: wall, colour: '#b08d62', along: '49.6,34.8 40.4,44.4 -40.4,44.4 -49.6,34.8', top: 14.2, copies: [flip: y] }
