@@ -4,7 +4,7 @@ aliases: [GMOアリーナさいたま, じーえむおーありーなさいた�
 city: さいたま・中央区 | Chuo, Saitama
 kind: concert
 dataVersion: 1
-fingerprints: [ff9e828971a5]
+fingerprints: [25e1ac139b78]
 
 ticket:
   example: 200レベル 214扉 15列 280番
@@ -235,7 +235,7 @@ solids:
     along: 0,57 21.2,57 30.9,54.9 38.6,52.3 48.6,47.6 53.7,39.8 53.7,0
     top: 16.2
     copies: [flip: x, flip: y, turn: 180]
-  - { <<: *concourseWall, layouts: *stadiumMode, along: '27.4,65 27.4,57 56.2,57 65.9,54.9 73.6,52.3 83.6,47.6 88.7,39.8 88.7,0' }
+  - { <<: *concourseWall, layouts: *stadiumMode, along: '29.2,65 29.2,57 56.2,57 65.9,54.9 73.6,52.3 83.6,47.6 88.7,39.8 88.7,0' }
 
 layouts:
   - id: end
@@ -253,6 +253,7 @@ layouts:
       depth: 0.8
       aisleWidth: 1.7
       walkway: 1.6
+      numberedThrough: true
       gate: W1 W2 W3 W4
   - id: end-lettered
     type: concertEnd
@@ -263,7 +264,7 @@ layouts:
   - id: centre
     type: concertCenter
     stage: { front: '0,-6', width: 12, depth: 12, deck: 1.6, truss: 20 }
-    floor: { <<: *floor, front: '0,28', bands: [A1..A4, B1..B4, C1..C4, D1..D4], rows: 16 }
+    floor: { <<: *floor, front: '0,28', bands: [A1..A4, B1..B4, C1..C4, D1..D4], rows: 16, numberedThrough: false }
   - id: stadium
     type: concertEnd
     name: スタジアムモード（横） | Stadium mode, crosswise
