@@ -2,8 +2,9 @@ import { contains } from '@/domain/geometry/polygon';
 import { between, distance, forwardOf, type Vec2 } from '@/domain/geometry/vector';
 import { deckPrismOf, rowFloorY } from '@/domain/venue/block';
 import type { Block } from '@/domain/venue/model';
-import { CONCRETE } from '@/scene/venue/flights';
+import { chanceOf } from '@/scene/venue/chance';
 import { deckFrameOf } from '@/scene/venue/deck-frame';
+import { CONCRETE } from '@/scene/venue/flights';
 import { at, rgbOf, tinted, upright, type Paint } from '@/scene/venue/shapes';
 import { addDoorway, addRail } from './fittings';
 import type { Layer, Works } from './surroundings';
@@ -12,6 +13,7 @@ const WIDEST_WALKWAY_M = 7;
 const LOOK_BACK_M = 30;
 const STRIDE_M = 0.5;
 const PARAPET_M = 1.1;
+const DOOR_SPACING_M = 14;
 const CONCOURSE_M = 3.2;
 const HIGHEST_CEILING_M = 14;
 const CEILINGS: Layer['kind'][] = ['deck', 'suites', 'building'];
@@ -76,7 +78,9 @@ export function addDeckBack(works: Works, block: Block): void {
   } else if (roof && Math.min(clearY, wallTopY) > y + CONCOURSE_M) {
     decoration.quad(upright(left, right, y, y + 2.6), wall);
     const share = 1.7 / distance(left, right);
-    if (share < 0.4)
+    const hasDoor =
+      chanceOf(Math.round(left[0]), Math.round(left[1])) < distance(left, right) / DOOR_SPACING_M;
+    if (hasDoor && share < 0.4)
       addDoorway(decoration, [left, between(left, right, share)], forwardOf(block.facingDeg), [y, y + 2.4]);
   } else {
     decoration.quad(upright(left, right, y, y + PARAPET_M), wall);

@@ -88,7 +88,14 @@ export function addScreens(shapes: Shapes, { prisms }: Solid, { layout }: House)
     const aspect = aspectOfRun(run);
     const isMain = (front: Quad) =>
       layout.screens.some(({ centre }) => spanOf(centre, along(front[0], front[2], 0.5)) < 1);
-    if (!layout.stage) {
+    if (!layout.stage && aspect < 3 && !run.some(isMain)) {
+      addPanels(
+        shapes,
+        run,
+        repeatsOf(run[0][0][0] < (layout.screens[0]?.centre[0] ?? 0) ? 'closeUp' : 'graphic', run),
+        PICTURE,
+      );
+    } else if (!layout.stage) {
       const panels = firstBy(LINE_UPS, (lineUp) => Math.abs(Math.log(sumBy(lineUp, aspectOf) / aspect)));
       addPanels(shapes, run, panels ?? [], PICTURE);
     } else if (run.some(isMain)) {

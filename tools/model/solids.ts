@@ -18,6 +18,7 @@ import {
   type Shapes,
   type Uv,
 } from '@/scene/venue/shapes';
+import { showAt } from '@/scene/venue/shows';
 import { addRailing } from './fittings';
 import { isPaintedOn } from './ground';
 import type { Parts } from './parts';
@@ -138,10 +139,10 @@ const addBackdrop: DrawPrism = (shapes, prism) => {
 };
 
 /** Scaffolding hung with black, with upright bars of light on the side that faces the house. */
-const addWing: DrawPrism = (shapes, prism, colour) => {
+const addWing: DrawPrism = (shapes, prism, colour, { venue }) => {
+  const [low, high] = showAt(venue).lights.map(rgbOf);
   const front = frontOf(prism);
-  const lightAt = ([, y]: Quad[0]) =>
-    along([0.9, 0.25, 0.7], [0.2, 0.55, 1], (y - front[0][1]) / heightOf(front));
+  const lightAt = ([, y]: Quad[0]) => along(low, high, (y - front[0][1]) / heightOf(front));
   shapes.quad(front, { colour: lightAt, finish: 'lightBars', cellM: [1.2, 99] });
   addCasing(shapes, prism, { colour: tinted(colour, 1.6), finish: 'staging', cellM: [2.2, 2.2] });
 };

@@ -38,7 +38,7 @@ const TABLE = {
   concourse: { lines: [0.2, 0.22], cellTint: 0.25, glow: [0.2, 0.175, 0.14], variety: 0.7, swell: 0.5 },
   suites: { lines: [0.05, 0.3], cellTint: 0.14, glow: [0.37, 0.32, 0.25], variety: 0.9, swell: 0.45 },
   windows: { lines: [0.22, 0.48], cellTint: 0.4, glow: [0.09, 0.14, 0.2], variety: 0.55, isOutside: true },
-  lamps: { lines: [0.22, 0.22], lineTint: 0.45, glow: [1.5, 1.47, 1.35], swell: 0.55 },
+  lamps: { lines: [0.24, 0.24], lineTint: 0.5, glow: [1.15, 1.13, 1.02], swell: 0.55 },
   lit: { shine: 1 },
   lightWall: { lines: [0.04, 0.06], lineTint: 0.3, variety: 0.2, swell: 0.3, shine: 0.4 },
   lightBars: { lines: [0.12, 0], cellTint: 0.12, swell: -0.9, shine: 1 },

@@ -6,6 +6,8 @@ import type { House } from '../../domain/venue/house';
 import type { Site } from '../../domain/venue/model';
 import { blendMoods, HOUSE_LIGHTS, LAMPS_UNDER_ROOF, SHOW, SKIES, type Mood } from './moods';
 import { opennessOf, type Openness } from './openness';
+import { along } from './shapes';
+import { showAt } from './shows';
 import { SUN_MAP_SIZE, SUN_MAP_SLACK_M, SUN_MAP_TOP_Y, sunMapOf, type SunMap } from './sun-map';
 
 export interface Lighting extends Mood {
@@ -54,13 +56,15 @@ export function lightingOf(house: House, at: Date | null): Lighting {
   const spillFrom: Vec3 = stage ? [stage.centre[0], stage.deckY + 7, stage.centre[1]] : [0, 45, -45];
   const spillM = stage ? 16 + stage.widthM * 0.6 : 110;
   const lamps = { toKey: TO_LAMPS, sunMap: null, spillFrom, spillM, opennessAt: opennessOf(house) };
-  if (!site) return { ...indoors, ...lamps, toSun: null };
+  const spillOf = ({ spill, darkness }: Mood) =>
+    stage ? along(spill, showAt(house.venue).spill, darkness) : spill;
+  if (!site) return { ...indoors, ...lamps, spill: spillOf(indoors), toSun: null };
 
   const toSun = at ? sunDirectionAt(site, at) : usualSunAt(site, stage !== null);
   const mood = openAirMoodOf(toSun, stage !== null);
   const sunlight = toSun[1] > 0 && { toKey: toSun, sunMap: sunMapOf(house, toSun) };
   const underRoof = building.roof && !stage && LAMPS_UNDER_ROOF;
-  return { ...mood, ...lamps, ...sunlight, ...underRoof, toSun };
+  return { ...mood, ...lamps, spill: spillOf(mood), ...sunlight, ...underRoof, toSun };
 }
 
 /**

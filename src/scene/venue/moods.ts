@@ -97,7 +97,7 @@ export const SHOW: Mood = {
   above: [0.22, 0.25, 0.39],
   below: [0.08, 0.11, 0.22],
   key: [0.04, 0.05, 0.08],
-  spill: [0.7, 0.46, 0.74],
+  spill: [0.4, 0.4, 0.4],
   haze: [0.06, 0.06, 0.2],
   hazeM: 420,
   ...NIGHT_SKY,
@@ -106,9 +106,9 @@ export const SHOW: Mood = {
 
 const SHOW_AT_DUSK: Mood = {
   ...SHOW,
-  above: [0.4, 0.37, 0.52],
-  below: [0.26, 0.22, 0.33],
-  haze: [0.3, 0.22, 0.38],
+  above: [0.34, 0.33, 0.48],
+  below: [0.17, 0.16, 0.28],
+  haze: [0.2, 0.17, 0.34],
   hazeM: 700,
   ...DUSK_SKY,
   darkness: 0.85,

@@ -10,7 +10,7 @@ export type Openness = (point: Vec3) => number;
 
 const CELL_M = 1.25;
 const REACH_M = 9;
-const DEEPEST_SHADE = 0.42;
+const DEEPEST_SHADE = 0.56;
 const GOLDEN_ANGLE = Math.PI * (3 - Math.sqrt(5));
 
 /** A spiral of places round a point. What stands higher than `riseM` there hides sky; a stand's own rake does not. */

@@ -4,7 +4,7 @@ import { heightOf, partOf, sidesOf, type Shapes } from './shapes';
 
 const SKIRT: Rgb = [0.14, 0.14, 0.17];
 const DECK: Rgb = [0.2, 0.22, 0.28];
-const EDGE_LIGHT: Rgb = [0.55, 0.9, 1];
+const EDGE_LIGHT: Rgb = [0.8, 0.9, 1];
 const EDGE_LIGHT_M = 0.09;
 
 /** A stage of any size: a glossy deck over a black skirt, with a strip of light round its edge. */

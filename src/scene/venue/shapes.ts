@@ -171,11 +171,16 @@ export class Shapes {
     if (!cellM) return this.face(quad, paint);
     const across = Math.max(1, Math.round(widthOf(quad) / cellM[0]));
     const up = Math.max(1, Math.round(heightOf(quad) / cellM[1]));
+    // Where one side is much the shorter, as on a gable, the courses stay level instead of fanning out.
+    const ys = quad.map(([, y]) => y);
+    const [lowY, highY] = [Math.min(...ys), Math.max(...ys)];
+    const isTapered = Math.abs(ys[3] - ys[0] - ys[2] + ys[1]) > cellM[1] + 1;
+    const [a, b, c, d] = isTapered ? ys.map((y) => (up * (y - lowY)) / (highY - lowY)) : [0, 0, up, up];
     this.face(quad, paint, [
-      [0, 0],
-      [across, 0],
-      [across, up],
-      [0, up],
+      [0, a],
+      [across, b],
+      [across, c],
+      [0, d],
     ]);
   }
 

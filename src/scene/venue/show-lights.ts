@@ -8,10 +8,20 @@ import { addBeam, addHalo, type Beam } from './glows';
 import type { Lighting } from './lighting';
 import type { Rgb } from './moods';
 import { uvsOf } from './pictures/regions';
-import { along, at, heightOf, sidesOf, spanOf, tinted, outlineOf, widthOf, type Shapes } from './shapes';
+import {
+  along,
+  at,
+  heightOf,
+  rgbOf,
+  sidesOf,
+  spanOf,
+  tinted,
+  outlineOf,
+  widthOf,
+  type Shapes,
+} from './shapes';
+import { showAt } from './shows';
 
-const CYAN: Rgb = [0.25, 0.7, 1];
-const PINK: Rgb = [1, 0.3, 0.75];
 const WARM: Rgb = [1, 0.88, 0.7];
 
 const prismsOf = ({ solids }: House, wanted: SolidKind) =>
@@ -19,7 +29,7 @@ const prismsOf = ({ solids }: House, wanted: SolidKind) =>
 const spread = (count: number) => range(0, count).map((index) => (2 * index) / (count - 1) - 1);
 
 /** A fan from the truss out over the floor, and spots that cross on the deck. */
-function endStageBeams({ centre, facingDeg, widthM, depthM, deckY, trussY }: Stage): Beam[] {
+function endStageBeams({ centre, facingDeg, widthM, depthM, deckY, trussY }: Stage, colours: Rgb[]): Beam[] {
   const place = (across: number, forwardM: number, y: number) =>
     at(move(move(centre, rightOf(facingDeg), (across * widthM) / 2), forwardOf(facingDeg), forwardM), y);
   const fan = spread(10).map((across, index) => {
@@ -27,7 +37,7 @@ function endStageBeams({ centre, facingDeg, widthM, depthM, deckY, trussY }: Sta
     return {
       from: place(across * 0.94, depthM / 2 - 0.5, trussY - 1.2),
       to: place(across * 2.3, depthM / 2 + widthM * (isSteep ? 0.4 : 0.8), trussY * (isSteep ? 2.5 : 1.7)),
-      colour: isSteep ? CYAN : PINK,
+      colour: colours[isSteep ? 1 : 0],
     };
   });
   const spots = spread(5).map((across) => ({
@@ -38,7 +48,7 @@ function endStageBeams({ centre, facingDeg, widthM, depthM, deckY, trussY }: Sta
   return [...fan, ...spots];
 }
 
-function roundStageBeams({ centre, widthM, depthM, deckY, trussY }: Stage): Beam[] {
+function roundStageBeams({ centre, widthM, depthM, deckY, trussY }: Stage, colours: Rgb[]): Beam[] {
   const radiusM = Math.min(widthM, depthM) / 2;
   return range(0, 16).map((index) => {
     const place = (outM: number, y: number) => at(move(centre, forwardOf(index * 22.5), outM), y);
@@ -47,7 +57,7 @@ function roundStageBeams({ centre, widthM, depthM, deckY, trussY }: Stage): Beam
       ? {
           from,
           to: place(radiusM * 2.4 + 16, trussY * (index % 4 === 1 ? 1.5 : 2.2)),
-          colour: index % 4 === 1 ? PINK : CYAN,
+          colour: colours[index % 4 === 1 ? 0 : 1],
         }
       : { from, to: place(radiusM * 0.2, deckY - 0.3 * trussY), colour: tinted(WARM, 0.6) };
   });
@@ -94,7 +104,7 @@ function addDeckLights(shapes: Shapes, house: House, stage: Stage, eye: Vec3): v
       const place = move(onPlan(along(foot, end, (index + 0.5) / count)), forwardOf(stage.facingDeg), 0.6);
       const from = at(place, stage.deckY + 0.3);
       const to = at(move(place, rightOf(stage.facingDeg), index % 2 ? 1.5 : -1.5), stage.deckY + 6);
-      addBeam(shapes, eye, { from, to, colour: tinted(CYAN, 0.5) });
+      addBeam(shapes, eye, { from, to, colour: tinted(rgbOf(showAt(house.venue).lights[1]), 0.5) });
       addHalo(shapes, eye, { centre: from, radiusM: 0.4, colour: [0.8, 0.95, 1] });
     }
   }
@@ -102,7 +112,8 @@ function addDeckLights(shapes: Shapes, house: House, stage: Stage, eye: Vec3): v
 
 function addStageLights(shapes: Shapes, house: House, stage: Stage, eye: Vec3, darkness: number): void {
   addDeckLights(shapes, house, stage, eye);
-  for (const beam of stage.inTheRound ? roundStageBeams(stage) : endStageBeams(stage)) {
+  const beamsOf = stage.inTheRound ? roundStageBeams : endStageBeams;
+  for (const beam of beamsOf(stage, showAt(house.venue).lights.map(rgbOf))) {
     const seen = { ...beam, colour: tinted(beam.colour, 0.75 * darkness) };
     addBeam(shapes, eye, seen);
     addRoofPool(shapes, house, seen);
@@ -115,7 +126,7 @@ function addStageLights(shapes: Shapes, house: House, stage: Stage, eye: Vec3, d
 }
 
 function addFloodlightGlare(shapes: Shapes, house: House, eye: Vec3, darkness: number): void {
-  const colour = tinted([0.9, 0.93, 1], 0.25 + 0.75 * darkness);
+  const colour = tinted([0.9, 0.93, 1], house.venue.building.roof ? 0.3 : 0.9 * darkness);
   for (const prism of prismsOf(house, 'lights')) {
     const [front] = sidesOf(prism);
     const middle = along(front[0], front[2], 0.5);

@@ -1,5 +1,5 @@
 import { range } from 'remeda';
-import { toRadians, type Vec3 } from '../../domain/geometry/vector';
+import { facingOf, onPlan, toRadians, type Vec3 } from '../../domain/geometry/vector';
 import { chanceOf } from './chance';
 import { addHalo } from './glows';
 import type { Lighting } from './lighting';
@@ -29,10 +29,10 @@ function skyColourOf({ zenith, horizon, darkness }: Lighting, toSun: Vec3, [x, y
   return along(zenith, horizon, lowness * (1 - 0.7 * darkness * (1 - sunward)));
 }
 
-function addClouds(shapes: Shapes, { cloud, horizon, darkness }: Lighting): void {
+function addClouds(shapes: Shapes, { cloud, horizon, darkness }: Lighting, turnDeg: number): void {
   for (const index of range(0, CLOUDS)) {
     const height = (index / CLOUDS) ** 1.8;
-    const [leftDeg, baseDeg] = [index * 137.5, 2 + 36 * height];
+    const [leftDeg, baseDeg] = [turnDeg + index * 137.5, 2 + 36 * height];
     const widthDeg = (16 + 26 * height) * (0.7 + 0.6 * chanceOf(index));
     const topDeg = baseDeg + widthDeg * (0.2 + 0.2 * chanceOf(index, 1)) * (1 - 0.5 * darkness);
     shapes.face(
@@ -79,7 +79,7 @@ export function addSky(shapes: Shapes, lighting: Lighting): void {
     points.map(() => PLAIN_UV),
   );
   addSkyline(shapes, lighting);
-  addClouds(shapes, lighting);
+  addClouds(shapes, lighting, facingOf(onPlan(toSun)));
   if (toSun[1] <= 0) return;
   const sun = tinted(toSun, SKYLINE_M + 100);
   addHalo(shapes, [0, 0, 0], { centre: sun, radiusM: 700, colour: [0.7, 0.6, 0.42] });

@@ -18,7 +18,7 @@ export interface VenueModel {
   dispose(): void;
 }
 
-const RENDER_ORDER: Record<Pass, number> = { oneSided: 6, opaque: 6, picture: 7, sheer: 10, glow: 11 };
+const RENDER_ORDER: Record<Pass, number> = { oneSided: 6, opaque: 6, picture: 7, glow: 10, sheer: 11 };
 
 /** Meshes that are replaced together. */
 function createLayer(materials: Record<Pass, ShaderMaterial>) {

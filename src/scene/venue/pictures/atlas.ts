@@ -1,6 +1,7 @@
 import { CanvasTexture, LinearMipmapNearestFilter } from 'three';
 import type { House } from '../../../domain/venue/house';
 import { createPen } from '../../pen';
+import { showAt, type Show } from '../shows';
 import { box, linear, oval, radial, shape, type Context } from './brush';
 import { drawClouds } from './clouds';
 import { drawBackdrop, drawEqualiser, drawSinger } from './concert';
@@ -47,13 +48,17 @@ function drawFlag(context: Context): void {
 /** Every picture in the venue, drawn in code. All of them are invented. */
 export function createAtlas({ venue, layout }: House): CanvasTexture {
   const context = createPen({ widthPx: ATLAS.width, heightPx: ATLAS.height });
-  const paint = (name: RegionName, draw: (context: Context) => void, drawnWidth = REGIONS[name][2]) => {
+  const paint = (
+    name: RegionName,
+    draw: (context: Context, show: Show) => void,
+    drawnWidth = REGIONS[name][2],
+  ) => {
     const [left, top, width, height] = REGIONS[name];
     context.save();
     context.translate(left, top);
     context.clip(new Path2D(`M0 0h${width}v${height}H0z`));
     context.scale(width / drawnWidth, width / drawnWidth);
-    draw(context);
+    draw(context, showAt(venue));
     context.restore();
   };
   paint('closeUp', layout.stage ? drawSinger : drawBatter, 512);

@@ -1,11 +1,12 @@
+import { times } from 'remeda';
 import { chanceOf } from '../chance';
+import type { Show } from '../shows';
 import { box, linear, oval, radial, shape, stroke, type Context } from './brush';
 import { drawFace, HAIR, SKIN } from './portrait';
 
 function drawSparks(context: Context, width: number, count: number, largest: number): void {
   for (let index = 0; index < count; index++) {
-    const colour = ['#ffffff55', '#ff8fd655', '#7fe3ff55'][index % 3];
-    oval(context, colour, [
+    oval(context, '#ffffff40', [
       width * chanceOf(index, 1),
       288 * chanceOf(index, 2),
       largest * (0.3 + chanceOf(index, 3)),
@@ -13,12 +14,8 @@ function drawSparks(context: Context, width: number, count: number, largest: num
   }
 }
 
-export function drawSinger(context: Context): void {
-  box(
-    context,
-    radial(context, [256, 120, 320], ['#ff9fdc', '#8a3fe0', '#27208c', '#120f45']),
-    [0, 0, 512, 288],
-  );
+export function drawSinger(context: Context, { ground }: Show): void {
+  box(context, radial(context, [256, 120, 440], ground), [0, 0, 512, 288]);
   drawSparks(context, 512, 26, 13);
   context.translate(256, 0);
   const hair = 'M-62 110c-10-104 134-104 124 0q6 44-8 76q-54 12-108 0q-14-32-8-76z';
@@ -44,21 +41,19 @@ export function drawSinger(context: Context): void {
   stroke(context, '#d7a183', 1.5, 'M27 222l16-8M31 230l16-8M35 238l16-8');
 }
 
-export function drawBackdrop(context: Context): void {
+export function drawBackdrop(context: Context, { ground, lights, sides }: Show): void {
   const middle = [512, 180, 520];
-  box(context, radial(context, middle, ['#e0449f', '#4d1cae', '#151a78', '#090b33']), [0, 0, 1024, 416]);
-  const rays = radial(context, middle, ['#ffffff50', '#62d9ff38', '#62d9ff08']);
-  for (let ray = 0; ray < 28; ray++) {
-    const [from, to] = [ray, ray + 0.35].map((turn) => (turn * Math.PI) / 14);
-    const end = (angle: number) => `${512 + 600 * Math.cos(angle)} ${180 + 600 * Math.sin(angle)}`;
-    shape(context, rays, `M512 180L${end(from)}L${end(to)}z`);
-  }
-  [62, 118, 196, 296, 420].forEach((size, index) => {
-    const diamond = `M${512 - size} 180l${size}-${size}l${size} ${size}l-${size} ${size}z`;
-    stroke(context, index % 2 ? '#ff7ad955' : '#6fe6ff55', 12, diamond);
-    stroke(context, index % 2 ? '#ffd0f0' : '#c8f4ff', 3, diamond);
+  box(context, radial(context, middle, ground), [0, 0, 1024, 416]);
+  const toward = (turn: number, radius: number) =>
+    `${512 + radius * Math.sin(2 * Math.PI * turn)} ${180 - radius * Math.cos(2 * Math.PI * turn)}`;
+  const rays = times(28, (ray) => `M512 180L${toward(ray / 28, 600)}L${toward((ray + 0.35) / 28, 600)}z`);
+  shape(context, radial(context, middle, ['#ffffff50', `${lights[1]}40`, `${lights[1]}08`]), rays.join(''));
+  [62, 118, 196, 296, 420].forEach((radius, index) => {
+    const figure = `M${times(sides, (corner) => toward(corner / sides, radius)).join('L')}z`;
+    stroke(context, `${lights[index % 2]}70`, 12, figure);
+    stroke(context, '#ffffffc0', 3, figure);
   });
-  oval(context, radial(context, [512, 180, 70], ['#ffffff', '#ffd9f466', '#ffd9f400']), [512, 180, 70]);
+  oval(context, radial(context, [512, 180, 70], ['#ffffff', '#ffffff66', '#ffffff00']), [512, 180, 70]);
   drawSparks(context, 1024, 90, 3);
   // Performers stand against the foot of this picture, and show best on a dark ground.
   box(
@@ -68,9 +63,9 @@ export function drawBackdrop(context: Context): void {
   );
 }
 
-export function drawEqualiser(context: Context): void {
+export function drawEqualiser(context: Context, { lights }: Show): void {
   box(context, '#0d0c2c', [0, 0, 512, 288]);
-  const bars = linear(context, [0, 30, 0, 228], ['#b8479c', '#3f6fd0', '#b8479c']);
+  const bars = linear(context, [0, 30, 0, 228], [...lights, lights[0]]);
   for (let bar = 0; bar < 32; bar++) {
     const height = 30 + 190 * chanceOf(bar) * Math.sin(((bar + 0.5) * Math.PI) / 32);
     box(context, bars, [bar * 16 + 3, 144 - height / 2, 10, height]);
