@@ -49,6 +49,9 @@ export function createPainter(canvas: HTMLCanvasElement) {
   // Shaders write sRGB themselves, so one program serves the canvas and every render target.
   renderer.outputColorSpace = LinearSRGBColorSpace;
   renderer.autoClear = false;
+  renderer.debug.onShaderError = (_, program) => {
+    throw new Error(`A shader does not compile: ${gl.getProgramInfoLog(program)}`);
+  };
   const people = createPeople(renderer);
   const scene = new Scene().add(people.object);
   const vignette = createVignette();

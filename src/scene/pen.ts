@@ -11,7 +11,7 @@ export function createPen({ widthPx, heightPx }: PictureSize): Pen {
 }
 
 /** Paths are SVG path data. */
-export function fill(pen: Pen, colour: string, path: string) {
+export function fill(pen: Pen, colour: string | CanvasGradient, path: string) {
   pen.fillStyle = colour;
   pen.fill(new Path2D(path));
 }

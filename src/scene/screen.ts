@@ -79,6 +79,7 @@ export function createScreen(painter: Painter, post: (message: FromPage) => void
       draw(world, shot, finish);
       if (finish === 'cached') continue;
       await painter.finished();
+      if (isStale) continue;
       if (finish === 'draft') {
         sharpening = window.setTimeout(redraw, REST_MS);
       } else if (!renderer.getContext().isContextLost()) {

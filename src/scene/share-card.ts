@@ -83,13 +83,13 @@ function paintHeading(pen: Pen, { venueName, layoutName }: ShareCard) {
 function paintLabel(pen: Pen, label: string) {
   const room = MAP.left - MARGIN - 24;
   const lettering = { sizePx: 44, weight: 700, colour: INKS.ink };
-  const breaks = [...label.matchAll(/ /g)].map(({ index }) => index);
+  const breaks = [...label.matchAll(label.includes(', ') ? /(?<=,) /g : / /g)].map(({ index }) => index);
   if (fit(pen, label, Infinity, lettering) < 1.45 * room || breaks.length === 0) {
     return write(pen, label, [MARGIN, ROWS.label + 65], room, lettering);
   }
   const [middle] = breaks.sort((a, b) => Math.abs(a - label.length / 2) - Math.abs(b - label.length / 2));
   [label.slice(0, middle), label.slice(middle + 1)].forEach((line, index) =>
-    write(pen, line, [MARGIN, ROWS.label + 42 + 36 * index], room, { ...lettering, sizePx: 30 }),
+    write(pen, line, [MARGIN, ROWS.label + 41 + 34 * index], room, { ...lettering, sizePx: 28 }),
   );
 }
 

@@ -33,6 +33,8 @@ export interface SceneState {
 
 /** A page that dies twice within this time is given up. */
 const REPEAT_MS = 30_000;
+/** A page that says nothing for this long counts as dead: a WebView too old to parse it cannot say so. */
+const START_WITHIN_MS = 20_000;
 
 const seatOf = (house: House, { blockId, rowIndex, column }: Shot) =>
   [house.layout.modelAsset, blockId, rowIndex, column].join();
@@ -50,6 +52,7 @@ export function createSceneClient(ports: ScenePorts) {
   let sentId: number | null = null;
   let lastId = 0;
   let diedAtMs = -Infinity;
+  let starting: ReturnType<typeof setTimeout> | undefined;
   let turn = Promise.resolve();
   const unsent: { id: number; request: CaptureRequest }[] = [];
   const captures = new Map<
@@ -154,12 +157,15 @@ export function createSceneClient(ports: ScenePorts) {
 
     connect(host: { post(text: string): void } | null) {
       post = host && host.post;
+      clearTimeout(starting);
+      if (host && !isPageReady) starting = setTimeout(died, START_WITHIN_MS);
     },
 
     receive(text: string) {
       const message: FromPage = JSON.parse(text);
       switch (message.type) {
         case 'ready':
+          clearTimeout(starting);
           isPageReady = true;
           loadedModel = null;
           unsent.splice(0, Infinity, ...[...captures].map(([id, { request }]) => ({ id, request })));

@@ -51,6 +51,8 @@ export function SceneProvider({ children }: { children: ReactNode }) {
         {children}
         <View
           style={[styles.frame, frame, !isShown && styles.unseen]}
+          role="region"
+          aria-label={t('region')}
           aria-hidden={!isShown}
           collapsable={false}
         >

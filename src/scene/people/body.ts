@@ -23,6 +23,7 @@ export const STANCES = {
     ankle: [0.1, 0.06, 0.27],
   },
   astride: { crownY: 1.7, hip: [0.08, 0.92, 0], knee: [0.14, 0.5, 0.02], ankle: [0.2, 0.06, -0.03] },
+  braced: { crownY: 1.66, hip: [0.085, 0.87, -0.13], knee: [0.24, 0.48, 0.02], ankle: [0.38, 0.06, -0.08] },
   ready: { crownY: 1.52, hip: [0.09, 0.79, -0.22], knee: [0.24, 0.46, 0.02], ankle: [0.3, 0.06, -0.1] },
   crouching: { crownY: 1.08, hip: [0.09, 0.34, -0.2], knee: [0.3, 0.42, 0.14], ankle: [0.22, 0.06, -0.1] },
 } satisfies Record<string, Stance>;

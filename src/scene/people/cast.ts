@@ -141,7 +141,7 @@ function playersOf(house: House): Person[] {
   return [
     facingHome(PITCHER, 'astride', fielder, MOUND_Y),
     facingHome([0, 1.2], 'crouching', fielder),
-    facingHome([-0.85, -0.1], 'astride', batter),
+    facingHome([-0.85, -0.1], 'braced', batter),
     facingHome([-0.2, 2], 'ready', umpire),
     ...FIELDERS.map((spot) => facingHome(spot, 'ready', fielder)),
     ...BASE_UMPIRES.map((spot) => facingHome(spot, 'standing', umpire)),

@@ -45,13 +45,13 @@ void main() {
     float fromTube = length(vec2(vUv.x, max(abs(vUv.y) - 1.0, 0.0)));
     float halo = max(1.0 - fromTube, 0.0);
     float tube = 1.0 - smoothstep(0.14, 0.24, fromTube);
-    gl_FragColor = vec4(vSkin * min((halo * halo * 0.8 + tube * 0.6) * vHaze.a, 1.2) + 0.2 * tube, 0.8 * tube);
+    gl_FragColor = vec4(vSkin * min((halo * halo * 0.8 + tube * 0.6) * vHaze.a, 1.2) + 0.12 * tube, 0.8 * tube);
   }
 }`;
 
 const HALO_M = 0.075;
 /** A far penlight is smaller than a pixel, yet the eye sees it as a point of light. */
-const LEAST_HALO_PX = 1.7;
+const LEAST_HALO_PX = 1.5;
 
 const TOP = [
   { side: 1, isTop: true },
@@ -154,10 +154,12 @@ export function createSpriteBatch(lights: LightingUniforms, sheet: Texture, maxT
       quad.bottomY = floor[1] + crownM + y - PENLIGHT.lengthM / 2 - haloM;
       quad.topY = quad.bottomY + PENLIGHT.lengthM + 2 * haloM;
       quad.halfWidthM = haloM;
-      quad.left = -1;
-      quad.right = 1;
-      quad.bottom = -2;
-      quad.top = 2;
+      // The more a glow is enlarged, the more of it is given to the tube, which keeps it bright.
+      const crop = Math.max(0.3, HALO_M / haloM);
+      quad.left = -crop;
+      quad.right = crop;
+      quad.bottom = -1 - crop;
+      quad.top = 1 + crop;
       quad.skin = look.glow;
       quad.openness = -1;
       addQuad(eye, pixelM);
