@@ -155,6 +155,7 @@ solids:
   - { name: screens, kind: screen, colour: '#20242c', main: true, along: '-11.25,-137.5 11.25,-137.5', depth: 2, bottom: 28.6, top: 37.6, copies: [flip: y] }
   - { name: screen bases, kind: wall, colour: '#8f949a', along: '-12.5,-137.7 12.5,-137.7', depth: 2, bottom: 20, top: 28.6, copies: [flip: y] }
   - { name: broadcast booths, kind: suites, colour: '#737a83', along: '82.8,-47 /6~4 82.8,47', depth: 6.8, bottom: 14.4, top: 17.8 }
+  - { name: legs of the centre rig, kind: tower, colour: '#8b909b', at: '14.4,14.4 14.4,-14.4', width: 1, depth: 1, bottom: 2.8, top: 24, layouts: centre, copies: [flip: x] }
 
 layouts:
   - id: end
