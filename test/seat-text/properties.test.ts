@@ -10,7 +10,7 @@ import { compiledVenue, venueIds } from '../../tools/compiled-venues';
 import { areaTextsIn, mailedSeatsIn, seatLikeText } from './arbitrary-text';
 import { isExactly, summaryOf } from './readings';
 
-/** `FUZZ_RUNS=20000 npx jest test/seat-text/properties` is the long run. */
+/** `FUZZ_RUNS=2500 npx jest test/seat-text/properties` is the long run. */
 const RUNS = { seed: 5, numRuns: Number(process.env.FUZZ_RUNS ?? 100) };
 
 describe.each(venueIds())('%s', (id) => {

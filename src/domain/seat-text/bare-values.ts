@@ -62,6 +62,14 @@ export function bareClues(venue: Venue, all: ValuesMention[]): Clue[] {
   const clues: Clue[] = [];
   let rest = bare;
   for (const [index, values] of has('block') ? [] : bare.entries()) {
+    // A letter with nothing of a seat beside it is a bullet or an initial.
+    if (
+      values.ranges[0][0].length === 1 &&
+      !values.adjoins &&
+      !all[all.indexOf(values) + 1]?.adjoins &&
+      !isByRow(values)
+    )
+      continue;
     const clue = codeClue(venue, values, !has('row') && bare.length - index < 3, leads(values, 'row'));
     if (!clue) continue;
     clues.push(clue);

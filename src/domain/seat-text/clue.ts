@@ -27,6 +27,10 @@ export interface Clue {
 export const constrains = (clue: Clue, key: keyof SeatQuery) =>
   clue.meanings[0]?.some((meaning) => key in meaning) ?? false;
 
+/** The clues, with one of them taken in its wider sense. */
+export const withLoose = (clues: Clue[], loose: Clue) =>
+  clues.map((clue) => (clue === loose && clue.loosely ? { ...clue, meanings: [[clue.loosely]] } : clue));
+
 const LISTS = ['levels', 'sides', 'blocks', 'rows', 'zones', 'gates', 'aisles'] as const;
 
 const overlaps = (a: Span[], b: Span[]) =>

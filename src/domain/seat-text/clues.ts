@@ -5,7 +5,7 @@ import { constrains, type Clue } from './clue';
 import { lexiconOf } from './lexicon';
 import { MAX_CLUES, MAX_LIST_LENGTH } from './limits';
 import { isAddress, tagsIn, topicOf } from './listings';
-import type { Mention, ValuesMention } from './mentions';
+import type { Mention, Values, ValuesMention } from './mentions';
 import { clueOf } from './values';
 import { levelsOf } from './venue-words';
 
@@ -78,6 +78,17 @@ function valuesClues(venue: Venue, values: ValuesMention, all: ValuesMention[], 
     if (block.meanings.length > 0 && !all.some((other) => other.quantity === 'block')) return [block];
   }
   const clue = clueOf(venue, values, quantity);
+  if (quantity === 'row' && constrains(clue, 'blocks')) {
+    // A12列 is two clues, so that an error can name the row alone.
+    const without = (part: RegExp): Values => ({
+      ...values,
+      ranges: ranges.map(([first, last]) => [
+        first.replace(part, ''),
+        last.replace(part, '') || first.replace(part, ''),
+      ]),
+    });
+    return [clueOf(venue, without(/-?\d+/), 'block'), clueOf(venue, without(/^\D+/), 'row')];
+  }
   // 10列以内, in a block that starts at row 27, counts from the front.
   if (quantity === 'row' && shapes.includes('upTo'))
     clue.meanings.push(...clueOf(venue, values, 'fromFront').meanings);

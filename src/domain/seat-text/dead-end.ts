@@ -4,7 +4,7 @@ import { blocksWithSeats } from '../seats/select';
 import type { SeatQuery, SeatRun, Span } from '../seats/types';
 import type { Layout, Venue, Words } from '../venue/model';
 import type { Clue } from './clue';
-import { blockElsewhere, FIELD_ERRORS, noSuchNumber, noSuchRow } from './messages';
+import { blockElsewhere, ERRORS, FIELD_ERRORS, noSuchNumber, noSuchRow } from './messages';
 import type { DeadEnd } from './narrow';
 import { acrossLayouts, placesFor } from './places';
 import type { FieldName } from './types';
@@ -26,6 +26,13 @@ export function explain(venue: Venue, { clue, before }: DeadEnd, clues: Clue[], 
   if (field !== 'row' && field !== 'number') {
     const isElsewhere = field === 'block' && clue.meanings.length > 0 && !clue.meanings[0][0].rows;
     return { field, message: isElsewhere ? blockElsewhere(clue.text) : FIELD_ERRORS[field], nearest: null };
+  }
+
+  if (
+    !before.query.blocks &&
+    before.blocks.every(({ floorPlace, label }) => label && floorPlace?.numberedThrough === false)
+  ) {
+    return { field: 'block', message: ERRORS.blockNeeded, nearest: null };
   }
 
   const placesOf = (query: SeatQuery) => placesFor(venue, [{ ...before, query }], preferred);

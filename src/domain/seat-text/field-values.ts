@@ -1,10 +1,11 @@
-import { addressOf, extentOf, type Ranges } from '../seats/address';
+import { addressOf, distinctTermsOf, extentOf, type Ranges } from '../seats/address';
 import { cached } from '../seats/cached';
 import { codeRangesOf } from '../seats/codes';
 import { writeRanges } from '../seats/label';
 import type { SeatSet } from '../seats/types';
 import type { Term, Venue } from '../venue/model';
 import type { Clue } from './clue';
+import { MAX_FIELD_CHARS } from './limits';
 import { sameSpellingsOf } from './spellings';
 import type { SeatFields } from './types';
 
@@ -18,7 +19,12 @@ export const EMPTY_FIELDS: SeatFields = {
   number: '',
 };
 
-const write = (ranges: Ranges) => writeRanges(ranges, '〜', '・');
+/** A list too long for its field is left out, which only widens the form. */
+function write(ranges: Ranges): string {
+  const text = writeRanges(ranges, '〜', '・');
+  return text.length < MAX_FIELD_CHARS ? text : '';
+}
+
 const onlyOf = (ids: (string | null)[] = []) => (ids.length === 1 && ids[0]) || '';
 
 /**
@@ -33,8 +39,8 @@ export function fieldsOf(venue: Venue, seats: SeatSet): SeatFields {
     return labels.includes('') ? [] : codeRangesOf(venue, field, labels);
   };
   return {
-    level: onlyOf(address.levels.map(({ id }) => id)),
-    side: onlyOf(address.sides.map(({ id }) => id)),
+    level: onlyOf(distinctTermsOf(venue, address.levels, 'ja').map(({ id }) => id)),
+    side: onlyOf(distinctTermsOf(venue, address.sides, 'ja').map(({ id }) => id)),
     gate: write(address.gates),
     aisle: write(address.aisles),
     block: write(

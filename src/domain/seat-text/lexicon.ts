@@ -49,7 +49,8 @@ export const lexiconOf = cached((venue: Venue): Lexicon => {
     }
   }
   for (const [spellings, sense] of KEYWORDS) {
-    for (const key of spellingKeyOf(spellings).split('|')) add(root, key, sense, /^[A-Z.]{6}/.test(key));
+    for (const spelling of spellings.split('|'))
+      add(root, spellingKeyOf(spelling), sense, spelling.includes(' '));
   }
 
   for (const { label } of [...codesOf(venue).blocks, ...codesOf(venue).rows]) {

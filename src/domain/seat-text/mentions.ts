@@ -90,13 +90,21 @@ function mayBeSeat(pieces: Piece[], index: number, isIntroduced: boolean): boole
   return isIntroduced || (/\d/.test(text) && !(glued && before?.kind === 'text'));
 }
 
-function quantityOf(pieces: Piece[], index: number, unit: Unit): Values['quantity'] | 'other' {
+function quantityOf(
+  pieces: Piece[],
+  index: number,
+  unit: Unit,
+  unitIndex: number,
+): Values['quantity'] | 'other' {
   const { text } = pieces[index];
   const origin = pieces[index - 1]?.sense;
   if (origin?.kind === 'origin' && (unit.quantity === 'row' || pieces[index + 1].text === '番目')) {
     return origin.quantity;
   }
   if (unit.quantity === 'amount') return Number(text) > MAX_PARTY ? 'number' : 'other';
+  // Any other word before 番号 makes it some other number.
+  const label = pieces[unitIndex];
+  if (label.text === '番号' && label.glued && pieces[unitIndex - 1]?.sense.kind === 'text') return 'other';
   // "Seat" also heads a whole address.
   if (unit.quantity === 'number' && unit.stands === 'before' && !isDigits(text)) return null;
   return unit.quantity;
@@ -104,13 +112,13 @@ function quantityOf(pieces: Piece[], index: number, unit: Unit): Values['quantit
 
 /** The values at `index` with their unit and shapes, and the index after them. */
 function valuesAt(pieces: Piece[], index: number, units: Map<number, number>): [Values | null, number] {
-  const unitIndex = units.get(index);
-  const unitPiece = unitIndex === undefined ? null : pieces[unitIndex];
+  const unitIndex = units.get(index) ?? -1;
+  const unitPiece: Piece | undefined = pieces[unitIndex];
   const unit = unitPiece?.sense.kind === 'unit' ? unitPiece.sense : null;
-  const quantity = unit && quantityOf(pieces, index, unit);
+  const quantity = unit && quantityOf(pieces, index, unit, unitIndex);
   const ranges = [...pieces[index].ranges!];
   const shapes: Shape[] = [];
-  let end = Math.max(index, unitIndex ?? 0) + 1;
+  let end = Math.max(index, unitIndex) + 1;
   if (quantity === 'other') return [null, end];
 
   const takeShapes = () => {

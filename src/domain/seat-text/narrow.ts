@@ -3,7 +3,8 @@ import { cached } from '../seats/cached';
 import { blocksWithSeats, guessesOf } from '../seats/select';
 import type { SeatQuery } from '../seats/types';
 import type { Block, Venue } from '../venue/model';
-import { both, standsOf, type Clue } from './clue';
+import { both, standsOf, withLoose, type Clue } from './clue';
+import { isBaseWord } from './spellings';
 
 /** One way to take the clues so far, with the blocks of any layout that have seats for it. */
 export interface Candidate {
@@ -63,12 +64,12 @@ export const narrowAll = (venue: Venue, candidates: Candidate[], meanings: SeatQ
  * it, or a mistyped seat would turn up in another stand. A site's tag is the last to give way.
  */
 export function loosen(venue: Venue, clues: Clue[]): Clue[] {
-  const settled = [...clues];
+  let settled = clues;
   const loose = clues.filter((clue) => clue.loosely);
   for (const clue of sortBy(
     loose,
     ({ tagged }) => Boolean(tagged),
-    ({ text }) => !text.includes('塁'),
+    ({ text }) => !isBaseWord(text),
   )) {
     const [strict, wide] = [clue.meanings[0], [clue.loosely!]].map((meanings) =>
       narrowAll(venue, [wholeVenue(venue)], meanings),
@@ -82,7 +83,7 @@ export function loosen(venue: Venue, clues: Clue[]): Clue[] {
       (other.force === 'firm' || !clue.tagged) &&
       other.meanings.every((group) => narrowAll(venue, strict, group).length === 0) &&
       narrowAll(venue, wide, other.meanings[0]).length > 0;
-    if (settled.some(callsForIt)) settled[settled.indexOf(clue)] = { ...clue, meanings: [[clue.loosely!]] };
+    if (settled.some(callsForIt)) settled = withLoose(settled, clue);
   }
   return settled;
 }

@@ -18,6 +18,8 @@ export const refusal = (fields: SeatFields, field: FieldName | 'text', message: 
   nearest: null,
 });
 
+const isWayIn = (field: Clue['field']) => field === 'gate' || field === 'aisle';
+
 /** A clue as a message quotes it. */
 function quote({ ticket }: Venue, { field, text, force }: Clue): Words {
   const formats: Partial<Record<Clue['field'], Words>> = {
@@ -110,13 +112,17 @@ export function resolve(venue: Venue, said: Clue[], source: 'text' | 'form', pre
     clues.filter((clue) => !setAside.includes(clue)),
   );
   if (places.length === 0) {
-    const way = setAside.map(({ field }) => field).find((field) => field === 'gate' || field === 'aisle');
+    const way = setAside.map(({ field }) => field).find(isWayIn);
     return way ? refusal(fields, way, FIELD_ERRORS[way]) : refusal(fields, 'text', ERRORS.noSeat);
   }
   if (places.length > MAX_CHOICES) return refusal(fields, 'block', ERRORS.blockNeeded);
   if (places.length > 1) return question(venue, fields, QUESTIONS.severalPlaces, places);
 
   const [{ layout, seats }] = places;
+  // Tickets print more gates than any chart shows, and a numbered seat has no need of them.
+  const missed = setAside.filter(
+    ({ field, meanings }) => meanings.length > 0 || !isWayIn(field) || !seats.query.numbers,
+  );
   const own = fieldsOf(venue, seats);
   return {
     status: 'found',
@@ -125,7 +131,7 @@ export function resolve(venue: Venue, said: Clue[], source: 'text' | 'form', pre
     fields: { ...own, gate: own.gate || fields.gate, aisle: own.aisle || fields.aisle },
     notes: [
       ...notesOn(seats),
-      ...setAside.map((clue) => NOTES[clue.meanings.length > 0 ? 'setAside' : 'unknown'](quote(venue, clue))),
+      ...missed.map((clue) => NOTES[clue.meanings.length > 0 ? 'setAside' : 'unknown'](quote(venue, clue))),
     ],
   };
 }

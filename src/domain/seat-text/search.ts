@@ -1,10 +1,11 @@
 import { cached } from '../seats/cached';
 import { numberSpanOf } from '../seats/row-depth';
-import { guessesOf } from '../seats/select';
+import { blocksWithSeats, guessesOf } from '../seats/select';
 import type { Block, Layout, Venue } from '../venue/model';
-import { standsOf, type Clue } from './clue';
+import { standsOf, withLoose, type Clue } from './clue';
 import { applyHints, meetAll, narrowAll, type Candidate, type DeadEnd } from './narrow';
 import { placesFor } from './places';
+import { isBaseWord } from './spellings';
 import type { Found } from './types';
 
 interface Match {
@@ -51,11 +52,9 @@ function match(venue: Venue, clues: Clue[], start?: Candidate): Match | DeadEnd 
 /** Where アリーナ names a stand, a ticket with a floor block still means the floor. */
 function matchOnFloor(venue: Venue, clues: Clue[]): Match | null {
   const level = clues.find(({ loosely, field }) => loosely && field === 'level');
-  if (!level?.loosely || !clues.some(({ field }) => field === 'block')) return null;
-  const found = match(venue, [
-    { ...level, meanings: [[level.loosely]] },
-    ...clues.filter((clue) => clue !== level),
-  ]);
+  const namesFloorBlock = clues.some(({ field, text }) => field === 'block' && /^[A-Z]-?\d/.test(text));
+  if (!level || !namesFloorBlock || !clues.some(({ field }) => field === 'row')) return null;
+  const found = match(venue, withLoose(clues, level));
   const isOnFloor = 'candidates' in found && found.candidates[0].blocks[0].floorPlace;
   return isOnFloor ? { ...found, setAside: [level, ...found.setAside] } : null;
 }
@@ -64,6 +63,16 @@ function isAmongNumbersOf(blocks: Block[], { meanings }: Clue): boolean {
   const spans = blocks.map(numberSpanOf);
   const [min, max] = meanings[0]?.[0].numbers?.[0] ?? [0, 0];
   return spans.some((span) => span[0] <= max) && spans.some((span) => span[1] >= min);
+}
+
+/** Where left field's numbers run on from the third-base side's, 3塁側 with such a number is in left field. */
+function matchFurtherOut(venue: Venue, clues: Clue[]): Match | null {
+  const side = clues.find(({ field, text }) => field === 'side' && isBaseWord(text));
+  const number = clues.find(({ field }) => field === 'number');
+  if (!side?.loosely || !number) return null;
+  if (isAmongNumbersOf(blocksWithSeats(venue, venue.blocks, side.meanings[0][0]), number)) return null;
+  const found = matchSurely(venue, withLoose(clues, side));
+  return 'candidates' in found ? found : null;
 }
 
 /**
@@ -91,11 +100,17 @@ function matchKnown(venue: Venue, clues: Clue[], guess: Match): Match | DeadEnd 
 
   const found = match(venue, clues, known);
   if ('candidates' in found) return found.setAside.length > guess.setAside.length ? null : found;
+  // The tickets of an area with printed blocks would have named one.
+  const guessed = guess.candidates.flatMap((candidate) => candidate.blocks);
+  if (!query.blocks && guessed.every(({ label }) => label)) return found;
   const blocks = area.candidates.flatMap((candidate) => candidate.blocks);
-  const isRowGuessed = guess.candidates.every((candidate) =>
-    candidate.blocks.every(({ knownTo }) => knownTo === 'block'),
-  );
+  const isRowGuessed = guessed.every(({ knownTo }) => knownTo === 'block');
   return (found.clue.field === 'row' ? isRowGuessed : isAmongNumbersOf(blocks, found.clue)) ? found : null;
+}
+
+function matchSurely(venue: Venue, clues: Clue[]): Match | DeadEnd {
+  const found = match(venue, clues);
+  return ('candidates' in found && matchKnown(venue, clues, found)) || found;
 }
 
 /** The levels of a ballpark, less the small stands that are put out on the field for games only. */
@@ -129,8 +144,9 @@ export function search(
   clues: Clue[],
   preferred?: Layout,
 ): { places: Found[]; setAside: Clue[] } | DeadEnd {
-  const first = match(venue, clues);
-  const found = ('clue' in first ? matchOnFloor(venue, clues) : matchKnown(venue, clues, first)) ?? first;
+  const first = matchSurely(venue, clues);
+  const found =
+    'clue' in first ? (matchOnFloor(venue, clues) ?? matchFurtherOut(venue, clues) ?? first) : first;
   if ('clue' in found) return found;
   const placed = found.candidates.filter(({ query }) => Object.keys(query).length > 0);
   return { places: placesFor(venue, inMainStands(venue, placed), preferred), setAside: found.setAside };

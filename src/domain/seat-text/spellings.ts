@@ -21,6 +21,8 @@ export const OUTFIELD = group('外野|外野席|outfield');
 export const ARENA = group('アリーナ|アリーナ席|ありーな|arena|arena floor');
 export const STAND = group('スタンド|スタンド席|stand|stands');
 
+export const isBaseWord = (key: string) => FIRST_BASE.includes(key) || THIRD_BASE.includes(key);
+
 /** A term that has one spelling of a group has them all. */
 const SYNONYMS = [
   FIRST_BASE,
@@ -49,7 +51,7 @@ const SYNONYMS = [
 /** Ways to write a numbered level. Within a family they are the same word; across families only probably. */
 const LEVEL_FAMILIES = [
   group('#階|#階席|#F|#st floor|#nd floor|#rd floor|#th floor'),
-  group('level #|# level|レベル#|#レベル|Lv#|Lv.#'),
+  group('level #|# level|レベル#|#レベル|Lv#|#Lv|Lv.#'),
   group('フロア#|#フロア|floor #'),
 ];
 

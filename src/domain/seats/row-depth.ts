@@ -8,19 +8,19 @@ export const numberSpanOf = cached(({ firstNumbers, seatsPerRow }: Block): Span 
   Math.max(...firstNumbers.map((first, rowIndex) => first + seatsPerRow[rowIndex] - 1)),
 ]);
 
-const addressOf = (block: Block): string => `${block.floor}/${block.side}/${block.label}`;
+export const printedBlockOf = (block: Block): string => `${block.floor}/${block.side}/${block.label}`;
 
 /**
  * How many rows stand in front of each block and behind it, under the same printed address and numbers.
  * A walkway splits a printed block in two, and its "front row" is still the first of the front part.
  */
 export const rowsAroundIn = cached((venue: Venue) => {
-  const byAddress = groupBy(venue.blocks, addressOf);
+  const byAddress = groupBy(venue.blocks, printedBlockOf);
   return cached((block: Block) => {
     const [min, max] = numberSpanOf(block);
     const ahead = new Set<string>();
     const behind = new Set<string>();
-    for (const other of block.floorPlace ? [] : byAddress[addressOf(block)]) {
+    for (const other of block.floorPlace ? [] : byAddress[printedBlockOf(block)]) {
       const span = numberSpanOf(other);
       if (span[0] > max || span[1] < min) continue;
       for (const row of other.rowLabels) {

@@ -4,7 +4,7 @@ import type { House } from '../venue/house';
 import type { Block, Venue } from '../venue/model';
 import { cached } from './cached';
 import { ownRunsOf, runningRunsOf, throughRunsOf } from './numberings';
-import { numberSpanOf, rowsAroundIn } from './row-depth';
+import { numberSpanOf, printedBlockOf, rowsAroundIn } from './row-depth';
 import type { SeatQuery, SeatRun, SeatSet, Span } from './types';
 
 const ANY_ROW: Span = [-Infinity, Infinity];
@@ -151,8 +151,9 @@ function withoutGuesses(seats: SeatSet): SeatSet {
   const fewest = Math.min(...guesses);
   if (guesses.every((count) => count === fewest)) return seats;
   const surest = blocks.filter((_, index) => guesses[index] === fewest);
+  const sureNames = new Set(surest.map(printedBlockOf));
   const named = query.blocks
-    ? blocks.filter(({ label }) => !surest.some((block) => block.label === label))
+    ? blocks.filter((block) => block.label && !sureNames.has(printedBlockOf(block)))
     : [];
   const kept = new Set([...surest, ...named]);
   return seatSetOf(
