@@ -1,5 +1,13 @@
 /** Packages that ship only ES modules, which Jest must transform. */
-const ES_MODULES = ['d3-', 'internmap', 'three', 'meshoptimizer', 'property-graph', 'earcut'].join('|');
+const ES_MODULES = [
+  'd3-',
+  'internmap',
+  'three',
+  'meshoptimizer',
+  'property-graph',
+  'yaml/browser',
+  'earcut',
+].join('|');
 
 const logic = {
   displayName: 'logic',

@@ -23,6 +23,7 @@ export default defineConfig({
     locale: 'en-US',
     launchOptions: chromiumOptions(),
     screenshot: 'only-on-failure',
+    actionTimeout: 30_000,
   },
   webServer: BASE_URL ? undefined : { command: `npm run -s serve -- ${PORT}`, port: PORT },
 });

@@ -22,6 +22,7 @@
       }
       body {
         margin: 0;
+        word-break: auto-phrase;
         overflow: hidden;
         overscroll-behavior: none;
         background: #ffffff;

@@ -1,7 +1,7 @@
 import { AdaptersContext, DEVICE_ADAPTERS, type Adapters } from '@/features/services/adapters';
 import type { Database } from '@/storage/database';
 import { expect } from '@jest/globals';
-import { renderRouter, screen, waitFor } from 'expo-router/testing-library';
+import { act, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { openMemoryDatabase } from '../../tools/sqlite';
@@ -12,6 +12,12 @@ interface Options {
   /** By default, the bundled venues. */
   venues?: Database;
   adapters?: Partial<Adapters>;
+}
+
+/** Presses a control once it is there, and lets what follows settle. */
+export async function press(name: string | RegExp, role = 'button') {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => void fireEvent.press(control));
 }
 
 /** Opens the real routes at a link, on real SQLite, and waits until the app has started. */

@@ -17,6 +17,8 @@ import { openMemoryDatabase } from '../../tools/sqlite';
 /** Blocks A and B, each of ten rows of ten, in the layouts `end` and `centre`. */
 export const HALL = compileVenue('test-hall', readFileSync('test/fixtures/test-hall.yaml', 'utf8'));
 
+export const HALL_VIEW = '/view?venue=test-hall&seat=Block A, Row 3, Seat 5';
+
 export const seatAt = (block: string, row: number, number: number): SeatQuery => ({
   blocks: [block],
   rows: [String(row)],

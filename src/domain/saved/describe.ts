@@ -5,7 +5,6 @@ import { pickSeats } from '../seats/pick';
 import { selectSeats } from '../seats/select';
 import type { Seat, SeatSet } from '../seats/types';
 import { readoutsOf } from '../sight/readouts';
-import type { Viewer } from '../sight/viewer';
 import { openHouse, type House } from '../venue/house';
 import type { Venue } from '../venue/model';
 import type { Figures, SavedSeat, SeatChoice, SeatDescription, SeatDraft, SeatNames } from './types';

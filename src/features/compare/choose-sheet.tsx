@@ -42,7 +42,7 @@ export function ChooseSheet({ offered, shownIds, onDone }: Props) {
               caption={`${distance.figure} · ${blocked.caption} ${blocked.figure}`}
               figure={seat.priceYen === null ? undefined : formatYen(seat.priceYen)}
               leading={<TickBox ticked={ticked} disabled={!canToggle(seat)} />}
-              icon={ticked ? 'minus' : 'plus'}
+              icon={null}
               onPress={() => toggle(seat.id)}
             />
           );

@@ -1,6 +1,7 @@
 import { commonViewerOf, COMPARED } from '@/domain/saved/comparison';
 import type { SavedSeat } from '@/domain/saved/types';
 import type { Viewer } from '@/domain/sight/viewer';
+import { useLanguage } from '@/i18n/language';
 import { Button } from '@/ui/button';
 import { Header } from '@/ui/header';
 import { Screen } from '@/ui/screen';
@@ -8,6 +9,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { unique } from 'remeda';
+import { eventNameOf } from '../saved/seat-heading';
 import { useSavedList } from '../saved/use-saved-list';
 import { SceneProvider } from '../scene/scene-provider';
 import { useSettings } from '../settings/use-settings';
@@ -44,6 +46,7 @@ export function CompareScreen() {
 /** Where more seats are offered than fit side by side, the first are shown and the user can choose others. */
 function Comparison({ offered }: { offered: SavedSeat[] }) {
   const { t } = useTranslation('compare');
+  const language = useLanguage();
   const { viewerFor } = useSettings();
   const hasMore = offered.length > COMPARED.max;
   const [sheet, setSheet] = useState<'choose' | 'viewer' | null>(hasMore ? 'choose' : null);
@@ -56,6 +59,8 @@ function Comparison({ offered }: { offered: SavedSeat[] }) {
     [chosenViewer, columns, viewerFor],
   );
 
+  const events = unique(offered.map(({ names }) => eventNameOf(names, language)));
+  const caption = events.length === 1 ? events[0] : undefined;
   const choose = hasMore && (
     <Button
       variant="plain"
@@ -68,10 +73,15 @@ function Comparison({ offered }: { offered: SavedSeat[] }) {
     <Screen
       layout="column"
       title={t('title')}
-      header={<Header title={t('title')} parent="/my-seats" actions={choose} />}
+      header={<Header title={t('title')} caption={caption} parent="/my-seats" actions={choose} />}
     >
       {columns && (
-        <CompareTable columns={columns} viewer={viewer} onChangeViewer={() => setSheet('viewer')} />
+        <CompareTable
+          columns={columns}
+          namesVenues={!caption}
+          viewer={viewer}
+          onChangeViewer={() => setSheet('viewer')}
+        />
       )}
       {sheet === 'choose' && (
         <ChooseSheet

@@ -7,7 +7,7 @@ import { Touchable } from '@/ui/touchable';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
 import { MiniMap } from '../map/mini-map';
 import { viewHrefOf } from '../saved/view-href';
 import { CELL_PADDING, ColumnBox, ComparedRow } from './table-row';
@@ -22,11 +22,13 @@ const PICTURE_SHARE = 0.17;
 
 interface Props {
   columns: Column[];
+  /** Off where the header names the one venue and layout of them all. */
+  namesVenues: boolean;
   viewer: Viewer;
   onChangeViewer: () => void;
 }
 
-export function CompareTable({ columns, viewer, onChangeViewer }: Props) {
+export function CompareTable({ columns, namesVenues, viewer, onChangeViewer }: Props) {
   const { t } = useTranslation(['compare', 'common']);
   const language = useLanguage();
   const styles = useStyles();
@@ -59,9 +61,19 @@ export function CompareTable({ columns, viewer, onChangeViewer }: Props) {
         {/* A sticky header hands its child's style to a wrapper, so the row needs a plain parent. */}
         <View>
           {across((column) => (
-            <View style={[styles.picture, { height: height * PICTURE_SHARE }]}>
+            // The keyboard and screen readers have the button below instead.
+            <Pressable
+              aria-hidden
+              tabIndex={-1}
+              onPress={() => open(column)}
+              style={({ pressed }) => [
+                styles.picture,
+                { height: height * PICTURE_SHARE },
+                pressed && styles.dimmed,
+              ]}
+            >
               <ViewPicture column={column} viewer={viewer} />
-            </View>
+            </Pressable>
           ))}
         </View>
         {across(({ house, seats, saved: { names } }, seat) => (
@@ -72,9 +84,11 @@ export function CompareTable({ columns, viewer, onChangeViewer }: Props) {
             <Text variant="caption" style={styles.seat}>
               {seat}
             </Text>
-            <Text variant="caption" tone="inkSoft">
-              {`${names.venue[language]}\n${names.layout[language]}`}
-            </Text>
+            {namesVenues && (
+              <Text variant="caption" tone="inkSoft">
+                {`${names.venue[language]}\n${names.layout[language]}`}
+              </Text>
+            )}
           </View>
         ))}
         {rows.map((row) => (
@@ -111,7 +125,14 @@ const useStyles = themedStyles((colours) => ({
   fill: { flex: 1 },
   viewer: { flexDirection: 'row', alignItems: 'center', paddingLeft: SIZE.margin, paddingRight: 4 },
   across: { flexDirection: 'row' },
-  picture: { alignItems: 'center', justifyContent: 'center', backgroundColor: colours.wash },
+  picture: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderBottomWidth: 2,
+    borderColor: colours.cobalt,
+    backgroundColor: colours.wash,
+  },
+  dimmed: { opacity: 0.7 },
   place: { paddingHorizontal: CELL_PADDING, paddingVertical: 8, gap: 4 },
   map: { alignItems: 'center' },
   seat: { fontWeight: '700' },

@@ -148,6 +148,6 @@ const useStyles = themedStyles((colours) => ({
   angle: { flex: 3 },
   blocked: { flex: 4.5 },
   notes: { flexDirection: 'row', gap: 8 },
-  memo: { flex: 1, paddingTop: 1 },
+  memo: { flex: 1, paddingTop: 2, fontSize: 14, lineHeight: 20 },
   fill: { flex: 1 },
 }));

@@ -16,6 +16,7 @@ interface Props {
   children: ReactNode;
 }
 
+/** Gesture Handler's Swipeable would bring Reanimated with it: together 1 MB of script to load at start-up. */
 export function SwipeToDelete({ onDelete, children }: Props) {
   const { t } = useTranslation('saved');
   const styles = useStyles();

@@ -1,0 +1,75 @@
+import type { Page } from '@playwright/test';
+import { unique } from 'remeda';
+import { expectAccessible } from '../support/accessibility';
+import { expect, test } from '../support/journey';
+import { saveListings } from './saving-steps';
+import { button, field, radio, readout } from './seat-steps';
+
+const cells = (page: Page, row: string) => page.getByTestId(`compare-${row}`).getByRole('group');
+const picturesOf = (page: Page) =>
+  page
+    .getByTestId('compare-picture')
+    .locator('img')
+    .evaluateAll((images: HTMLImageElement[]) => images.map(({ src }) => src));
+
+test('seats stand side by side with their own views, and the best of each row is marked', async ({
+  page,
+}) => {
+  await saveListings(page, 3);
+  await expect(cells(page, 'price')).toHaveText(['¥9,800', '¥15,000', '¥4,500']);
+  await expect(cells(page, 'distance').nth(2)).toContainText(/\d+–\d+ m/);
+  await expect(cells(page, 'distance').nth(1)).toHaveAccessibleName(/Nearest/);
+  await expect(page.getByRole('group', { name: 'Cheapest' })).toHaveText(['¥4,500']);
+  await expect(cells(page, 'height')).toHaveCount(3);
+  await expect(cells(page, 'aisle')).toHaveCount(3);
+  await expect.poll(async () => unique(await picturesOf(page)).length).toBe(3);
+  await expectAccessible(page);
+});
+
+test('one stated viewer serves every column, and goes on to the view', async ({ page }) => {
+  await saveListings(page, 2);
+  await expect(page.getByText('Seated You 160 cm, people in front 170 cm')).toBeVisible();
+  const blocked = async () => parseFloat(await cells(page, 'blocked').first().innerText());
+  const before = await blocked();
+
+  await button(page, 'Change').click();
+  await radio(page, 'Standing').click();
+  await field(page, 'Height of people in front').fill('210');
+  await button(page, 'Done').click();
+  await expect(page.getByText('Standing You 160 cm, people in front 210 cm')).toBeVisible();
+  const after = await blocked();
+  expect(after).toBeGreaterThan(before);
+
+  await button(page, /^View from/)
+    .first()
+    .click();
+  await expect(readout(page, 'blocked')).toContainText(`Blocked${after}%`);
+});
+
+test('of five listings saved at once, the user chooses which four to show', async ({ page }) => {
+  await saveListings(page, 5);
+  const listing = (price: string) => page.getByRole('checkbox', { name: price });
+  await expect(listing('¥7,700')).toBeDisabled();
+  await listing('¥15,000').click();
+  await listing('¥7,700').click();
+  await button(page, 'Done').click();
+  await expect(cells(page, 'price')).toHaveText(['¥9,800', '¥4,500', '¥6,000', '¥7,700']);
+});
+
+test('My Seats compares two to four ticked rows', async ({ page }) => {
+  await saveListings(page, 5);
+  await page.goto('/my-seats');
+  const ticks = page.getByRole('checkbox');
+  await ticks.first().click();
+  await expect(button(page, 'Tick 2–4 to compare')).toBeDisabled();
+  for (const index of [1, 2, 3]) await ticks.nth(index).click();
+  await expect(ticks.nth(4)).toBeDisabled();
+  await button(page, 'Compare 4 seats').click();
+  await expect(cells(page, 'distance')).toHaveCount(4);
+});
+
+test('a link to seats that are no longer saved leads back to My Seats', async ({ page }) => {
+  await page.goto('/compare?ids=gone,too');
+  await button(page, 'Open My Seats').click();
+  await expect(page.getByText('No saved seats yet')).toBeVisible();
+});
