@@ -23,7 +23,8 @@ import { spellsOf } from './spells';
 import type { Layer, Works } from './surroundings';
 
 const SOFFIT: Rgb = [0.8, 0.8, 0.79];
-const DOWNLIGHT_SPACING_M = 3.6;
+const SOFFIT_PANEL_M = 1.2;
+const PANELS_A_STRIP = 4;
 /** A drop of more than this gets a rail. */
 const SAFE_DROP_M = 0.9;
 /** Low enough to stay under a seated child's line of sight. */
@@ -115,8 +116,8 @@ function addEnd({ parts, layersAt }: Works, block: Block, hand: -1 | 1): void {
 /** In strips from front to back, so that the shade can deepen along it. */
 function addSoffit({ parts }: Works, block: Block): void {
   const [frontLeft, frontRight, backRight, backLeft] = bottomOf(deckPrismOf(block));
-  const lightsOver = (lengthM: number) => Math.max(1, Math.round(lengthM / DOWNLIGHT_SPACING_M));
-  const [across, deep] = [lightsOver(spanOf(backLeft, backRight)), lightsOver(spanOf(frontLeft, backLeft))];
+  const across = Math.ceil(spanOf(backLeft, backRight) / SOFFIT_PANEL_M);
+  const deep = Math.ceil(spanOf(frontLeft, backLeft) / SOFFIT_PANEL_M / PANELS_A_STRIP);
   const lines = range(0, deep + 1);
   parts.of('deck').mesh(
     lines.flatMap((line) => [
@@ -124,10 +125,10 @@ function addSoffit({ parts }: Works, block: Block): void {
       along(frontRight, backRight, line / deep),
     ]),
     gridIndices(deep + 1, 2),
-    { colour: SOFFIT, finish: 'downlights', facing: DOWN },
+    { colour: SOFFIT, finish: 'soffit', facing: DOWN },
     lines.flatMap((line): Uv[] => [
-      [0, line],
-      [across, line],
+      [0, line * PANELS_A_STRIP],
+      [across, line * PANELS_A_STRIP],
     ]),
   );
 }

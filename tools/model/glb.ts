@@ -3,7 +3,7 @@ import { EXTMeshoptCompression, KHRMeshQuantization } from '@gltf-transform/exte
 import { MeshoptEncoder } from 'meshoptimizer';
 import { groupBy } from 'remeda';
 import type { Parts } from './parts';
-import { createVertexPool, stepsOf } from './vertex-pool';
+import { poolOf, stepsOf } from './vertex-pool';
 
 /** One node for each kind and pass, both named in its `extras`. Nodes of one scale share their vertices. */
 export async function glbOf(parts: Parts): Promise<Uint8Array> {
@@ -21,18 +21,17 @@ export async function glbOf(parts: Parts): Promise<Uint8Array> {
   );
   for (const group of Object.values(groupBy(pieces, ({ steps }) => JSON.stringify(steps)))) {
     const { stepM, patternStep } = group[0].steps;
-    const pool = createVertexPool(group[0].steps);
-    const indices = group.map(({ triangles }) => pool.add(triangles));
-    const position = accessorOf('VEC3', new Int16Array(pool.positions));
-    const paint = accessorOf('VEC4', new Uint8Array(pool.paints)).setNormalized(true);
-    const pattern = accessorOf('VEC4', new Int16Array(pool.patterns));
+    const pool = poolOf(group.map(({ triangles }) => triangles));
+    const position = accessorOf('VEC3', pool.positions);
+    const paint = accessorOf('VEC4', pool.paints).setNormalized(true);
+    const pattern = accessorOf('VEC4', pool.patterns);
     group.forEach(({ kind, pass }, nth) => {
       const primitive = document
         .createPrimitive()
         .setAttribute('POSITION', position)
         .setAttribute('_PAINT', paint)
         .setAttribute('_PATTERN', pattern)
-        .setIndices(accessorOf('SCALAR', new Uint32Array(indices[nth])));
+        .setIndices(accessorOf('SCALAR', new Uint32Array(pool.indices[nth])));
       const node = document.createNode().setMesh(document.createMesh().addPrimitive(primitive));
       scene.addChild(node.setScale([stepM, stepM, stepM]).setExtras({ kind, pass, patternStep }));
     });

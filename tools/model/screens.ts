@@ -84,17 +84,12 @@ const repeatsOf = (panel: RegionName, run: Quad[]) =>
 
 export function addScreens(shapes: Shapes, { prisms }: Solid, { layout }: House): void {
   for (const prism of prisms) addCasing(shapes, prism);
-  for (const run of runsOf(prisms)) {
+  for (const [nth, run] of runsOf(prisms).entries()) {
     const aspect = aspectOfRun(run);
     const isMain = (front: Quad) =>
       layout.screens.some(({ centre }) => spanOf(centre, along(front[0], front[2], 0.5)) < 1);
     if (!layout.stage && aspect < 3 && !run.some(isMain)) {
-      addPanels(
-        shapes,
-        run,
-        repeatsOf(run[0][0][0] < (layout.screens[0]?.centre[0] ?? 0) ? 'closeUp' : 'graphic', run),
-        PICTURE,
-      );
+      addPanels(shapes, run, repeatsOf(nth % 2 ? 'graphic' : 'closeUp', run), PICTURE);
     } else if (!layout.stage) {
       const panels = firstBy(LINE_UPS, (lineUp) => Math.abs(Math.log(sumBy(lineUp, aspectOf) / aspect)));
       addPanels(shapes, run, panels ?? [], PICTURE);

@@ -1,5 +1,5 @@
 import type { Triangles } from '@/scene/venue/shapes';
-import { range } from 'remeda';
+import { range, sumBy } from 'remeda';
 
 const FINEST_STEP_M = 1 / 64;
 const FINEST_PATTERN_STEP = 1 / 1024;
@@ -12,7 +12,7 @@ function stepFor(values: number[], finest: number): number {
   return Math.max(finest, 2 ** Math.ceil(Math.log2(reach / 32767)));
 }
 
-function areSame(values: number[], size: number, one: number, other: number): boolean {
+function areSame(values: Int16Array, size: number, one: number, other: number): boolean {
   for (let part = 0; part < size; part++) {
     if (values[size * one + part] !== values[size * other + part]) return false;
   }
@@ -26,27 +26,32 @@ export const stepsOf = ({ positions, patterns }: Triangles) => ({
 });
 
 /** Vertices that several parts share, as integers in the order in which they compress best. */
-export function createVertexPool({ stepM, patternStep }: ReturnType<typeof stepsOf>) {
-  const pool: Omit<Triangles, 'indices'> = { positions: [], paints: [], patterns: [] };
+export function poolOf(parts: Triangles[]) {
+  const { stepM, patternStep } = stepsOf(parts[0]);
+  const most = sumBy(parts, ({ positions }) => positions.length / 3);
+  const pool = {
+    positions: new Int16Array(3 * most),
+    paints: new Int16Array(4 * most),
+    patterns: new Int16Array(4 * most),
+  };
+  let count = 0;
 
   /** Returns the part's indices into the pool. */
   function add({ positions, paints, patterns, indices }: Triangles): number[] {
-    const first = pool.paints.length / 4;
+    const first = count;
     const poolVertex = (index: number) => {
-      const added = pool.paints.length / 4;
       for (let part = 0; part < 4; part++) {
-        if (part < 3) pool.positions.push(Math.round(positions[3 * index + part] / stepM));
-        pool.paints.push(paints[4 * index + part]);
-        pool.patterns.push(Math.round(patterns[4 * index + part] / (part < 2 ? patternStep : 1)));
+        if (part < 3) pool.positions[3 * count + part] = Math.round(positions[3 * index + part] / stepM);
+        pool.paints[4 * count + part] = paints[4 * index + part];
+        pool.patterns[4 * count + part] = Math.round(
+          patterns[4 * index + part] / (part < 2 ? patternStep : 1),
+        );
       }
-      for (let other = Math.max(first, added - WELD_REACH); other < added; other++) {
-        if (!areSame(pool.positions, 3, added, other)) continue;
-        if (!areSame(pool.paints, 4, added, other) || !areSame(pool.patterns, 4, added, other)) continue;
-        pool.positions.length = 3 * added;
-        pool.paints.length = pool.patterns.length = 4 * added;
-        return other;
+      for (let other = Math.max(first, count - WELD_REACH); other < count; other++) {
+        if (!areSame(pool.positions, 3, count, other)) continue;
+        if (areSame(pool.paints, 4, count, other) && areSame(pool.patterns, 4, count, other)) return other;
       }
-      return added;
+      return count++;
     };
     const finishOf = (triangle: number) => patterns[4 * indices[3 * triangle] + 2];
     const pooled = new Array<number | undefined>(positions.length / 3);
@@ -59,5 +64,11 @@ export function createVertexPool({ stepM, patternStep }: ReturnType<typeof steps
     return ordered;
   }
 
-  return { ...pool, add };
+  const indices = parts.map(add);
+  return {
+    positions: pool.positions.slice(0, 3 * count),
+    paints: new Uint8Array(pool.paints.subarray(0, 4 * count)),
+    patterns: pool.patterns.slice(0, 4 * count),
+    indices,
+  };
 }

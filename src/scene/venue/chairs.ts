@@ -7,6 +7,8 @@ import { at, gridIndices, rgbOf, spanOf, tinted, type Paint, type Shapes, type U
 
 /** Within this, each chair has its own shape. Beyond it, a row's backs are one striped strip. */
 const NEAR_M = { taken: 5, empty: 10 };
+/** Beyond this a full row is all people, and the chairs painted on its deck are enough. */
+export const ROWS_WITHIN_M = 13;
 const BACK_TOP_M = 0.8;
 const PAN_M = 0.42;
 const FRAME: Paint = { colour: [0.2, 0.21, 0.23], finish: 'plain' };
@@ -108,7 +110,9 @@ export function addChairs(shapes: Shapes, house: House, block: Block, eye: Vec3)
     const floorOf = (column: number) => floorAt({ block, rowIndex, column });
     for (const [first, last] of runsOf(house, block, rowIndex)) {
       const [from, to] = [floorOf(first - 0.5), floorOf(last + 0.5)];
-      if (spanOf(at(closestOnSegment(onPlan(from), onPlan(to), seat), from[1]), eye) < nearM) {
+      const rangeM = spanOf(at(closestOnSegment(onPlan(from), onPlan(to), seat), from[1]), eye);
+      if (rangeM > ROWS_WITHIN_M && !isEmpty) continue;
+      if (rangeM < nearM) {
         for (let column = first; column <= last; column++) addChair(shapes, block, floorOf(column));
         continue;
       }

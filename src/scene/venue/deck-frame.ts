@@ -17,10 +17,10 @@ export function deckFrameOf(block: Block) {
     rightAt: edge(corners[1], corners[2]),
     seatAt,
     /** The left and right ends of a row's chairs. */
-    rowEndsOf: (rowIndex: number) =>
-      [-0.5, block.seatsPerRow[rowIndex] - 0.5]
-        .map((column) => seatAt(rowIndex, column))
-        .sort((a, b) => a - b),
+    rowEndsOf(rowIndex: number) {
+      const ends = [seatAt(rowIndex, -0.5), seatAt(rowIndex, block.seatsPerRow[rowIndex] - 0.5)];
+      return block.direction === 1 ? ends : ends.reverse();
+    },
     point: (rightM: number, backM: number): Vec2 =>
       move(move(outline[0], right, rightM - corners[0]), forward, -backM),
   };

@@ -3,7 +3,7 @@ import { distance, onPlan, type Vec3 } from '../../domain/geometry/vector';
 import { rowFloorY } from '../../domain/venue/block';
 import type { House } from '../../domain/venue/house';
 import type { Block } from '../../domain/venue/model';
-import { addChairs } from './chairs';
+import { addChairs, ROWS_WITHIN_M } from './chairs';
 import { opennessOf } from './openness';
 import { addPlatform } from './platform';
 import { prismOf, Shapes } from './shapes';
@@ -11,8 +11,6 @@ import { addAisleSteps, addTreads } from './treads';
 
 /** Furniture made for one eye serves any other within this: leaning, standing up, or the next seat. */
 export const SAME_PLACE_M = 1.5;
-/** Beyond this a full block is all people, and the rows painted on its deck are enough. */
-const ROWS_WITHIN_M = 22;
 const AISLES_WITHIN_M = 8;
 
 function rangeTo(block: Block, eye: Vec3): number {

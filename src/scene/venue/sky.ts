@@ -4,17 +4,15 @@ import { chanceOf } from './chance';
 import { addHalo } from './glows';
 import type { Lighting } from './lighting';
 import type { Rgb } from './moods';
-import { uvsOf } from './pictures/regions';
+import { PLAIN_UV, uvsOf } from './pictures/regions';
 import { along, gridIndices, tinted, type Shapes } from './shapes';
 
 const SKY_M = 3200;
 const CLOUDS_M = 2800;
-const SKYLINE_M = 1700;
+const SUN_M = 1800;
 const ALTITUDES_DEG = [-3, 0, 2, 5, 9, 15, 24, 38, 60, 90];
 const SECTORS = 24;
 const CLOUDS = 34;
-const SKYLINE_BUILDINGS = 240;
-const [PLAIN_UV] = uvsOf('white', [0.5, 0.5], [0.5, 0.5]);
 
 function toward(bearingDeg: number, altitudeDeg: number, distanceM: number): Vec3 {
   const [bearing, altitude] = [toRadians(bearingDeg), toRadians(altitudeDeg)];
@@ -48,24 +46,6 @@ function addClouds(shapes: Shapes, { cloud, horizon, darkness }: Lighting, turnD
   }
 }
 
-function addSkyline(shapes: Shapes, { haze, zenith }: Lighting): void {
-  for (const index of range(0, SKYLINE_BUILDINGS)) {
-    const [from, to] = [index, index + 1].map((edge) => (360 * edge) / SKYLINE_BUILDINGS);
-    const topDeg = 0.7 + 1.7 * chanceOf(index, 1) ** 3;
-    const corners = [
-      [from, -1],
-      [to, -1],
-      [to, topDeg],
-      [from, topDeg],
-    ];
-    shapes.face(
-      corners.map(([bearingDeg, altitudeDeg]) => toward(bearingDeg, altitudeDeg, SKYLINE_M)),
-      { colour: tinted(along(haze, zenith, 0.15), 0.8 + 0.1 * chanceOf(index, 2)), finish: 'picture' },
-      corners.map(() => PLAIN_UV),
-    );
-  }
-}
-
 export function addSky(shapes: Shapes, lighting: Lighting): void {
   const { toSun } = lighting;
   if (!toSun) return;
@@ -78,10 +58,9 @@ export function addSky(shapes: Shapes, lighting: Lighting): void {
     { colour: (point) => skyColourOf(lighting, toSun, point), finish: 'picture' },
     points.map(() => PLAIN_UV),
   );
-  addSkyline(shapes, lighting);
   addClouds(shapes, lighting, facingOf(onPlan(toSun)));
   if (toSun[1] <= 0) return;
-  const sun = tinted(toSun, SKYLINE_M + 100);
+  const sun = tinted(toSun, SUN_M);
   addHalo(shapes, [0, 0, 0], { centre: sun, radiusM: 700, colour: [0.7, 0.6, 0.42] });
   addHalo(shapes, [0, 0, 0], { centre: sun, radiusM: 90, colour: [1, 1, 0.9] });
 }

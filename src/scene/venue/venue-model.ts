@@ -1,6 +1,7 @@
 import { Group, Mesh, type Object3D, type ShaderMaterial } from 'three';
 import type { Vec3 } from '../../domain/geometry/vector';
 import type { House } from '../../domain/venue/house';
+import { addDownlights } from './downlights';
 import { furnitureOf, SAME_PLACE_M } from './furniture';
 import { geometryOf, readShapes } from './geometry';
 import { createGrain } from './grain';
@@ -10,8 +11,9 @@ import { createAtlas } from './pictures/atlas';
 import { Shapes, spanOf, type Pass } from './shapes';
 import { addShowLights } from './show-lights';
 import { addSky } from './sky';
+import { addSkyline } from './skyline';
 
-export interface VenueModel {
+interface VenueModel {
   object: Object3D;
   /** Adds what depends on the seat, the stage set-up and the time. It redoes only what has changed. */
   update(house: House, eye: Vec3, lighting: Lighting): void;
@@ -40,6 +42,8 @@ function createLayer(materials: Record<Pass, ShaderMaterial>) {
 function airOf(house: House, eye: Vec3, lighting: Lighting): Shapes {
   const shapes = new Shapes();
   addSky(shapes, lighting);
+  addSkyline(shapes, house, lighting);
+  addDownlights(shapes, house, eye);
   addShowLights(shapes, house, eye, lighting);
   return shapes;
 }

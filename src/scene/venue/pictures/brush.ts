@@ -1,5 +1,6 @@
-export type Context = CanvasRenderingContext2D;
-type Fill = string | CanvasGradient;
+import { fill, oval, type Pen } from '../../pen';
+
+type Ink = string | CanvasGradient;
 type Box = readonly [left: number, top: number, width: number, height: number];
 
 function withStops(gradient: CanvasGradient, colours: string[]): CanvasGradient {
@@ -7,47 +8,25 @@ function withStops(gradient: CanvasGradient, colours: string[]): CanvasGradient 
   return gradient;
 }
 
-export const linear = (context: Context, line: Box, colours: string[]) =>
-  withStops(context.createLinearGradient(line[0], line[1], line[0] + line[2], line[1] + line[3]), colours);
+export const linear = (pen: Pen, line: Box, colours: string[]) =>
+  withStops(pen.createLinearGradient(line[0], line[1], line[0] + line[2], line[1] + line[3]), colours);
 
-export const radial = (context: Context, [x, y, radius]: readonly number[], colours: string[]) =>
-  withStops(context.createRadialGradient(x, y, 0, x, y, radius), colours);
+export const radial = (pen: Pen, [x, y, radius]: readonly number[], colours: string[]) =>
+  withStops(pen.createRadialGradient(x, y, 0, x, y, radius), colours);
 
-export function box(context: Context, fill: Fill, place: Box): void {
-  context.fillStyle = fill;
-  context.fillRect(...place);
+export function box(pen: Pen, ink: Ink, place: Box): void {
+  pen.fillStyle = ink;
+  pen.fillRect(...place);
 }
 
-export function oval(context: Context, fill: Fill, [x, y, across, down = across]: readonly number[]): void {
-  context.fillStyle = fill;
-  context.beginPath();
-  context.ellipse(x, y, across, down, 0, 0, 2 * Math.PI);
-  context.fill();
-}
-
-/** Fills SVG path data. */
-export function shape(context: Context, fill: Fill, path: string): void {
-  context.fillStyle = fill;
-  context.fill(new Path2D(path));
-}
-
-export function stroke(context: Context, colour: Fill, width: number, path: string): void {
-  context.strokeStyle = colour;
-  context.lineWidth = width;
-  context.lineCap = 'round';
-  context.stroke(new Path2D(path));
-}
+export const disc = (pen: Pen, ink: Ink, [x, y, across, down = across]: readonly number[]) =>
+  fill(pen, ink, oval(x, y, across, down));
 
 /** Centred on the place. */
-export function write(
-  context: Context,
-  colour: string,
-  words: string,
-  [x, y, size]: readonly number[],
-): void {
-  context.fillStyle = colour;
-  context.font = `bold ${size}px sans-serif`;
-  context.textAlign = 'center';
-  context.textBaseline = 'middle';
-  context.fillText(words, x, y);
+export function write(pen: Pen, colour: string, words: string, [x, y, size]: readonly number[]): void {
+  pen.fillStyle = colour;
+  pen.font = `bold ${size}px sans-serif`;
+  pen.textAlign = 'center';
+  pen.textBaseline = 'middle';
+  pen.fillText(words, x, y);
 }

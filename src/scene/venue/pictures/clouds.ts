@@ -1,5 +1,5 @@
+import type { Pen } from '../../pen';
 import { NOISE_SIZE, noiseOf } from '../noise';
-import type { Context } from './brush';
 
 const CLOUD_PX = NOISE_SIZE / 2;
 /** A cloud is widest this far down, and flat below. */
@@ -8,7 +8,7 @@ const BASE = 0.72;
 const LIGHT_REACH_PX = 7;
 
 /** Two cumulus clouds, one above the other. */
-export function drawClouds(context: Context): void {
+export function drawClouds(pen: Pen): void {
   const densities = noiseOf([
     [5, 0.9],
     [11, 0.55],
@@ -30,6 +30,6 @@ export function drawClouds(context: Context): void {
     data[4 * pixel + 2] = 255 - 28 * shade;
     data[4 * pixel + 3] = 800 * densities[pixel];
   }
-  const { e: left, f: top } = context.getTransform();
-  context.putImageData(image, left, top);
+  const { e: left, f: top } = pen.getTransform();
+  pen.putImageData(image, left, top);
 }

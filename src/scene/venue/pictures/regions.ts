@@ -17,6 +17,7 @@ export const REGIONS = {
   halo: [0, 896, 128, 128],
   beam: [128, 896, 128, 128],
   pool: [256, 896, 128, 128],
+  lamp: [384, 896, 128, 128],
   flag: [768, 896, 192, 128],
   white: [960, 896, 64, 128],
 } satisfies Record<string, Region>;
@@ -37,6 +38,9 @@ export function uvsOf(name: RegionName, [left, right]: Uv = [0, 1], [bottom, top
   ];
   return [uv(left, bottom), uv(right, bottom), uv(right, top), uv(left, top)];
 }
+
+/** For faces that show only their own colour. */
+export const [PLAIN_UV] = uvsOf('white', [0.5, 0.5], [0.5, 0.5]);
 
 /** The middle of a picture, cut to fill a face of that aspect. */
 export function croppedUvsOf(name: RegionName, aspect: number): Uv[] {

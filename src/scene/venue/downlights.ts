@@ -1,0 +1,41 @@
+import { range } from 'remeda';
+import type { Vec3 } from '../../domain/geometry/vector';
+import { deckPrismOf } from '../../domain/venue/block';
+import type { House } from '../../domain/venue/house';
+import { uvsOf } from './pictures/regions';
+import {
+  bottomOf,
+  heightOf,
+  partOf,
+  spanOf,
+  widthOf,
+  type Paint,
+  type Quad,
+  type Shapes,
+  type Uv,
+} from './shapes';
+
+const LAMP: Paint = { colour: [1, 0.9, 0.72], finish: 'glow' };
+const SPACING_M = 3.2;
+const HALO_M = 0.7;
+const SEEN_WITHIN_M = 45;
+
+/** Where the lamps lie along a length, as shares of it. */
+function spansAlong(lengthM: number): Uv[] {
+  const count = Math.round(lengthM / SPACING_M);
+  const half = HALO_M / lengthM / 2;
+  return range(0, count).map((nth) => [(nth + 0.5) / count - half, (nth + 0.5) / count + half]);
+}
+
+/** Lamps in the undersides of the tiers near the eye. */
+export function addDownlights(shapes: Shapes, { blocks }: House, eye: Vec3): void {
+  for (const block of blocks.filter(({ deck }) => deck.thicknessM !== null)) {
+    const [a, b, c, d] = bottomOf(deckPrismOf(block)).map(([x, y, z]): Vec3 => [x, y - 0.04, z]);
+    const soffit: Quad = [a, b, c, d];
+    if (c[1] < eye[1] || spanOf(a, eye) > SEEN_WITHIN_M) continue;
+    for (const across of spansAlong(widthOf(soffit))) {
+      for (const back of spansAlong(heightOf(soffit)))
+        shapes.face(partOf(soffit, across, back), LAMP, uvsOf('lamp'));
+    }
+  }
+}

@@ -1,0 +1,53 @@
+import { range } from 'remeda';
+import { contains } from '../../domain/geometry/polygon';
+import { forwardOf, move } from '../../domain/geometry/vector';
+import type { House } from '../../domain/venue/house';
+import { chanceOf } from './chance';
+import type { Lighting } from './lighting';
+import type { Rgb } from './moods';
+import { PLAIN_UV } from './pictures/regions';
+import { along, outlineOf, tinted, upright, type Shapes } from './shapes';
+
+const WALLS: Rgb = [0.72, 0.72, 0.72];
+const TREES: Rgb = [0.25, 0.4, 0.26];
+const FRONTAGES = 200;
+
+/** Rings of flat rooftops and treetops, each taller and hazier than the one inside it. */
+const RINGS = [
+  { radiusM: 430, lowM: 5, highM: 11, haziness: 0.25 },
+  { radiusM: 600, lowM: 7, highM: 16, haziness: 0.38 },
+  { radiusM: 900, lowM: 10, highM: 26, haziness: 0.52 },
+  { radiusM: 1700, lowM: 24, highM: 72, haziness: 0.8 },
+];
+
+/** An anonymous town round an open venue, except where the venue has its own sea, park or hills. */
+export function addSkyline(shapes: Shapes, { venue, solids }: House, { haze, darkness }: Lighting): void {
+  if (!venue.site) return;
+  const taken = solids.flatMap(({ kind, prisms }) =>
+    kind === 'ground' || kind === 'scenery' ? prisms.map(outlineOf) : [],
+  );
+  RINGS.forEach(({ radiusM, lowM, highM, haziness }, ring) => {
+    for (const index of range(0, FRONTAGES)) {
+      const [from, to] = [index, index + 1].map((edge) =>
+        move([0, 0], forwardOf((360 * edge) / FRONTAGES), radiusM),
+      );
+      if (taken.some((outline) => contains(outline, from))) continue;
+      const isWooded = chanceOf(index >> 2, ring) < 0.6 - haziness;
+      const paint = tinted(
+        isWooded ? TREES : WALLS,
+        (0.7 + 0.4 * chanceOf(index, ring + 4)) * (1 - darkness) ** 2,
+      );
+      const front = upright(
+        from,
+        to,
+        -radiusM / 50,
+        lowM + (isWooded ? 0.3 : 1) * (highM - lowM) * chanceOf(index, ring + 8) ** 3,
+      );
+      shapes.face(
+        front,
+        { colour: along(paint, tinted(haze, 0.86), haziness), finish: 'picture' },
+        front.map(() => PLAIN_UV),
+      );
+    }
+  });
+}
