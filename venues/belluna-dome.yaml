@@ -4,7 +4,7 @@ aliases: [西武ドーム, せいぶどーむ, Seibu Dome, メットライフド
 city: 埼玉・所沢市 | Tokorozawa, Saitama
 kind: baseball
 dataVersion: 1
-fingerprints: ['53be27a09f91']
+fingerprints: ['36289fd97fe6']
 
 ticket:
   rowWord: 段
@@ -246,7 +246,7 @@ stands:
     layouts: baseball
     edge: -18,-7.8 /10~68 18,-7.8
     rows: 1-6
-    height: 0
+    height: 0.1
     rise: 0.12
     depth: 0.9
     first: 1, + x9
@@ -290,6 +290,7 @@ solids:
     }
   - { name: side nets, kind: net, colour: '#2a2f33', along: *sides, bottom: 1.1, top: 5.5, depth: 0.05, layouts: baseball, copies: [flip: x] }
   - { name: net posts, kind: pole, colour: '#39424f', at: *sides, width: 0.1, depth: 0.1, top: 5.5, layouts: baseball, copies: [flip: x] }
+  - { name: dugout nets, kind: net, colour: '#2a2f33', along: '29.7,-2.7 32,-2.3 42.4,10.3', bottom: 1.6, top: 6.5, depth: 0.05, layouts: baseball, copies: [flip: x] }
   - { name: dugouts, kind: dugout, colour: '#16305c', along: '34,-4 44.4,8.6', setback: -2.6, depth: 2.5, top: 1.6, copies: [flip: x] }
   - { name: bullpens, kind: ground, colour: '#96583c', outline: '63,47 66,46 67.4,51 64.4,52', top: 0.05, layouts: baseball, copies: [flip: x] }
   - { name: lounge roofs, kind: ground, colour: '#93968f', along: '34,-22.4 41.8,-13.8', depth: 14, top: 5.2>8.4, copies: [flip: x] }
@@ -310,7 +311,7 @@ solids:
     top: 15, 29, 15, 29, 17, 29, 18, 29, 18, 29, 18, 29, 15, 29, 13, 29, 11, 29, 10, 29, 8, 29, 7, 29, 7
     copies: [flip: x]
   - { name: roof lights, kind: lights, colour: '#3a3f47', at: 'about 0,38 76<25 /6 76<145', width: 12, depth: 1.5, bottom: 38, top: 40, copies: [flip: x] }
-  - { name: Sayama woods, kind: scenery, colour: '#3a6a38', at: 'about 0,38 140<8 /11 140<150', width: 34, depth: 20, top: '29 x7, 26, 24, 22, 20, 18', copies: [flip: x] }
+  - { name: Sayama woods, kind: scenery, colour: '#3a6a38', at: 'about 0,38 140<7 /13 140<173', width: 36, depth: 20, top: '29 x8, 27, 25, 23, 21, 19, 18', copies: [flip: x] }
 
 layouts:
   - { id: baseball, type: baseball }

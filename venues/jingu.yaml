@@ -4,7 +4,7 @@ aliases: [神宮球場, じんぐうきゅうじょう, 明治神宮球場, 神�
 city: 東京・新宿区 | Shinjuku, Tokyo
 kind: baseball
 dataVersion: 1
-fingerprints: ['3136d05d4b1b']
+fingerprints: ['b46fa7bd4b3c']
 
 ticket:
   rowWord: 段
@@ -24,17 +24,19 @@ middle: 0,50
 levels:
   arena: アリーナ | Arena
   backnet: ネット裏 | Behind home
-  2f: 2階 | Upper deck | ネット裏2階, バックネット裏2階, パノラマルーフ, パノラマルーフ席, パノラマルーフA, パノラマルーフB
+  2f: 2階 | Upper deck | ネット裏2階, ネット裏(2階), バックネット裏2階, パノラマルーフ, パノラマルーフ席, パノラマルーフA, パノラマルーフB
   infield: 内野 | Infield
   outfield: 外野 | Outfield
   box: ボックスシート | Box seats
   terrace: テラス | Terrace | テラスシート
   station: 環境ステーションシート | Kankyo Station Seats
+  wheelchair: 車椅子席 | Wheelchair places | 車いす席
 sides:
   first: 1塁側 | 1B side
   third: 3塁側 | 3B side
-  right: ライト | Right field | 1塁側
-  left: レフト | Left field | 3塁側
+  # Not also 1塁側 and 3塁側: the outfield blocks repeat the infield's low numbers.
+  right: ライト | Right field
+  left: レフト | Left field
 zones:
   season: スターシート | Star Seat | ムーンシート
   ss: 指定席SS | Reserved SS
@@ -48,11 +50,14 @@ zones:
   pair-a: ペアA | Pair A | ペアB, ペアC, ペアD
   pair-e: ペアE | Pair E | ペアF, ペアG, ペアH
   # These letters are prices, not blocks.
-  outfield-a: 外野指定席A | Outfield Class A | 外野指定席A1, 外野指定席A2
-  outfield-b: 外野指定席B | Outfield Class B | 外野指定席B1, 外野指定席B2
-  outfield-c: 外野指定席C | Outfield Class C | 外野指定席C1, 外野指定席C2, 外野指定席C3, 指定席C, 指定席C2, 指定席C3
-  home: ホーム応援席 | Home supporters | スワローズ応援席
-  visitor: ビジター応援席 | Visiting supporters
+  home-a: ホーム外野指定席A | Home Outfield Class A | 外野指定席A
+  home-b: ホーム外野指定席B | Home Outfield Class B | 外野指定席B
+  home-c: ホーム外野指定席C | Home Outfield Class C | ホーム外野指定席C2, ホーム外野指定席C3, 外野指定席C, 外野指定席C2, 外野指定席C3
+  visitor-a: ビジター外野指定席A | Visitors' Outfield Class A | 外野指定席A
+  visitor-b: ビジター外野指定席B | Visitors' Outfield Class B | 外野指定席B
+  visitor-c: ビジター外野指定席C | Visitors' Outfield Class C | ビジター外野指定席C2, ビジター外野指定席C3, 外野指定席C, 外野指定席C2, 外野指定席C3
+  home: ホーム応援席 | Home supporters | ホーム外野, スワローズ応援席
+  visitor: ビジター応援席 | Visiting supporters | ビジター外野
 
 field:
   fence: -68.9,68.9 /3 -58.4,84.2 /2 -51.1,94 /3~-6 -37.2,107.3 /4~-16 -14.2,118.4 /4~-24 14.2,118.4 /4~-16 37.2,107.3 /3~-6 51.1,94 /2 58.4,84.2 /3 68.9,68.9
@@ -130,9 +135,20 @@ stands:
     rise: 0.3
     depth: 0.66
     seats: fit<21
-    numbers: { 42-44: 1-5 }
+    numbers: { 42-44: 1-3 }
     gate: 5 6
     zone: s s2
+    copies: [{ flip: x, side: third, gate: 8 9 }]
+
+  - name: 内野 top boxes
+    <<: *infield
+    edge: 37.3,-39.9 40.6,-34.5
+    rows: 42-44
+    height: 10.1
+    rise: 0.3
+    first: 4
+    seats: 2
+    gate: 5 6
     copies: [{ flip: x, side: third, gate: 8 9 }]
 
   # Rows up to 25 have no numbers from 100 to 111. Boxes take the place of some rows from 26.
@@ -201,9 +217,23 @@ stands:
     seatWidth: 0.55
     copies: [{ flip: x, side: third }]
 
+  - name: wheelchair places
+    level: wheelchair
+    side: right
+    layouts: baseball
+    edge: 58.8,51.4 61.6,59
+    rows: '1'
+    height: 0.3
+    rise: 0
+    depth: 1.3
+    seats: 9
+    seatWidth: 0.85
+    aisleWidth: 0
+    copies: [{ flip: x, side: left, seats: 8 }]
+
   # Beyond the players' passage the infield's numbers run on, but the seats are sold as outfield.
   - name: corner front
-    <<: &corner { level: outfield, side: right, depth: 0.68, seatWidth: 0.44, aisleWidth: 0.8, gate: 1, zone: outfield-c home, supporters: home }
+    <<: &corner { level: outfield, side: right, depth: 0.68, seatWidth: 0.44, aisleWidth: 0.8, gate: 1, zone: home-c home, supporters: home }
     edge: 58.4,45.8 61.7,53.8 64.2,61.3 /5:6:6 65.2,68.7
     back: 66,42.6 69.4,51.1 72.2,60.2 /5:6:6 73.2,68.4
     rows: 5-16
@@ -213,7 +243,7 @@ stands:
     seats: 16, 15, 5, 6, 6
     firstRow: 5 x3, 8, 11
     aisleWidth: 0.8 x2, 0 x3
-    copies: [{ <<: &visitors { flip: x, side: left, gate: 13, zone: outfield-c visitor, supporters: visitor }, first: '209, 221, 238, 243, 249', seats: '9, 13, 5, 6, 5' }]
+    copies: [{ <<: &visitors { flip: x, side: left, gate: 13, zone: visitor-c visitor, supporters: visitor }, first: '209, 221, 238, 243, 249', seats: '9, 13, 5, 6, 5' }]
 
   - name: corner middle
     <<: *corner
@@ -266,9 +296,9 @@ stands:
     lastRow: 48, 45
     gate: 18
     omit: { A X/17-23 35-38: 1-17, B W/17-20: 1-16 }
-    bands: [{ rows: 1-16, zone: outfield-a home }, { rows: 17-48, zone: outfield-b outfield-c home }]
+    bands: [{ rows: 1-16, zone: home-a home }, { rows: 17-48, zone: home-b home-c home }]
     copies:
-      - { flip: x, side: left, block: 'X, W', seats: 'fit<17, fit<16', gate: 14, supporters: visitor, bands: [zone: outfield-a visitor, zone: outfield-b outfield-c visitor] }
+      - { flip: x, side: left, block: 'X, W', seats: 'fit<17, fit<16', gate: 14, supporters: visitor, bands: [zone: visitor-a visitor, zone: visitor-b visitor-c visitor] }
 
   - name: 外野
     <<: *outfield
@@ -280,9 +310,9 @@ stands:
     seats: fit<14
     gate: 18
     omit: { C/16-17: 1-14, V/17: 1-14, D U/15: 1-14, C D/40-45: 8-14 }
-    bands: [{ rows: 1-16, zone: outfield-a home }, { rows: 17-45, zone: outfield-b home }]
+    bands: [{ rows: 1-16, zone: home-a home }, { rows: 17-45, zone: home-b home }]
     copies:
-      - { flip: x, side: left, block: 'V, U', lastRow: '39, 37', gate: 14, supporters: visitor, bands: [zone: outfield-a visitor, zone: outfield-b visitor] }
+      - { flip: x, side: left, block: 'V, U', lastRow: '39, 37', gate: 14, supporters: visitor, bands: [zone: visitor-a visitor, zone: visitor-b visitor] }
 
   - name: 外野
     <<: *outfield
@@ -295,7 +325,7 @@ stands:
     lastRow: 45, 43, 32, 30, 28, 27, 26, 25
     gate: 15 16 17 18 x3, 15 16 17 x5
     omit: { F S/23-26: 1-16, J O/17-20: 1-14, K/16-26: 10-13, L/15-24: 1-13, L/25: 6-13, E F/36-45: 8-16 }
-    bands: [{ rows: 1-16, zone: outfield-a outfield-b home }, { rows: 17-45, zone: outfield-b home }]
+    bands: [{ rows: 1-16, zone: home-a home-b home }, { rows: 17-45, zone: home-b home }]
     copies:
       - flip: x
         side: left
@@ -304,7 +334,7 @@ stands:
         lastRow: 35, 33, 32, 30, 28, 27, 26, 24
         gate: 14 x2, 15 16 17 x6
         supporters: visitor
-        bands: [zone: outfield-a outfield-b visitor, zone: outfield-b visitor]
+        bands: [zone: visitor-a visitor-b visitor, zone: visitor-b visitor]
 
   - name: 2階 front
     <<: &deck { level: 2f, rise: 0.42, seatWidth: 0.46, aisleWidth: 0.8, gate: 6 7 8 }
@@ -345,7 +375,7 @@ solids:
       name: infield walls,
       kind: fence,
       colour: '#1c4f9c',
-      along: '0,-19 16.9,-19 27.5,-1.7 26.4,-0.8 54.6,45.1 58.1,45.9 61.4,53.9 63.9,61.4 64.3,63.8 68.9,68.7',
+      along: '0,-19 16.9,-19 27.5,-1.7 26.4,-0.8 54.6,45.1 58.1,45.9 58.5,51.5 61.3,59.2 63.9,61.4 64.3,63.8 68.9,68.7',
       top: 1.1,
       depth: 0.2,
       copies: [flip: x],
@@ -361,7 +391,6 @@ solids:
   - { name: lamps, kind: lights, colour: '#8d9598', at: *towers, width: 13, depth: 2.8, bottom: 36, top: 43, copies: [flip: x] }
   - { name: Gaien trees, kind: scenery, colour: '#3d6b3a', at: '26,160 /5~-44 122,100', width: 22, depth: 14, top: 19, copies: [flip: x] }
   - { name: National Stadium, kind: building, colour: '#b7ad9a', shape: round, at: '-300,290', width: 270, top: 47 }
-  - { name: Nippon Seinenkan, kind: building, colour: '#b4b8bd', at: '-140,-10', width: 60, depth: 30, top: 68 }
 
 layouts:
   - { id: baseball, type: baseball }

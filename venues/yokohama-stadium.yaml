@@ -4,7 +4,7 @@ aliases: [ハマスタ, 浜スタ, 横スタ, 横浜球場, Hamasta]
 city: 神奈川・横浜市 | Yokohama, Kanagawa
 kind: baseball
 dataVersion: 1
-fingerprints: ['8db46b7969fe']
+fingerprints: ['91db4c5789b4']
 
 ticket:
   rowWord: 段
@@ -39,9 +39,10 @@ zones:
   front: 内野フロント席 | Infield front | フロント, 内野フロント席G, 内野フロント席H, 内野指定席FA, 内野指定席FB
   backnet: バックネット裏 | Behind home
   wing-front: ウィングフロント席 | Wing front | フロント
+  box: ボックスシート | Box seats | BOXシート
   restricted: わけあり | Restricted view | 訳あり, ワケあり
-  home: ホーム外野指定席 | Home outfield | ホーム外野, ホーム外野応援席
-  visitor: ビジター外野指定席 | Visitors' outfield | ビジター外野, ビジター外野応援席
+  home: ホーム外野指定席 | Home outfield | ホーム外野, ホーム外野応援席, ホーム応援席
+  visitor: ビジター外野指定席 | Visitors' outfield | ビジター外野, ビジター外野応援席, ビジター応援席
 
 field:
   fence: about 0,48.7 69<255 /40 69<105
@@ -140,7 +141,7 @@ stands:
     first: 180..285/15
     seats: 9>11
     omit: { 2-6: 198-202 258-262 }
-    zone: bowl
+    zone: bowl & - x6, box x2
     aisle: 7 8 x2, 5 6 7 x3, 4 5 6 x3
     copies: [{ <<: *star, aisle: '18 19 x2, 19 20 21 x3, 20 21 22 x3' }]
 
@@ -310,7 +311,7 @@ solids:
   - { name: light masts, kind: pillar, colour: '#dfe3e8', at: &towers 'about 0,48.7 106<33 99<70 88<140', width: 2.6, depth: 1.6, top: 36, copies: [flip: x] }
   - { name: Y-shaped lights, kind: lights, colour: '#dfe3e8', shape: vee, at: *towers, width: 19, depth: 2, bottom: 32, top: 47, copies: [flip: x] }
   - { name: park trees, kind: scenery, colour: '#3d6b3a', at: 'about 0,48.7 108<138 /3 108<165', width: 18, depth: 14, top: 16, copies: [flip: x] }
-  - { name: Kannai offices, kind: building, colour: '#aab2bc', at: 'about 0,48.7 250<125 /9 230<250', width: 38, depth: 30, top: '42, 55, 36, 48, 33, 58, 40, 46, 38, 60' }
+  - { name: Kannai offices, kind: building, colour: '#aab2bc', at: 'about 0,48.7 250<125 /9 230<250', width: 38, depth: 30, top: '42, 55, 36, 48, 33, 34, 40, 46, 38, 60' }
   - { name: Landmark Tower, kind: building, colour: '#b9bec6', at: '-230,1470', width: 62, depth: 62, top: 296 }
 
 layouts:

@@ -4,7 +4,7 @@ aliases: [ZOZOマリン, 千葉マリンスタジアム, ちばまりんすた�
 city: 千葉・千葉市 | Chiba
 kind: baseball
 dataVersion: 1
-fingerprints: ['2db8ca18dee0']
+fingerprints: ['ef7662877fa7']
 
 ticket:
   example: 1塁側 42列 402番
@@ -80,6 +80,7 @@ stands:
     first: 1..261/10
     firstRow: 8 x6, 7, 6, 5, 4 x4, 8 x6, 3 x2, 2, 3, 5, 7, 10, 13
     lastRow: 26 x21, 29 x6
+    gate: A B C D
     aisle: 7 x4, 6 7, 6 x3, 5 6, 5 x3, 4 5, 4 x3, 3 4, 3 x3, 2 3, 2 x3, 1 2, 1 15 x2
     bands:
       - { rows: 2-7, rise: 0.16, seats: 8, zone: &low 'backnet vs x6, vs s x2, s splash x5, s a x7, a oa x7' }
@@ -94,12 +95,13 @@ stands:
       - flip: x
         side: third
         lastRow: 26
+        gate: C F
         aisle: 8 x4, 8 9, 9 x3, 9 10, 10 x3, 10 11, 11 x3, 11 12, 12 x3, 12 13, 13 x3, 13 14, 14 x2
         bands: [{}, {}, { zone: 'backnet vs s x6, s a x12, a oa x9 & - x2, box x17, - x8' }]
 
   # The chart draws this deck moved outward. Its cross aisle comes three rows sooner from number 281.
   - name: フロア4
-    <<: &upper { level: 4f, side: first, height: 14, rise: 0.48, depth: 0.8, thickness: 1.2, seatWidth: 0.45, aisleWidth: 0.8 }
+    <<: &upper { level: 4f, side: first, height: 14, rise: 0.48, depth: 0.8, thickness: 1.2, seatWidth: 0.45, aisleWidth: 0.8, gate: A B C D }
     edge: 0,-32.5 /6~22 29.4,-26.8 /6~23 55,-10.4 /2~8 62,-2
     first: 1..261/20
     lastRow: 51 x3, 55 x6, 54 x2, 53 x2, 52
@@ -111,6 +113,7 @@ stands:
     copies:
       - flip: x
         side: third
+        gate: C F
         aisle: 38 408 x3, 38 39 408 409 x3, 39 40 409 410 x4, 40 41 410 411 x4
         bands: [{}, { zone: 'upstairs b & backnet x6, - x7, c & - x4, box x9, -' }]
 
@@ -124,7 +127,7 @@ stands:
     bands:
       - { rows: 30-34, seats: 11, walkway: 1.6 }
       - { rows: 37-52, height: 16.96, seats: 11>13, omit: { 37-39: 284-289 344-349 404-409 484-489 } }
-    copies: [{ flip: x, side: third, aisle: '41 42 411 412 x3, 42 43 412 413 x4, 43 44 413 414 x4, 44 414 x2' }]
+    copies: [{ flip: x, side: third, gate: C F, aisle: '41 42 411 412 x3, 42 43 412 413 x4, 43 44 413 414 x4, 44 414 x2' }]
 
   - name: 外野
     level: outfield
@@ -161,13 +164,13 @@ stands:
   - name: サブマリン・シート
     <<: *field-level
     level: submarine
-    edge: 36.2,13 36.6,17 37.4,21.4 40,27 42.8,32.2 45.8,37.2 50,43
+    edge: 36.2,13 36.6,17 37.4,21.4 40,27 42.8,32.2 45.8,37.2 48.4,40.8 50.4,43.6
     rows: 1-5
     height: 0
     rise: 0.05
-    first: 1..51/10
-    seats: 8
-    lastRow: 4 x2, 5 x2, 4, 3
+    first: 1..61/10
+    seats: 8 x6, 5
+    lastRow: 4 x2, 5 x2, 4, 3, 2
     copies: [{ flip: x, side: third }]
 
   - name: ホームランラグーン
@@ -227,7 +230,8 @@ solids:
     }
   - { name: field-level nets, kind: net, colour: '#2a2f33', along: *sides, bottom: 0.8, top: 3.2, depth: 0.05, layouts: baseball, copies: [flip: x] }
   - { name: lagoon mesh, kind: net, colour: '#1a3566', along: '28.6,112.4 44.4,100.6 58.4,88.4', bottom: 1, top: 3.3, depth: 0.05, copies: [flip: x] }
-  - { name: dugouts, kind: dugout, colour: '#1a3566', along: '24.4,-8 37,5.4', depth: 2.4, top: 1.5, copies: [flip: x] }
+  - { name: dugouts, kind: dugout, colour: '#1a3566', along: '24.4,-8 37.6,5.8', depth: 3.4, top: 1.5, copies: [flip: x] }
+  - { name: infield nets, kind: net, colour: '#2a2f33', along: '23.3,-11.8 26.2,-9.6 39.8,3.6 41.6,8.6', bottom: 1.5, top: 4.6, depth: 0.05, layouts: baseball, copies: [flip: x] }
   - { name: Makuhari towers, kind: building, colour: '#a9b6c4', at: '40,-480 -190,-760 170,-820', width: 50, depth: 35, top: '180, 150, 110' }
 
 layouts:
