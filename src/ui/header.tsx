@@ -6,6 +6,10 @@ import { IconButton } from './icon-button';
 import { Text } from './text';
 import { SIZE, themedStyles } from './theme';
 
+/** A wider title, such as a range of seats, is set smaller. A Japanese character counts as two letters. */
+const LINE_LETTERS = 29;
+const isLong = (title: string) => title.replace(/[\u3000-\uffff]/g, '  ').length > LINE_LETTERS;
+
 interface Props {
   title: string;
   /** A small line above the title, such as the venue's name. */
@@ -31,7 +35,13 @@ export function Header({ title, caption, large, parent = '/', actions }: Props) 
             {caption}
           </Text>
         )}
-        <Text variant={large ? 'title' : 'heading'} level={1} numberOfLines={3} maxFontSizeMultiplier={1.4}>
+        <Text
+          variant={large ? 'title' : 'heading'}
+          level={1}
+          numberOfLines={3}
+          maxFontSizeMultiplier={1.4}
+          style={!large && isLong(title) && styles.long}
+        >
           {title}
         </Text>
       </View>
@@ -45,4 +55,5 @@ const useStyles = themedStyles((colours) => ({
   large: { minHeight: 64, paddingLeft: SIZE.margin, paddingTop: 16 },
   ruled: { borderBottomWidth: 1, borderColor: colours.hairline },
   words: { flex: 1 },
+  long: { fontSize: 14, lineHeight: 19 },
 }));

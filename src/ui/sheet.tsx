@@ -47,7 +47,12 @@ export function Sheet({ title, onClose, peekHeight, pinned, footer, children }: 
           <IconButton icon="close" label={t('close')} onPress={onClose} />
         </View>
         {pinned}
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <ScrollView
+          // Lets the keyboard scroll a sheet that holds only text.
+          tabIndex={Platform.select({ web: 0 })}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
           {children}
         </ScrollView>
         {footer && <View style={styles.footer}>{footer}</View>}

@@ -32,6 +32,7 @@ export function SliderField({ label, value, range, step = 1, onChange, unit = ''
   const [typed, setTyped] = useState<string | null>(null);
 
   const schema = Number.isInteger(step) ? numberIn(range).integer() : numberIn(range);
+  const spoken = format ? format(value) : `${value} ${unit}`;
   const invalid = typed !== null && !schema.isValidSync(typed);
 
   function type(text: string) {
@@ -60,12 +61,13 @@ export function SliderField({ label, value, range, step = 1, onChange, unit = ''
           style={styles.first}
         />
         <Slider
+          // The phone's slider ignores `aria-*`, and the browser's ignores `accessibilityValue`.
           accessibilityLabel={label}
+          accessibilityValue={{ text: spoken }}
           aria-valuemin={range.min}
           aria-valuemax={range.max}
-          // Phones take whole numbers only here; the text carries the exact value.
-          aria-valuenow={Math.round(value)}
-          aria-valuetext={format ? format(value) : `${value} ${unit}`}
+          aria-valuenow={value}
+          aria-valuetext={spoken}
           value={value}
           minimumValue={range.min}
           maximumValue={range.max}

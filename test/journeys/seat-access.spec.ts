@@ -30,7 +30,7 @@ test('axe finds nothing on the view or its sheets, and the view has a spoken des
     await button(page, new RegExp(`${name}$`)).click();
     await expect(page.getByRole('dialog', { name })).toBeVisible();
     await expectAccessible(page);
-    await button(page, 'Close').click();
+    await button(page, /^Close$/).click();
   }
 });
 

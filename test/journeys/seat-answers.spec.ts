@@ -24,7 +24,7 @@ test('my binoculars take any power up to 20× and a real field of view, and are 
   await field(page, 'Power').fill('14');
   await page.getByRole('switch', { name: 'Set the real field of view' }).click();
   await field(page, 'Real field of view').fill('3.8');
-  await button(page, 'Close').click();
+  await button(page, /^Close$/).click();
   await expect(page).toHaveURL(/magnification=14&fov=3.8/);
 
   await openView(page, { venue: 'budokan', seat: FLOOR_SEAT });
@@ -73,7 +73,7 @@ test('tapping a small stage in Details turns the view to it, and Recentre turns 
   await radio(page, 'Concert').click();
   await button(page, 'Stage set-up').click();
   await page.getByRole('switch', { name: 'Back stage' }).click();
-  await button(page, 'Close').click();
+  await button(page, /^Close$/).click();
   await button(page, 'View from this seat').click();
   await expect(page.getByTestId('scene-ready')).toBeVisible();
   const ahead = await pictureOf(page);

@@ -49,9 +49,12 @@ function EntryForm({ entry }: { entry: Entry }) {
   const language = useLanguage();
   const { send } = Flow.useActorRef();
   const isInvalid = Flow.useSelector((flow) => flow.matches({ form: 'invalid' }));
-  const canShowMap = Flow.useSelector((flow) => flow.can({ type: 'map.requested' }));
+  const isValid = Flow.useSelector((flow) => flow.matches({ form: 'valid' }));
+  const hasLeft = Flow.useSelector((flow) => !flow.matches('form'));
 
   const listing = listingOf(entry);
+  // The button keeps its look while the map slides over it.
+  const canShowMap = isValid || (hasLeft && listing?.reading.status === 'found');
   const fault = isInvalid ? listing?.reading : undefined;
   const error = fault?.status === 'error' ? fault : null;
   const choices = fault?.status === 'choose' && <Choices reading={fault} />;

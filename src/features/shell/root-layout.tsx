@@ -1,5 +1,5 @@
 import { useLocales } from 'expo-localization';
-import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import { DefaultTheme, router, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useLayoutEffect, useMemo } from 'react';
@@ -21,6 +21,7 @@ export function RootLayout() {
         <ToastProvider>
           <ServicesProvider>
             <FollowLanguage />
+            {Platform.OS === 'web' && <SettleFirstHistoryEntry />}
             <SeatFlowProvider>
               <RootStack />
             </SeatFlowProvider>
@@ -40,6 +41,18 @@ function FollowLanguage() {
     if (i18n.language !== language) void i18n.changeLanguage(language);
     if (Platform.OS === 'web') document.documentElement.lang = language;
   }, [language]);
+  return null;
+}
+
+/**
+ * The router records the first page in the browser's history with no route keys, so Back to it would remount
+ * the whole app and lose what was typed. Any change of state records it again, with them.
+ */
+function SettleFirstHistoryEntry() {
+  const { loaded } = useSettings();
+  useEffect(() => {
+    if (loaded) router.setParams({});
+  }, [loaded]);
   return null;
 }
 

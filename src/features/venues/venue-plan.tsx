@@ -13,7 +13,7 @@ const DIAMOND = '0,0 19.4,-19.4 0,-38.8 -19.4,-19.4';
 
 /** A venue's plan drawn small: its stands in their seats' colour, ruled as if by aisles, round the floor. */
 export function VenuePlan({ venue }: { venue: VenueSummary }) {
-  const { colours } = useTheme();
+  const { colours, dark } = useTheme();
   const { rim, floor, colour } = venue.silhouette;
   const { minX, maxX, minZ, maxZ } = boundsOf(rim);
   const sideM = 1.04 * Math.max(maxX - minX, maxZ - minZ);
@@ -26,7 +26,7 @@ export function VenuePlan({ venue }: { venue: VenueSummary }) {
   });
   return (
     <Svg aria-hidden width={SIZE} height={SIZE} viewBox={viewBox}>
-      <Polygon points={rim.join(' ')} fill={colour} fillOpacity={0.28} {...pen} />
+      <Polygon points={rim.join(' ')} fill={colour} fillOpacity={dark ? 0.55 : 0.28} {...pen} />
       <Path d={aisles.join('')} {...pen} strokeWidth={pen.strokeWidth / 2} strokeOpacity={0.6} />
       <Polygon points={floor.join(' ')} fill={colours.paper} {...pen} />
       {venue.kind === 'baseball' && <Polygon points={DIAMOND} fill="none" {...pen} />}

@@ -42,7 +42,7 @@ export function Picture({ summary, faced, isBare, onRecentre }: Props) {
               </View>
             )}
             {!isBare && (
-              <View role="region" aria-label={t('controls')} style={styles.controls}>
+              <View style={styles.controls}>
                 <View style={styles.leading}>
                   <PickSwitch />
                   {faced && (

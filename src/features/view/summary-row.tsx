@@ -1,15 +1,19 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import { themedStyles } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 import { useSeatNotes } from '../seat-flow/seat-notes';
 
+/** Below this height a note is cut to one line, to leave room for the picture. Details has it in full. */
+const SHORT_WINDOW_POINTS = 700;
+
 /** The last line of the title block: the seat in a sentence, and the way to the rest. */
 export function SummaryRow({ summary, onPress }: { summary: string; onPress: () => void }) {
   const { t } = useTranslation('view');
   const styles = useStyles();
+  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_POINTS;
   const note = useSeatNotes().at(0);
   return (
     <Touchable
@@ -22,7 +26,7 @@ export function SummaryRow({ summary, onPress }: { summary: string; onPress: () 
           {summary}
         </Text>
         {!!note && (
-          <Text variant="caption" tone="caution">
+          <Text variant="caption" tone="caution" numberOfLines={isShortWindow ? 1 : undefined}>
             {note}
           </Text>
         )}

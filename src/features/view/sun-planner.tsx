@@ -13,6 +13,8 @@ import { Text } from '@/ui/text';
 import { themedStyles } from '@/ui/theme';
 import { useSeatFlow } from '../seat-flow/use-seat-flow';
 
+const HOUR_MARKS = [EVENT_MINUTES.min, (EVENT_MINUTES.min + EVENT_MINUTES.max) / 2, EVENT_MINUTES.max];
+
 const shareOfDay = (minute: number) =>
   (clamp(minute, EVENT_MINUTES) - EVENT_MINUTES.min) / (EVENT_MINUTES.max - EVENT_MINUTES.min);
 
@@ -35,14 +37,23 @@ export function SunPlanner({ seat }: { seat: Seat }) {
       <Text testID="sun-now" variant="label" aria-live="polite">
         {t('details.sunAt', { time: formatClock(minute), state: t(`answers:sun.${now}`) })}
       </Text>
-      <View aria-hidden style={styles.strip}>
-        {daytime.map(({ state, fromMinute, toMinute }) => (
-          <View
-            key={fromMinute}
-            style={[styles[state], { flex: shareOfDay(toMinute) - shareOfDay(fromMinute) }]}
-          />
-        ))}
-        <View style={[styles.hand, { left: `${100 * shareOfDay(minute)}%` }]} />
+      <View aria-hidden>
+        <View style={styles.strip}>
+          {daytime.map(({ state, fromMinute, toMinute }) => (
+            <View
+              key={fromMinute}
+              style={[styles[state], { flex: shareOfDay(toMinute) - shareOfDay(fromMinute) }]}
+            />
+          ))}
+          <View style={[styles.hand, { left: `${100 * shareOfDay(minute)}%` }]} />
+        </View>
+        <View style={styles.hours}>
+          {HOUR_MARKS.map((mark) => (
+            <Text key={mark} variant="caption" tone="inkSoft">
+              {formatClock(mark)}
+            </Text>
+          ))}
+        </View>
       </View>
       <FactList
         facts={daytime
@@ -63,6 +74,7 @@ export function SunPlanner({ seat }: { seat: Seat }) {
 
 const useStyles = themedStyles((colours) => ({
   strip: { height: 16, flexDirection: 'row', borderWidth: 1, borderColor: colours.hairline },
+  hours: { flexDirection: 'row', justifyContent: 'space-between', marginTop: 4 },
   sun: { backgroundColor: colours.caution },
   facing: { backgroundColor: colours.marker },
   shade: { backgroundColor: colours.hairline },

@@ -5,7 +5,7 @@ export const answers = defineStrings({
     distance: 'Distance',
     angle: 'Angle',
     blocked: 'Blocked',
-    looking: { down: 'looking down', up: 'looking up', both: 'minus is looking up' },
+    looking: { down: 'looking down', up: 'looking up', both: '− is looking up' },
     straightAhead: '{{percent}} straight ahead',
     nobodyAhead: 'No one in front',
     blockedExplained:
@@ -114,7 +114,7 @@ export const answers = defineStrings({
     distance: '距離',
     angle: '角度',
     blocked: '隠れる割合',
-    looking: { down: '見下ろし', up: '見上げ', both: 'マイナスは見上げ' },
+    looking: { down: '見下ろし', up: '見上げ', both: '−は見上げ' },
     straightAhead: '真正面は{{percent}}',
     nobodyAhead: '前に人なし',
     blockedExplained:

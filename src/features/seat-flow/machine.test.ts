@@ -1,0 +1,115 @@
+import { expect, test } from '@jest/globals';
+import { createActor, SimulatedClock } from 'xstate';
+import { PLAIN_SETUP } from '@/domain/venue/stage-setup';
+import { HALL } from '../../../test/support/test-hall';
+import { seatFlowMachine, TYPING_PAUSE_MS } from './machine';
+import { linkOf, visitOfLink } from './visit';
+
+const SEAT = 'Aブロック 3列 5番';
+
+function startAtEntry() {
+  const clock = new SimulatedClock();
+  const flow = createActor(seatFlowMachine, { clock }).start();
+  const moves: unknown[] = [];
+  flow.on('*', (move) => moves.push(move));
+  flow.send({ type: 'entry.shown', venue: HALL });
+  return {
+    clock,
+    moves,
+    send: flow.send,
+    state: () => flow.getSnapshot().value,
+    entry: () => flow.getSnapshot().context.entry!,
+    visit: () => flow.getSnapshot().context.visit!,
+  };
+}
+
+function startAtMap(text = SEAT) {
+  const flow = startAtEntry();
+  flow.send({ type: 'text.pasted', text });
+  flow.send({ type: 'map.requested' });
+  return flow;
+}
+
+test('a ticket goes from entering to valid, mapped, viewing, saving and sharing', () => {
+  const { send, state, moves } = startAtEntry();
+  expect(state()).toEqual({ form: 'entering' });
+  send({ type: 'text.pasted', text: `山田様 ${SEAT}` });
+  expect(state()).toEqual({ form: 'valid' });
+
+  const steps = [
+    'map.requested',
+    'view.requested',
+    'save.requested',
+    'sheet.closed',
+    'share.requested',
+  ] as const;
+  const states = steps.map((type) => {
+    send({ type });
+    return state();
+  });
+  expect(states).toEqual(['mapped', 'viewing', 'saving', 'viewing', 'sharing']);
+  expect(moves).toMatchObject([{ href: { pathname: '/map' } }, { href: { pathname: '/view' } }]);
+  expect(JSON.stringify(moves)).not.toContain('山田');
+});
+
+test('an error waits for a pause in typing, keeps the text, and bars the map', () => {
+  const { send, state, entry, clock, moves } = startAtEntry();
+  send({ type: 'text.pasted', text: SEAT });
+  for (const value of ['9９', '9９9']) {
+    send({ type: 'field.typed', name: 'row', value });
+    clock.increment(TYPING_PAUSE_MS - 1);
+    expect(state()).toEqual({ form: 'entering' });
+  }
+  clock.increment(1);
+  send({ type: 'map.requested' });
+  expect(state()).toEqual({ form: 'invalid' });
+  expect(entry().fields.row).toBe('9９9');
+  expect(moves).toEqual([]);
+});
+
+test('a double tap opens one screen', () => {
+  const { send, moves } = startAtMap();
+  send({ type: 'map.requested' });
+  send({ type: 'view.requested' });
+  send({ type: 'view.requested' });
+  expect(moves).toHaveLength(2);
+});
+
+test('while browsing, there is no view until a seat is pinned', () => {
+  const { send, state } = startAtEntry();
+  send({ type: 'browse.requested' });
+  send({ type: 'view.requested' });
+  expect(state()).toBe('mapped');
+  send({ type: 'pin.moved', place: { block: HALL.blocks[0], rowIndex: 1, column: 1 } });
+  send({ type: 'view.requested' });
+  expect(state()).toBe('viewing');
+});
+
+test('a listing’s price does not follow the pin to another seat', () => {
+  const { send, visit } = startAtMap(`${SEAT} 9,800円`);
+  expect(visit().ticket?.priceYen).toBe(9800);
+  send({ type: 'pin.moved', place: { block: HALL.blocks[0], rowIndex: 1, column: 1 } });
+  expect(visit().ticket).toMatchObject({ priceYen: null, label: { ja: expect.stringMatching(/2列 2番$/) } });
+});
+
+test('each layout keeps its own stage set-up', () => {
+  const { send, visit } = startAtMap();
+  send({ type: 'setup.changed', setup: { ...PLAIN_SETUP, runway: true } });
+  send({ type: 'layout.changed', layout: HALL.layouts[1] });
+  expect(visit().house.platforms).toEqual([]);
+  send({ type: 'layout.changed', layout: HALL.layouts[0] });
+  expect(visit().house.platforms).toMatchObject([{ kind: 'runway' }]);
+});
+
+test('a visit’s link opens the same visit', () => {
+  const { send, visit } = startAtMap('Aブロック 3〜5列');
+  send({ type: 'layout.changed', layout: HALL.layouts[1] });
+  send({ type: 'outlook.changed', change: { pick: 'nearest', viewer: { selfHeightCm: 150 } } });
+  send({ type: 'outlook.changed', change: { viewer: { soleCm: 5 } } });
+  expect(visitOfLink(HALL, linkOf(visit()))).toMatchObject({
+    house: { layout: { id: 'centre' } },
+    seats: { count: 30 },
+    pick: 'nearest',
+    viewer: { selfHeightCm: 150, soleCm: 5 },
+  });
+});
