@@ -23,6 +23,7 @@ const BAY_DEFAULTS = {
   add: '0',
   seatWidth: '0.48',
   aisleWidth: '1',
+  tag: '',
 };
 
 /** What a band's series say of one bay. */

@@ -54,6 +54,13 @@ describe('a stand', () => {
     expect(seatOf(hall, 'A', '3', 1)).toEqual([-3.25, 1.6, 12]);
   });
 
+  it('omits seats from tagged bays before it adds to their numbers', () => {
+    const hall = hallWith({ tag: '-, portal', add: '0, 20', omit: { 'portal/2': '4-6' } });
+    expect(seatOf(hall, 'A', '2', 5)).toBeDefined();
+    expect(seatOf(hall, 'B', '2', 25)).toBeUndefined();
+    expect(seatOf(hall, 'B', '2', 27)).toBeDefined();
+  });
+
   it('starts a band behind the walkway and a step above the band before', () => {
     const hall = hallWith({
       bands: [

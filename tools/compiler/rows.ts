@@ -25,17 +25,17 @@ export interface Seating {
   sense: 1 | -1;
 }
 
-type RowTable = (block: string, row: string) => Set<number> | null;
+type RowTable = (names: string[], row: string) => Set<number> | null;
 
-/** Keys are rows, or `blocks/rows`; values are seat numbers. */
+/** Keys are rows, or `blocks/rows` with labels or tags; values are seat numbers. */
 export function rowTableOf(table: Record<string, string> = {}): RowTable {
   const entries = Object.entries(table).map(([key, numbers]) => {
     const [rows, blocks] = key.split('/').reverse().map(labelsIn);
     return { rows, blocks, numbers: numbersIn(numbers) };
   });
-  return (block, row) => {
+  return (names, row) => {
     const found = entries.filter(
-      ({ rows, blocks }) => rows.includes(row) && (blocks?.includes(block) ?? true),
+      ({ rows, blocks }) => rows.includes(row) && (blocks?.some((name) => names.includes(name)) ?? true),
     );
     return found.length > 0 ? new Set(found.flatMap(({ numbers }) => numbers)) : null;
   };
@@ -68,6 +68,7 @@ export function seatingOf(bay: Bay, band: Band, source: BaySource, numbering: Ba
   const alignment = ALIGNMENTS[source.align] ?? fault(`align must be start, centre or end`);
   if (!['along', 'against'].includes(source.numbering)) fault('numbering must be along or against');
   const isAgainst = source.numbering === 'against';
+  const names = [source.block, ...wordsIn(source.tag)];
 
   const indexes = rowIndexesOf(band, source, numbering.standRows);
   const fit = /^fit(?:<(\d+))?$/.exec(source.seats);
@@ -83,7 +84,7 @@ export function seatingOf(bay: Bay, band: Band, source: BaySource, numbering: Ba
         ? (numbering.reached.get(index) ?? 0) + 1
         : numberOf(source.first);
     numbering.reached.set(index, first + count - 1);
-    const kept = numbering.kept(source.block, band.rowLabels[index]);
+    const kept = numbering.kept(names, band.rowLabels[index]);
     const numbers = range(first, first + count).filter((number) => kept?.has(number) ?? true);
     if (numbers.length > 0 && numbers.length * MIN_SEAT_WIDTH_M > widthM) {
       fault(`row ${band.rowLabels[index]} has ${numbers.length} seats in ${widthM.toFixed(1)} m`);
@@ -104,7 +105,7 @@ export function seatingOf(bay: Bay, band: Band, source: BaySource, numbering: Ba
     const spareM = widthM - numbers.length * seatWidthM;
     const aisleShare = Math.min(1, spareM / (aislesM || 1));
     const leadM = (aisleShare * startAisleM) / 2 + alignment * (spareM - aisleShare * aislesM);
-    const omitted = numbering.omitted(source.block, band.rowLabels[index]);
+    const omitted = numbering.omitted(names, band.rowLabels[index]);
     const seats = numbers.flatMap((number, column) =>
       omitted?.has(number)
         ? []

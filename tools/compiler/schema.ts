@@ -63,6 +63,7 @@ const band = {
   add: string(),
   seatWidth: string(),
   aisleWidth: string(),
+  tag: string(),
 };
 const bands = array(exact(band));
 
