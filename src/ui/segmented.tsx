@@ -1,7 +1,10 @@
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Text } from './text';
 import { SIZE, themedStyles } from './theme';
 import { Touchable } from './touchable';
+
+/** With larger text, options move to a second line rather than break within a word. */
+const WRAP_FROM_FONT_SCALE = 1.2;
 
 interface Props<Value> {
   /** Names the group for screen readers; it is not drawn. */
@@ -17,8 +20,13 @@ interface Props<Value> {
 
 export function Segmented<Value extends string | number>(props: Props<Value>) {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   return (
-    <View role="radiogroup" aria-label={props.label} style={[styles.group, props.style]}>
+    <View
+      role="radiogroup"
+      aria-label={props.label}
+      style={[styles.group, fontScale > WRAP_FROM_FONT_SCALE && styles.wrapped, props.style]}
+    >
       {props.options.map(({ value, label }, index) => {
         const selected = value === props.value;
         return (
@@ -46,7 +54,13 @@ export function Segmented<Value extends string | number>(props: Props<Value>) {
 }
 
 const useStyles = themedStyles((colours) => ({
-  group: { flexDirection: 'row', backgroundColor: colours.paper, borderRadius: SIZE.radius },
+  wrapped: { flexWrap: 'wrap' },
+  group: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    backgroundColor: colours.paper,
+    borderRadius: SIZE.radius,
+  },
   option: {
     flexGrow: 1,
     flexShrink: 1,

@@ -14,6 +14,8 @@ interface Props {
   onClose: () => void;
   /** Holds the sheet to this height and leaves the rest of the screen undimmed, to be watched as it changes. */
   peekHeight?: number;
+  /** Docks it at the right edge, this wide, over a side panel. */
+  sideWidth?: number;
   /** Stays in view above the scrolling content. */
   pinned?: ReactNode;
   /** Stays in view below it, and above the keyboard. */
@@ -21,8 +23,11 @@ interface Props {
   children: ReactNode;
 }
 
+/** What a screen tells a sheet that leaves it in view. */
+export type PeekProps = Pick<Props, 'peekHeight' | 'sideWidth' | 'onClose'>;
+
 /** A bottom sheet, open for as long as it is mounted. */
-export function Sheet({ title, onClose, peekHeight, pinned, footer, children }: Props) {
+export function Sheet({ title, onClose, peekHeight, sideWidth, pinned, footer, children }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -37,6 +42,7 @@ export function Sheet({ title, onClose, peekHeight, pinned, footer, children }: 
       <Animated.View
         style={[
           styles.sheet,
+          sideWidth !== undefined && { width: sideWidth, alignSelf: 'flex-end', marginRight: insets.right },
           { height: peekHeight, paddingBottom: insets.bottom, transform: [{ translateY }] },
         ]}
       >

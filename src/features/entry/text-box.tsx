@@ -59,24 +59,26 @@ export function TextBox({ entry, error }: { entry: Entry; error: string | null }
 }
 
 /** Most addresses exist at several venues, so a ticket for another one would read here without an error. */
-function OtherVenue({ entry: { venue, text } }: { entry: Entry }) {
+function OtherVenue({ entry: { venue, text, listings } }: { entry: Entry }) {
   const { t } = useTranslation('entry');
   const language = useLanguage();
   const { send } = Flow.useActorRef();
   const venues = useVenues();
   const loadVenue = useLoadVenue();
   const named = useMemo(() => venuesNamedIn(venues, text), [venues, text]);
-  if (named.length === 0 || named.some(({ id }) => id === venue.id)) return null;
+  const elsewhere = named.find(({ id }) => id !== venue.id);
+  // One ticket for this venue may well list the tour's other stops.
+  if (!elsewhere || (listings.length === 1 && named.some(({ id }) => id === venue.id))) return null;
 
-  async function readThere() {
-    const other = await loadVenue(named[0].id);
+  async function readThere(id: string) {
+    const other = await loadVenue(id);
     if (other) send({ type: 'text.brought', venue: other, text });
   }
 
-  const name = venueNameOf(named[0], language);
+  const name = venueNameOf(elsewhere, language);
   return (
     <Notice tone="caution" message={t('otherVenue', { venue: name })}>
-      <Button label={t('readThere', { venue: name })} onPress={() => void readThere()} />
+      <Button label={t('readThere', { venue: name })} onPress={() => void readThere(elsewhere.id)} />
     </Notice>
   );
 }

@@ -1,4 +1,5 @@
 import { EMPTY_FIELDS, fieldsOf, guidesFor, readFields } from '@/domain/seat-text/fields';
+import { MAX_PASTE_CHARS } from '@/domain/seat-text/limits';
 import { readPaste } from '@/domain/seat-text/read';
 import type { FieldName, Found, Listing, Reading, SeatFields } from '@/domain/seat-text/types';
 import type { Venue } from '@/domain/venue/model';
@@ -28,7 +29,20 @@ export function entryOf(venue: Venue, text = ''): Entry {
   };
 }
 
+/** Text too long to read stays out of the box, where laying it out would hang the screen. */
+export const entryOfPaste = (venue: Venue, text: string, before = ''): Entry => ({
+  ...entryOf(venue, text),
+  text: text.length > MAX_PASTE_CHARS ? before : text,
+});
+
 export const listingOf = (entry: Entry | null) => entry?.listings.at(entry.listingIndex);
+
+export const withListing = (entry: Entry, listingIndex: number): Entry => ({
+  ...entry,
+  listingIndex,
+  fields: entry.listings[listingIndex].reading.fields,
+  source: 'text',
+});
 
 function withReading(entry: Entry, fields: SeatFields, reading: Reading): Entry {
   const listings = [...entry.listings];

@@ -4,7 +4,7 @@ import type { FieldName, Found } from '@/domain/seat-text/types';
 import type { Place } from '@/domain/venue/block';
 import type { Layout, Venue } from '@/domain/venue/model';
 import type { StageSetup } from '@/domain/venue/stage-setup';
-import { entryOf, listingOf, withChoice, withField, type Entry } from './entry';
+import { entryOf, entryOfPaste, listingOf, withChoice, withField, withListing, type Entry } from './entry';
 import { entryHref, linkKeyOf, paramsOf, seatHref } from './seat-link';
 import {
   linkOf,
@@ -76,12 +76,6 @@ function visitOfEntry(entry: Entry): Visit | null {
   const { layout, seats, notes } = listing.reading;
   return withSeats(visitOf(entry.venue, layout), seats, notes, listing.priceYen);
 }
-
-/** Text too long to read stays out of the box, where laying it out would hang the screen. */
-const entryOfPaste = (venue: Venue, text: string, before = ''): Entry => ({
-  ...entryOf(venue, text),
-  text: text.length > MAX_PASTE_CHARS ? before : text,
-});
 
 export const seatFlowMachine = setup({
   types: { context: {} as Context, events: {} as FlowEvent, emitted: {} as Move },
@@ -200,10 +194,9 @@ export const seatFlowMachine = setup({
         },
         'listing.chosen': {
           target: '.checking',
-          actions: assign(({ context, event: { index } }) => {
-            const entry = present(context.entry);
-            return { entry: { ...entry, listingIndex: index, fields: entry.listings[index].reading.fields } };
-          }),
+          actions: assign(({ context, event }) => ({
+            entry: withListing(present(context.entry), event.index),
+          })),
         },
         'browse.requested': {
           target: 'mapped',

@@ -4,14 +4,13 @@ import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { Modal } from 'react-native';
 import { press, renderApp } from '../../../test/support/render-app';
 import { scenePage } from '../../../test/support/stand-in-page';
-import { bundleOf, HALL } from '../../../test/support/test-hall';
+import { bundleOf, HALL, HALL_VIEW } from '../../../test/support/test-hall';
 import { seatHref } from './seat-link';
 
 // The stand-in hall has no model in the bundle.
 jest.mock('@/platform/asset-bytes', () => ({ readAssetBase64: async () => '' }));
 
 const SEAT = 'Aブロック 3列 5番';
-const VIEW_LINK = `/view?venue=${HALL.id}&seat=${encodeURIComponent(SEAT)}`;
 
 const openHall = async (link: string, clipboard = '', hall = HALL) =>
   renderApp(link, { venues: await bundleOf([hall]), adapters: { readClipboard: async () => clipboard } });
@@ -60,7 +59,7 @@ test('an unknown block and a missing row are named, and bar the map until put ri
 });
 
 test('magnification, a pinch and the Crowd sheet all reach the page', async () => {
-  await openHall(VIEW_LINK);
+  await openHall(HALL_VIEW);
   await press('8×', 'radio');
   await expectShot({ optics: { power: 8 } });
   act(() => scenePage.send({ type: 'zoom', step: -1 }));
@@ -81,7 +80,7 @@ test('magnification, a pinch and the Crowd sheet all reach the page', async () =
 });
 
 test('a link that arrives while a view is open replaces its seat', async () => {
-  await openHall(VIEW_LINK);
+  await openHall(HALL_VIEW);
   await press('8×', 'radio');
   act(() => router.navigate(seatHref('/view', { venueId: HALL.id, seat: 'Bブロック 9列 1番' })));
   await expectShot({ rowIndex: 8, column: 0, optics: { power: 1 } });
@@ -89,7 +88,7 @@ test('a link that arrives while a view is open replaces its seat', async () => {
 
 test('a month on from the 31st lights the view for the last day of the next', async () => {
   const site = { latitudeDeg: 35.7, longitudeDeg: 139.7, bearingDeg: 0 };
-  await openHall(`${VIEW_LINK}&at=2027-01-31T10:00:00Z`, '', { ...HALL, site });
+  await openHall(`${HALL_VIEW}&at=2027-01-31T10:00:00Z`, '', { ...HALL, site });
   await press(/Details$/);
   expect(screen.getByText('Sun down at 19:00')).toBeTruthy();
   await press('Next month');
@@ -97,7 +96,7 @@ test('a month on from the 31st lights the view for the last day of the next', as
 });
 
 test('when the page fails, the map takes its place and the readouts stay', async () => {
-  await openHall(VIEW_LINK);
+  await openHall(HALL_VIEW);
   await screen.findByTestId('scene-ready');
   act(() => scenePage.send({ type: 'failed', reason: 'No WebGL' }));
   expect(screen.getByText(/The 3D view cannot be drawn/)).toBeTruthy();

@@ -24,8 +24,9 @@ export function useHomePaste() {
 
   const bring = useCallback(
     async (venueId: string, text: string) => {
-      const venue = await loadVenue(venueId);
-      if (!venue) return;
+      const venue = await loadVenue(venueId).catch(() => null);
+      // The entry screen tries again, and reports the fault.
+      if (!venue) return router.navigate(entryHref(venueId));
       setHeld(null);
       flow.send({ type: 'text.brought', venue, text });
       // Several listings stop at the entry screen, which offers the rest. So does text that is not valid.

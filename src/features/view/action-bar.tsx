@@ -38,14 +38,14 @@ const useStyles = themedStyles((colours) => ({
   bar: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   tool: {
     flexGrow: 1,
-    minWidth: 64,
+    minWidth: 56,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: 8,
+    paddingHorizontal: 4,
     paddingVertical: 4,
     borderWidth: 1,
     borderRadius: SIZE.radius,
     borderColor: colours.hairline,
   },
-  save: { flexGrow: 3, flexShrink: 1 },
+  save: { flexGrow: 3, flexShrink: 1, paddingHorizontal: 8 },
 }));

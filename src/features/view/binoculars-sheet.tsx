@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { clamp, round } from 'remeda';
 import { formatAngle } from '@/domain/format';
 import { detailAt, fovDegOf } from '@/domain/sight/optics';
-import { Sheet } from '@/ui/sheet';
+import { Sheet, type PeekProps } from '@/ui/sheet';
 import { SliderField } from '@/ui/slider-field';
 import { SwitchRow } from '@/ui/switch-row';
 import { POWER_RANGE, REAL_FOV_RANGE_DEG } from '../seat-flow/seat-link';
@@ -13,14 +13,12 @@ import { Verdict } from './verdict';
 /** The weakest opera glasses are 2×. */
 const OWN_POWER_RANGE = { ...POWER_RANGE, min: 2 };
 
-interface Props {
+interface Props extends PeekProps {
   distanceM: number;
-  peekHeight: number;
-  onClose: () => void;
 }
 
 /** Sets up the user's own pair, which is remembered for every seat. */
-export function BinocularsSheet({ distanceM, peekHeight, onClose }: Props) {
+export function BinocularsSheet({ distanceM, onClose, ...sheet }: Props) {
   const { t } = useTranslation(['view', 'answers']);
   const { optics, lookThrough } = useOptics();
   const { update } = useSettings();
@@ -34,7 +32,7 @@ export function BinocularsSheet({ distanceM, peekHeight, onClose }: Props) {
   return (
     <Sheet
       title={t('binoculars.title')}
-      peekHeight={peekHeight}
+      {...sheet}
       onClose={close}
       pinned={<Verdict words={t(`answers:detail.${detailAt(distanceM, optics.power)}`)} />}
     >

@@ -6,7 +6,7 @@ import type { Seat } from '@/domain/seats/types';
 import { bodyInViewOf } from '@/domain/sight/crowd';
 import { BODY, SOLE_RANGE_CM, type Viewer } from '@/domain/sight/viewer';
 import { Segmented } from '@/ui/segmented';
-import { Sheet } from '@/ui/sheet';
+import { Sheet, type PeekProps } from '@/ui/sheet';
 import { SliderField } from '@/ui/slider-field';
 import { SwitchRow } from '@/ui/switch-row';
 import { Text } from '@/ui/text';
@@ -27,13 +27,11 @@ interface Stance {
 
 export const USUAL_STANCE: Stance = { leanM: LEANS_M.auto, seeThrough: false };
 
-interface Props {
+interface Props extends PeekProps {
   seat: Seat;
   /** Null where there is no picture. */
   stance: Stance | null;
   onStance: (stance: Stance) => void;
-  peekHeight: number;
-  onClose: () => void;
 }
 
 export function CrowdSheet({ seat, stance, onStance, ...sheet }: Props) {

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { formatMetres } from '@/domain/format';
 import type { Seat } from '@/domain/seats/types';
 import { detailAt } from '@/domain/sight/optics';
@@ -8,7 +9,7 @@ import { FactList } from '@/ui/fact-list';
 import { ListRow, RowGroup } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
 import { Section } from '@/ui/section';
-import { Sheet } from '@/ui/sheet';
+import { Sheet, type PeekProps } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { answerRowsOf, type AnswerRow } from '../answers/answer-rows';
 import { useSeatNotes } from '../seat-flow/seat-notes';
@@ -16,13 +17,12 @@ import { useSeatFlow } from '../seat-flow/use-seat-flow';
 import { SunPlanner } from './sun-planner';
 import { opticsAt } from './use-optics';
 
-interface Props {
+interface Props extends PeekProps {
   seat: Seat;
   distanceM: number;
   answers: Answers;
-  onFace: (kind: Approach['kind']) => void;
-  peekHeight: number;
-  onClose: () => void;
+  /** Turns the view. Null where there is no picture. */
+  onFace: ((kind: Approach['kind']) => void) | null;
 }
 
 /** The questions that fans ask of a seat, commonest first. */
@@ -49,9 +49,9 @@ export function DetailsSheet({ seat, distanceM, answers, onFace, ...sheet }: Pro
       {notes.map((note) => (
         <Notice key={note} tone="caution" message={note} />
       ))}
-      <Section title={t('details.binoculars')} style={SECTION}>
+      <Section title={t('details.binoculars')} style={styles.section}>
         <FactList facts={[...facts('binoculars', 'nakedEye'), ...(power > 1 ? [atPower] : [])]} />
-        {recommendedPower > 1 && (
+        {onFace && recommendedPower > 1 && (
           <Button
             icon="binoculars"
             label={t('details.tryPower', { power: recommendedPower })}
@@ -60,7 +60,7 @@ export function DetailsSheet({ seat, distanceM, answers, onFace, ...sheet }: Pro
         )}
       </Section>
       {approaches.length > 0 && (
-        <Section title={t('details.approaches')} style={SECTION}>
+        <Section title={t('details.approaches')} style={styles.section}>
           <RowGroup>
             {approaches.map(({ kind, distanceM: closestM }, index) => (
               <ListRow
@@ -68,8 +68,9 @@ export function DetailsSheet({ seat, distanceM, answers, onFace, ...sheet }: Pro
                 label={tAnswers(`approach.${kind}`)}
                 caption={index === 0 ? tAnswers('label.closest') : undefined}
                 figure={formatMetres(closestM)}
-                icon="eye"
-                onPress={() => onFace(kind)}
+                icon={onFace && 'eye'}
+                disabled={!onFace}
+                onPress={() => onFace?.(kind)}
               />
             ))}
           </RowGroup>
@@ -80,13 +81,13 @@ export function DetailsSheet({ seat, distanceM, answers, onFace, ...sheet }: Pro
           )}
         </Section>
       )}
-      <Section title={t('details.obstacles')} style={SECTION}>
+      <Section title={t('details.obstacles')} style={styles.section}>
         <FactList facts={facts('body', 'obstacles', 'net')} />
         <Text variant="caption" tone="inkSoft">
           {tAnswers('blockedExplained')}
         </Text>
       </Section>
-      <Section title={t('details.position')} style={SECTION}>
+      <Section title={t('details.position')} style={styles.section}>
         <FactList facts={facts('offAxis', 'row', 'aisle', 'height', 'side')} />
       </Section>
       {(house.venue.site || facts('cover').length > 0) && (
@@ -99,4 +100,4 @@ export function DetailsSheet({ seat, distanceM, answers, onFace, ...sheet }: Pro
   );
 }
 
-const SECTION = { marginBottom: 12 };
+const styles = StyleSheet.create({ section: { marginBottom: 12 } });

@@ -58,10 +58,12 @@ const useStyles = themedStyles((colours) => ({
   bar: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   steps: { flexGrow: 1 },
   own: {
+    flexGrow: 1,
+    justifyContent: 'center',
     flexDirection: 'row',
     alignItems: 'center',
     gap: 8,
-    paddingHorizontal: 12,
+    paddingHorizontal: 4,
     borderWidth: 1,
     borderRadius: SIZE.radius,
     borderColor: colours.hairline,

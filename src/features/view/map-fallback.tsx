@@ -8,20 +8,20 @@ import { PickSwitch } from '../seat-flow/pick-switch';
 import { useSeatFlow } from '../seat-flow/use-seat-flow';
 
 /** Takes the picture's place where WebGL is missing or the 3D page keeps stopping. */
-export function MapFallback({ seats }: { seats: SeatSet }) {
+export function MapFallback({ seats, isBare }: { seats: SeatSet; isBare: boolean }) {
   const { t } = useTranslation('view');
   const { house } = useSeatFlow();
   const [size, setSize] = useState(0);
   return (
     <View testID="map-fallback" style={styles.fallback}>
-      <Notice tone="caution" message={t('noScene')} />
+      {!isBare && <Notice tone="caution" message={t('noScene')} />}
       <View
         style={styles.map}
         onLayout={({ nativeEvent: { layout } }) => setSize(Math.min(layout.width, layout.height))}
       >
         {size > 0 && <MiniMap house={house} seats={seats} size={size} />}
       </View>
-      <PickSwitch />
+      {!isBare && <PickSwitch />}
     </View>
   );
 }

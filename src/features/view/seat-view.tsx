@@ -1,7 +1,6 @@
 import { useLayoutEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ScrollView, View } from 'react-native';
 import type { Seat, SeatSet } from '@/domain/seats/types';
 import { answersOf } from '@/domain/sight/answers';
 import type { Approach } from '@/domain/sight/types';
@@ -12,6 +11,7 @@ import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { SIZE, themedStyles } from '@/ui/theme';
 import { summaryOf } from '../answers/summary';
+import { MiniMap } from '../map/mini-map';
 import { SaveSheet } from '../saved/save-sheet';
 import { useScene } from '../scene/use-scene';
 import { Flow } from '../seat-flow/flow-provider';
@@ -26,12 +26,7 @@ import { MagnificationBar } from './magnification-bar';
 import { MapFallback } from './map-fallback';
 import { Picture } from './picture';
 import { SummaryRow } from './summary-row';
-
-/** A sheet whose effect shows in the picture takes this much of the window, and the picture makes room. */
-const PEEK_SHARE = 0.52;
-
-/** The most that each of those sheets can use, in points. */
-const SHEET_HEIGHTS = { crowd: 520, binoculars: 340, details: 560 };
+import { SIDE_PANEL_WIDTH, useViewLayout, type PeekSheet } from './use-view-layout';
 
 interface Props {
   seats: SeatSet;
@@ -49,7 +44,7 @@ export function SeatView({ seats, seat, label, distanceM }: Props) {
   const step = Flow.useSelector(({ value }) => value);
   const { status, show, recentre } = useScene(house);
 
-  const [sheet, setSheet] = useState<keyof typeof SHEET_HEIGHTS | null>(null);
+  const [sheet, setSheet] = useState<PeekSheet | null>(null);
   const [stance, setStance] = useState(USUAL_STANCE);
   const [facedKind, setFacedKind] = useState<Approach['kind'] | null>(null);
 
@@ -72,10 +67,9 @@ export function SeatView({ seats, seat, label, distanceM }: Props) {
     recentre();
   }
 
-  const window = useWindowDimensions();
-  const peekHeight = sheet ? Math.min(SHEET_HEIGHTS[sheet], Math.round(PEEK_SHARE * window.height)) : 0;
-  const underSheet = { height: peekHeight - useSafeAreaInsets().bottom };
-  const peek = { peekHeight, onClose: () => setSheet(null) };
+  const { isWide, mapSize, coveredHeight, ...layout } = useViewLayout(sheet);
+  const isCovered = coveredHeight !== null;
+  const peek = { ...layout.peek, onClose: () => setSheet(null) };
   const closeStep = () => send({ type: 'sheet.closed' });
   const hasScene = status !== 'failed';
 
@@ -84,7 +78,7 @@ export function SeatView({ seats, seat, label, distanceM }: Props) {
       title={t('title', { seat: label })}
       layout="wide"
       header={
-        <View style={sheet && styles.hidden}>
+        <View style={isCovered && styles.hidden}>
           <Header
             title={label}
             caption={`${venueNameOf(venue, language)} · ${house.layout.name[language]}`}
@@ -93,28 +87,37 @@ export function SeatView({ seats, seat, label, distanceM }: Props) {
         </View>
       }
     >
-      <View style={styles.picture}>
-        {hasScene ? (
-          <Picture summary={summary} faced={faced} onRecentre={() => face(null)} isBare={sheet !== null} />
-        ) : (
-          <MapFallback seats={seats} />
-        )}
-      </View>
-      <Text variant="caption" tone="inkSoft" maxFontSizeMultiplier={1.4} style={styles.estimate}>
-        {t('common:estimate')}
-      </Text>
-      <ScrollView bounces={false} style={styles.panel}>
-        <ReadoutBlock />
-        <View style={[styles.controls, sheet && underSheet]}>
-          <SummaryRow summary={summary} onPress={() => setSheet('details')} />
-          {hasScene && <MagnificationBar onEditBinoculars={() => setSheet('binoculars')} />}
-          <ActionBar
-            onCrowd={() => setSheet('crowd')}
-            onShare={hasScene ? () => send({ type: 'share.requested' }) : null}
-            onSave={() => send({ type: 'save.requested' })}
-          />
+      <View style={[styles.fill, isWide && styles.sideBySide]}>
+        <View style={styles.hero}>
+          <View style={styles.picture}>
+            {hasScene ? (
+              <Picture summary={summary} faced={faced} onRecentre={() => face(null)} isBare={isCovered} />
+            ) : (
+              <MapFallback seats={seats} isBare={isCovered} />
+            )}
+          </View>
+          <Text variant="caption" tone="inkSoft" maxFontSizeMultiplier={1.4} style={styles.estimate}>
+            {t('common:estimate')}
+          </Text>
         </View>
-      </ScrollView>
+        <ScrollView bounces={false} style={[styles.panel, isWide ? styles.beside : styles.below]}>
+          <ReadoutBlock />
+          <View style={[styles.controls, { height: coveredHeight }]}>
+            <SummaryRow summary={summary} onPress={() => setSheet('details')} />
+            {hasScene && <MagnificationBar onEditBinoculars={() => setSheet('binoculars')} />}
+            <ActionBar
+              onCrowd={() => setSheet('crowd')}
+              onShare={hasScene ? () => send({ type: 'share.requested' }) : null}
+              onSave={() => send({ type: 'save.requested' })}
+            />
+          </View>
+          {hasScene && mapSize !== null && (
+            <View style={styles.map}>
+              <MiniMap house={house} seats={seats} size={mapSize} />
+            </View>
+          )}
+        </ScrollView>
+      </View>
 
       {sheet === 'crowd' && (
         <CrowdSheet {...peek} seat={seat} stance={hasScene ? stance : null} onStance={setStance} />
@@ -139,8 +142,14 @@ export function SeatView({ seats, seat, label, distanceM }: Props) {
 
 const useStyles = themedStyles((colours) => ({
   hidden: { display: 'none' },
-  picture: { flexGrow: 1, flexBasis: '30%', backgroundColor: colours.wash },
+  fill: { flex: 1 },
+  sideBySide: { flexDirection: 'row' },
+  hero: { flexGrow: 1, flexBasis: '33%' },
+  picture: { flex: 1, backgroundColor: colours.wash },
   estimate: { paddingHorizontal: 8, paddingVertical: 4, fontSize: 11, textAlign: 'center' },
-  panel: { flexGrow: 0, width: '100%', maxWidth: SIZE.column, alignSelf: 'center', paddingHorizontal: 8 },
+  panel: { flexGrow: 0, paddingHorizontal: 8 },
+  below: { width: '100%', maxWidth: SIZE.column, alignSelf: 'center' },
+  beside: { width: SIDE_PANEL_WIDTH, paddingTop: 8 },
+  map: { alignItems: 'center', paddingVertical: 8 },
   controls: { gap: 8, paddingBottom: 8, overflow: 'hidden' },
 }));
