@@ -106,7 +106,7 @@ const mailLines = (venue: Venue) =>
 
 /** A seat whose numbering is known, and a mail that gives it. */
 export const mailedSeatsIn = ({ venue, blocks }: House) =>
-  oneOf(...blocks.filter(({ knownTo }) => knownTo === 'seat'))
+  oneOf(...blocks.filter((block) => block.knownTo === 'seat'))
     .chain((block) => oneOf(...placesOf(block)))
     .chain((place) =>
       fc

@@ -22,16 +22,19 @@ describe.each(venueIds())('%s', (id) => {
     expect(readSeat(venue, venue.ticket.example).status).toBe('found');
   });
 
-  it('finds a seat however it is spelled, inside a mail, and again from the fields that it fills', () => {
-    const misread = fc.sample(mailedSeatsIn(house), RUNS).flatMap(({ place, text }) => {
-      const [{ reading }, ...others] = readPaste(venue, text, layout);
-      const isRight = [reading, readFields(venue, reading.fields, layout)].every((one) =>
-        isExactly(one, place),
-      );
-      return isRight && others.length === 0 ? [] : [`${text} → ${summaryOf(venue, reading)}`];
+  // Where no numbering is known, no ticket comes down to one seat.
+  if (house.blocks.some(({ knownTo }) => knownTo === 'seat')) {
+    it('finds a seat however it is spelled, inside a mail, and again from the fields that it fills', () => {
+      const misread = fc.sample(mailedSeatsIn(house), RUNS).flatMap(({ place, text }) => {
+        const [{ reading }, ...others] = readPaste(venue, text, layout);
+        const isRight = [reading, readFields(venue, reading.fields, layout)].every((one) =>
+          isExactly(one, place),
+        );
+        return isRight && others.length === 0 ? [] : [`${text} → ${summaryOf(venue, reading)}`];
+      });
+      expect(misread.slice(0, 3)).toEqual([]);
     });
-    expect(misread.slice(0, 3)).toEqual([]);
-  });
+  }
 
   it('gives an area back from its label in either language, and from its stored query', () => {
     const lost = fc.sample(areaTextsIn(house), RUNS).flatMap((text) => {

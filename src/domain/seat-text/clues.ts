@@ -4,7 +4,7 @@ import { bareClues } from './bare-values';
 import { constrains, type Clue } from './clue';
 import { lexiconOf } from './lexicon';
 import { MAX_CLUES, MAX_LIST_LENGTH } from './limits';
-import { isAddress, tagsIn, topicOf } from './listings';
+import { isAddress, isBareCode, tagsIn, topicOf } from './listings';
 import type { Mention, Values, ValuesMention } from './mentions';
 import { clueOf } from './values';
 import { levelsOf } from './venue-words';
@@ -32,6 +32,7 @@ function joinLists(mentions: Mention[]): Mention[] {
         Number(next.ranges[0][0]) === Number(last.ranges.at(-1)![1]) + 1;
       if (
         isNextSeat ||
+        (isBareCode(last) && isBareCode(next)) ||
         (last.quantity &&
           last.quantity === next.quantity &&
           (last.unit === next.unit || last.quantity === 'number'))

@@ -10,7 +10,7 @@ import { acrossLayouts, placesFor } from './places';
 import type { FieldName } from './types';
 import { gapTo, inShort, numbersNear, rowsOf } from './valid-values';
 
-export interface Fault {
+interface Fault {
   field: FieldName | 'text';
   message: Words;
   nearest: SeatQuery | null;

@@ -80,7 +80,8 @@ function pairHeadings(pieces: Piece[]): Piece[] {
     const headings = takeRun('unit');
     const valuesStart = index;
     const values = headings.length > 1 ? takeRun('value') : [];
-    if (values.length === headings.length) {
+    const hasOwnUnit = pieces[index]?.sense.kind === 'unit' && pieces[index - 1].ranges;
+    if (values.length === headings.length && values[0].line > headings[0].line && !hasOwnUnit) {
       headings.forEach((heading, at) =>
         paired.push({ ...heading, glued: false }, { ...values[at], glued: true }),
       );

@@ -20,6 +20,8 @@ export interface Lexicon {
   /** Codes, less their leading zeros, that name a block and no row. */
   blockCodes: Set<string>;
   hasNumberedLevels: boolean;
+  /** Letters that make a code a seat number: the R of R239. */
+  numberPrefixes: string[];
 }
 
 function add(root: Branch, key: string, sense: Sense, spaced: boolean) {
@@ -69,5 +71,6 @@ export const lexiconOf = cached((venue: Venue): Lexicon => {
     some.map(({ prefix, number }) => prefix + number),
   );
   const blockCodes = new Set(blocks.filter((code) => !rows.includes(code)));
-  return { root, letterCodes, blockCodes, hasNumberedLevels };
+  const numberPrefixes = venue.sides.flatMap(({ numberPrefix }) => numberPrefix ?? []);
+  return { root, letterCodes, blockCodes, hasNumberedLevels, numberPrefixes };
 });

@@ -12,6 +12,12 @@ export function topicOf(mention: Mention): string {
 
 export const isAddress = (mention: Mention) => ADDRESS.includes(topicOf(mention));
 
+/** A5 with no ブロック after it. */
+export const isBareCode = (mention: Mention) =>
+  mention.kind === 'values' && !mention.quantity && /^[A-Z]-?\d/.test(mention.ranges[0][0]);
+
+const isPlace = (mention: Mention) => isAddress(mention) || isBareCode(mention);
+
 /** The 【…】 in which a resale site repeats the seat. Other brackets hold sales talk and labels. */
 export const tagsIn = (mentions: Mention[]) =>
   new Set(
@@ -31,6 +37,7 @@ function passageOf(mentions: Mention[], previous: Passage | undefined): Passage 
   const topics = mentions.map(topicOf);
   const places = mentions.filter(isAddress).map((mention) => (mention.bracket ? 'tag' : topicOf(mention)));
   if (topics.indexOf('bare') !== topics.lastIndexOf('bare')) places.push('bare');
+  if (mentions.some((mention) => mention.adjoins && isBareCode(mention))) places.push('block');
   const followsBlank = previous !== undefined && mentions[0].line > previous.mentions[0].line + 1;
   return { mentions, topics: new Set(topics), places, followsBlank };
 }
@@ -38,13 +45,21 @@ function passageOf(mentions: Mention[], previous: Passage | undefined): Passage 
 /** How far ahead on a line a second seat's row and number are looked for. */
 const SEAT_LENGTH = 8;
 
-function startsSeat(mentions: Mention[], index: number): boolean {
+function aheadOnLine(mentions: Mention[], index: number): Mention[] {
   const { line, bracket } = mentions[index];
-  const ahead = mentions
-    .slice(index, index + SEAT_LENGTH)
-    .filter((next) => next.line === line && !next.bracket);
-  const topics = ahead.map(topicOf);
-  return !bracket && topics.includes('row') && topics.indexOf('number') > topics.indexOf('row');
+  return bracket
+    ? []
+    : mentions.slice(index, index + SEAT_LENGTH).filter((next) => next.line === line && !next.bracket);
+}
+
+function startsSeat(mentions: Mention[], index: number): boolean {
+  const topics = aheadOnLine(mentions, index).map(topicOf);
+  return topics.includes('row') && topics.indexOf('number') > topics.indexOf('row');
+}
+
+function startsOffer(mentions: Mention[], index: number): boolean {
+  const ahead = aheadOnLine(mentions, index);
+  return ahead.some((next) => topicOf(next) === 'asking') && ahead.some(isPlace);
 }
 
 const namesArea = (mention: Mention) =>
@@ -62,11 +77,15 @@ function* passagesOf(mentions: Mention[]): Generator<Passage> {
   let heard = new Set<string>();
   for (let index = 0; index < mentions.length; index++) {
     heard.add(topicOf(mentions[index]));
+    if (isPlace(mentions[index])) heard.add('place');
     const next = mentions[index + 1];
     const isComplete = heard.has('row') && heard.has('number');
     const goesOn = () => next.kind === 'price' && !heard.has(topicOf(next));
-    if (next?.line === mentions[index].line && !(isComplete && !goesOn() && startsSeat(mentions, index + 1)))
-      continue;
+    const isOffered = heard.has('asking') && heard.has('place');
+    const startsAnother = () =>
+      (isComplete && !goesOn() && startsSeat(mentions, index + 1)) ||
+      (isOffered && heard.has(topicOf(next)) && startsOffer(mentions, index + 1));
+    if (next?.line === mentions[index].line && !startsAnother()) continue;
     yield (passage = passageOf(withArea(mentions.slice(start, index + 1), passage), passage));
     start = index + 1;
     heard = new Set();

@@ -52,9 +52,15 @@ function remarkAt(pieces: Piece[], index: number): 'near' | 'denial' | null {
   return null;
 }
 
-/** 3塁側寄り is still on that side, but 外野寄り is not in the outfield. */
+/** 3塁側寄り and 3塁側ゲート still hint at that side, but 外野寄り is not in the outfield. */
 function wordAt(pieces: Piece[], index: number, clues: Clue[]): Content | null {
-  const remark = remarkAt(pieces, index + 1);
+  const next = pieces[index + 1]?.sense;
+  const namesGate =
+    clues[0].field === 'side' &&
+    next?.kind === 'unit' &&
+    next.quantity === 'gate' &&
+    !pieces[index + 2]?.ranges;
+  const remark = namesGate ? 'near' : remarkAt(pieces, index + 1);
   if (!remark) return { kind: 'word', clues, listed: pieces[index - 1]?.sense.kind === 'and' };
   const side = remark === 'near' && clues.find(({ field }) => field === 'side');
   if (!side) return null;
@@ -154,9 +160,7 @@ function valuesAt(pieces: Piece[], index: number, units: Map<number, number>): [
 /** What comes straight after a row is its number: 14列369, and the 列 of 12段125列. */
 const isNumberAfter = (row: Values, values: Values) =>
   row.quantity === 'row' &&
-  (values.quantity === null
-    ? /^[LR]?\d+$/.test(values.ranges[0][0])
-    : row.unit === '段' && values.unit === '列');
+  (values.quantity === null ? isDigits(values.ranges[0][0]) : row.unit === '段' && values.unit === '列');
 
 export function mentionsOf(lexicon: Lexicon, tokens: Token[]): Mention[] {
   const pieces = groupValues(lexicon, tokens);
@@ -177,6 +181,8 @@ export function mentionsOf(lexicon: Lexicon, tokens: Token[]): Mention[] {
       const previous = mentions[mentions.length - 1];
       const isIntroduced = behind !== 'text' || units.has(index);
       if (content?.quantity === null && !mayBeSeat(pieces, index, isIntroduced)) content = null;
+      const prefix = /^[A-Z](?=\d)/.exec(pieces[index].text)?.[0];
+      if (content && prefix && lexicon.numberPrefixes.includes(prefix)) content.quantity ??= 'number';
       if (content && adjoins && previous.kind === 'values' && previous.bracket === bracket) {
         if (isNumberAfter(previous, content)) content.quantity = 'number';
       }

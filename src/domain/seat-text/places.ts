@@ -3,6 +3,7 @@ import { seatSetOf, selectSeats } from '../seats/select';
 import type { SeatRun, SeatSet } from '../seats/types';
 import { existsIn, openHouse } from '../venue/house';
 import type { Layout, Venue } from '../venue/model';
+import { standsOf } from './clue';
 import type { Candidate } from './narrow';
 import type { Found } from './types';
 
@@ -46,9 +47,11 @@ function separatePlacesOf(seats: SeatSet): SeatSet[] {
     if (parts.size === 1 || !repeatsAddress(seats, [...parts.values()])) continue;
     // Where only some seats have a block on their tickets, text with no block means the others.
     const values = key === 'blocks' && parts.has('') ? [''] : [...parts.keys()];
-    return values.flatMap((value) =>
-      separatePlacesOf(seatSetOf({ ...query, [key]: [value] }, parts.get(value)!)),
-    );
+    return values.flatMap((value) => {
+      const place = seatSetOf(query, parts.get(value)!);
+      const { levels } = standsOf(place.blocks);
+      return separatePlacesOf({ ...place, query: { ...query, levels, [key]: [value] } });
+    });
   }
   return [seats];
 }

@@ -114,7 +114,7 @@ describe('a range', () => {
     ['3塁側 外野席 5列', '外野 レフト 5列'],
     ['レフト側 A46ブロック', '1階 3塁側 A46ブロック'],
     ['41ゲート 12通路', '2階 3塁側 41ゲート 12通路'],
-    ['D指定席 3塁側', '2階 3塁側 指定席D'],
+    ['D指定席 3塁側', '2階 3塁側 (指定席D)'],
     ['アリーナ Cブロ 一桁列', 'アリーナ C1〜C17ブロック 1〜9列'],
     ['アリーナ A2〜B4', 'アリーナ A2〜A4・B2〜B4ブロック'],
   ])('%s is %s', (text, label) => expect(read(text)).toBe(label));
@@ -223,6 +223,16 @@ describe('a paste', () => {
       [FAR, 4500],
     ]);
   });
+
+  it.each(['アリーナ A5 5000円 アリーナ B3 6000円', 'アリーナ A5\n5000円\nアリーナ B3\n6000円'])(
+    'parts listings that give only a block: %j',
+    (text) => {
+      expect(listed(text)).toEqual([
+        ['アリーナ A5ブロック', 5000],
+        ['アリーナ B3ブロック', 6000],
+      ]);
+    },
+  );
 
   it('puts a second seat on the line in the area of the first', () => {
     expect(listed('1階 1塁側 40列 362番、41列 363番')).toEqual([

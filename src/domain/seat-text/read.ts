@@ -20,12 +20,12 @@ export { MAX_PASTE_CHARS };
 const refuseText = (message: Words) => refusal(EMPTY_FIELDS, 'text', message);
 const refusePaste = (message: Words): Listing[] => [{ reading: refuseText(message), priceYen: null }];
 
-function readListing(venue: Venue, mentions: Mention[], layout?: Layout): Reading {
+function readListing(venue: Venue, mentions: Mention[], text: string, layout?: Layout): Reading {
   const clues = cluesOf(venue, mentions);
   if (!clues) return refuseText(ERRORS.tooMuch);
   const isSeated = clues.some(({ field, force, tagged }) => tagged || (field === 'row' && force === 'firm'));
   if (!isSeated && mentions.some(({ kind }) => kind === 'seatless')) return refuseText(ERRORS.seatless);
-  return resolve(venue, clues, 'text', layout);
+  return resolve(venue, clues, { text }, layout);
 }
 
 export const placesIn = (reading: Reading): Found[] =>
@@ -65,7 +65,7 @@ export function readPaste(venue: Venue, text: string, layout?: Layout): Listing[
       if (reading.status === 'found') reading.notes.push(NOTES.moreListings(count - 1));
       return listings;
     }
-    const listing = { reading: readListing(venue, mentions, layout), priceYen: priceIn(mentions) };
+    const listing = { reading: readListing(venue, mentions, text, layout), priceYen: priceIn(mentions) };
     const earlier = listings.find((other) => repeats(other, listing));
     if (earlier) earlier.priceYen ??= listing.priceYen;
     else listings.push(listing);

@@ -44,6 +44,10 @@ function notesOn({ query, runs, blocks, count }: SeatSet): Words[] {
   return notes;
 }
 
+const isLabelOf = (venue: Venue, seats: SeatSet, text: string) =>
+  !text.includes('\n') &&
+  (['ja', 'en'] as const).some((language) => labelOf(venue, seats, language) === text);
+
 function question(venue: Venue, fields: SeatFields, message: Words, places: Found[]): Reading {
   const choices = places.map((place) => ({
     ...place,
@@ -92,11 +96,16 @@ function eitherWay(venue: Venue, deadEnd: DeadEnd, clues: Clue[], preferred?: La
 }
 
 /** Intersects the clues with the venue's real seats. In a form, a contradiction is the later field's error. */
-export function resolve(venue: Venue, said: Clue[], source: 'text' | 'form', preferred?: Layout): Reading {
+export function resolve(
+  venue: Venue,
+  said: Clue[],
+  source: { text: string } | 'form',
+  preferred?: Layout,
+): Reading {
   const clues = loosen(venue, said);
   const outcome = search(venue, clues, preferred);
   if ('clue' in outcome) {
-    const choice = source === 'text' ? eitherWay(venue, outcome, clues, preferred) : null;
+    const choice = source !== 'form' ? eitherWay(venue, outcome, clues, preferred) : null;
     return (
       choice ?? {
         status: 'error',
@@ -116,9 +125,14 @@ export function resolve(venue: Venue, said: Clue[], source: 'text' | 'form', pre
     return way ? refusal(fields, way, FIELD_ERRORS[way]) : refusal(fields, 'text', ERRORS.noSeat);
   }
   if (places.length > MAX_CHOICES) return refusal(fields, 'block', ERRORS.blockNeeded);
-  if (places.length > 1) return question(venue, fields, QUESTIONS.severalPlaces, places);
+  // Links hold labels. One must open its own place, even where other terms share its words.
+  const named =
+    places.length > 1 && source !== 'form'
+      ? places.filter(({ seats }) => isLabelOf(venue, seats, source.text))
+      : places;
+  if (named.length !== 1) return question(venue, fields, QUESTIONS.severalPlaces, places);
 
-  const [{ layout, seats }] = places;
+  const [{ layout, seats }] = named;
   // Tickets print more gates than any chart shows, and a numbered seat has no need of them.
   const missed = setAside.filter(
     ({ field, meanings }) => meanings.length > 0 || !isWayIn(field) || !seats.query.numbers,

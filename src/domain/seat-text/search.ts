@@ -14,6 +14,8 @@ interface Match {
   setAside: Clue[];
 }
 
+const blocksOf = ({ candidates }: Match) => candidates.flatMap(({ blocks }) => blocks);
+
 const ADDRESS_ORDER: Clue['field'][] = ['level', 'side', 'block', 'row', 'number'];
 
 export const firmOf = (clues: Clue[]) =>
@@ -81,31 +83,29 @@ function matchFurtherOut(venue: Venue, clues: Clue[]): Match | null {
  */
 function matchKnown(venue: Venue, clues: Clue[], guess: Match): Match | DeadEnd | null {
   const [{ query }] = guess.candidates;
-  const fewest = Math.min(
-    ...guess.candidates.flatMap(({ blocks }) => blocks.map((block) => guessesOf(block, query))),
-  );
-  if (fewest === 0) return null;
-  const known = { query: {}, blocks: venue.blocks.filter((block) => guessesOf(block, query) < fewest) };
-  const area = match(
-    venue,
-    clues.filter(({ field }) => field !== 'row' && field !== 'number'),
-    known,
-  );
-  if (
-    'clue' in area ||
-    known.blocks.length === 0 ||
-    area.setAside.some((hint) => !guess.setAside.includes(hint))
-  )
-    return null;
+  const guessed = blocksOf(guess);
+  const fewest = Math.min(...guessed.map((block) => guessesOf(block, query)));
+  const known = fewest > 0 ? venue.blocks.filter((block) => guessesOf(block, query) < fewest) : [];
+  if (known.length === 0) return null;
+  const matchIn = (blocks: Block[], some: Clue[]) => match(venue, some, { query: {}, blocks });
+  const fitsAsWell = (found: Match | DeadEnd): found is Match =>
+    'candidates' in found && found.setAside.every((hint) => guess.setAside.includes(hint));
 
-  const found = match(venue, clues, known);
-  if ('candidates' in found) return found.setAside.length > guess.setAside.length ? null : found;
+  const area = matchIn(
+    known,
+    clues.filter(({ field }) => field !== 'row' && field !== 'number'),
+  );
+  if (!fitsAsWell(area)) return null;
+  const anywhere = matchIn(known, clues);
+  if (fitsAsWell(anywhere)) return anywhere;
+
+  const found = matchIn(blocksOf(area), clues);
   // The tickets of an area with printed blocks would have named one.
-  const guessed = guess.candidates.flatMap((candidate) => candidate.blocks);
-  if (!query.blocks && guessed.every(({ label }) => label)) return found;
-  const blocks = area.candidates.flatMap((candidate) => candidate.blocks);
+  if ('candidates' in found || (!query.blocks && guessed.every(({ label }) => label))) return found;
   const isRowGuessed = guessed.every(({ knownTo }) => knownTo === 'block');
-  return (found.clue.field === 'row' ? isRowGuessed : isAmongNumbersOf(blocks, found.clue)) ? found : null;
+  return (found.clue.field === 'row' ? isRowGuessed : isAmongNumbersOf(blocksOf(area), found.clue))
+    ? found
+    : null;
 }
 
 function matchSurely(venue: Venue, clues: Clue[]): Match | DeadEnd {

@@ -21,6 +21,9 @@ export const OUTFIELD = group('外野|外野席|outfield');
 export const ARENA = group('アリーナ|アリーナ席|ありーな|arena|arena floor');
 export const STAND = group('スタンド|スタンド席|stand|stands');
 
+/** Labels use it for the blocks that lie between two sides. */
+export const CENTRE_LINE = { ja: '中心線上', en: 'Centre line' };
+
 export const isBaseWord = (key: string) => FIRST_BASE.includes(key) || THIRD_BASE.includes(key);
 
 /** A term that has one spelling of a group has them all. */
@@ -82,14 +85,14 @@ export function sameSpellingsOf(spelling: string): string[] {
 
 const SEAT_CLASS = /^([^A-Z]*?)(?:指定席|指定|席)?([A-Z]{1,2}\d?)(?:指定席|指定|席)?$/;
 
-/** 内野指定席A is also 内野A指定席, 内野指定A席, 内野A, A指定席 and so on. */
+/** 内野指定席A is also 内野A指定席, 内野指定A席, 内野A, A指定席 and so on; but not A席, which is a concert's price. */
 function classFormsOf(key: string): string[] {
   const [, area, letter] = SEAT_CLASS.exec(key) ?? [];
   if (!letter || key === letter) return [];
   const forms = ['指定席#', '指定#', '指定#席', '#指定席', '#指定', '#席', '席#', '席#指定席', '#'];
   const areas = area === '' || area === '内野' ? ['', '内野'] : [area];
   return areas.flatMap((name) =>
-    forms.filter((form) => name || /指定|#席/.test(form)).map((form) => name + form.replace('#', letter)),
+    forms.filter((form) => name || form.includes('指定')).map((form) => name + form.replace('#', letter)),
   );
 }
 

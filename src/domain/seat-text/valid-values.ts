@@ -20,7 +20,7 @@ export function rowsOf(candidates: Candidate[]): string[] {
   return [...rows];
 }
 
-export const numberRangesOf = (runs: SeatRun[]) =>
+const numberRangesOf = (runs: SeatRun[]) =>
   joinSpans(runs.map(({ number, count }) => [number, number + count - 1]));
 
 /** A few of the ranges round the one at `middle`, with an ellipsis for the others. */

@@ -7,6 +7,7 @@ import type { Block, Venue } from '../venue/model';
 import type { Clue } from './clue';
 import {
   ARENA,
+  CENTRE_LINE,
   FIRST_BASE,
   INFIELD,
   isCode,
@@ -149,6 +150,9 @@ export function venueWordsOf(venue: Venue): Map<string, Clue[]> {
   }
 
   const words = new Map([...names].map(([key, named]) => [key, cluesOf(key, named)]));
+  for (const text of Object.values(CENTRE_LINE).map(spellingKeyOf)) {
+    words.set(text, [{ field: 'side', text, force: 'firm', meanings: [[{ sides: [null] }]] }]);
+  }
   // Resale sites file every listing under 内野側 or 外野側, and not always rightly.
   for (const [key] of [INFIELD, OUTFIELD]) {
     const named = names.get(key);

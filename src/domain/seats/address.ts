@@ -12,6 +12,8 @@ export type Ranges = [first: string | number, last: string | number][];
 export interface Address {
   levels: Term[];
   sides: Side[];
+  /** Seats with no side and no block name were asked for, apart from those either side of them. */
+  isCentreLine: boolean;
   blocks: Ranges;
   rows: Ranges;
   numbers: Span[];
@@ -96,12 +98,16 @@ export function addressOf(venue: Venue, { query, runs, blocks, count }: SeatSet)
   const sides = hasSides ? named(venue.sides, 'side', query.sides !== undefined) : [];
   const isSideEnough = !query.levels && (count === 1 || !namesMore(venue, query, [], sides));
   const levels = named(venue.levels, 'floor', !isSideEnough);
-  // Words alone cannot say "on neither side", or "on this level and not its namesake".
-  const needsMore =
-    count > 1 &&
-    !query.blocks &&
-    ((query.sides && !hasSides && !blocks[0].floorPlace) || namesMore(venue, query, levels, sides));
   const isLabelled = !extent.blocks.includes('');
+  const isSideless =
+    count > 1 &&
+    query.sides?.[0] === null &&
+    blocksWithSeats(venue, venue.blocks, { ...query, levels: [blocks[0].floor], sides: undefined }).some(
+      ({ side }) => side,
+    );
+  // Blocks or numbers must say "on neither side" and "on this level, not its namesake".
+  const needsMore =
+    count > 1 && !query.blocks && ((isSideless && isLabelled) || namesMore(venue, query, levels, sides));
   const namesBlocks = query.blocks || extent.blocks.length === 1 || (needsMore && isLabelled);
   const namesRows =
     query.rows || (extent.rows.length === 1 && (count === 1 || (levels.length === 1 && sides.length === 1)));
@@ -112,6 +118,7 @@ export function addressOf(venue: Venue, { query, runs, blocks, count }: SeatSet)
   return {
     levels,
     sides,
+    isCentreLine: isSideless && !isLabelled,
     blocks: rangesOf('blocks', namesBlocks ? extent.blocks : []),
     rows: rangesOf('rows', knowsRows && namesRows ? extent.rows : query.rows),
     numbers: knowsNumbers ? numbers : (query.numbers ?? []),

@@ -1,3 +1,4 @@
+import { CENTRE_LINE } from '../seat-text/spellings';
 import type { Language, Term, Venue } from '../venue/model';
 import { addressOf, distinctTermsOf, type Address, type Ranges } from './address';
 import { seatSetOf } from './select';
@@ -15,6 +16,7 @@ const WORDING = {
     estimatedRow: ['推定{}列'],
     fromFront: ['前から{}列目'],
     fromBack: ['後ろから{}列目'],
+    zone: '({})',
     infield: '内野',
     outfield: '外野',
   },
@@ -28,6 +30,7 @@ const WORDING = {
     estimatedRow: ['est. row {}', 'est. rows {}'],
     fromFront: ['Row {} from the front', 'Rows {} from the front'],
     fromBack: ['Row {} from the back', 'Rows {} from the back'],
+    zone: '{}',
     infield: 'Infield',
     outfield: 'Outfield',
   },
@@ -48,7 +51,9 @@ function areaParts(venue: Venue, seats: SeatSet, address: Address, language: Lan
   const wording = WORDING[language];
   const namesOf = (terms: Term[]) => terms.map((term) => term[language]).join(wording.and);
   const level = namesOf(distinctTermsOf(venue, address.levels, language));
-  const side = namesOf(distinctTermsOf(venue, address.sides, language));
+  const side = address.isCentreLine
+    ? CENTRE_LINE[language]
+    : namesOf(distinctTermsOf(venue, address.sides, language));
   const stand = [level, address.levels.length === 1 && level.includes(side) ? '' : side];
   const block = write([venue.ticket.blockFormat[language]], address.blocks, language);
   if (seats.count === 1 && address.numbers.length + address.spots.length > 0) return [...stand, block];
@@ -57,7 +62,10 @@ function areaParts(venue: Venue, seats: SeatSet, address: Address, language: Lan
   return [
     ...stand,
     ground ? wording[ground] : '',
-    namesOf(venue.zones.filter(({ id }) => zones.includes(id))),
+    // In Japanese, without its brackets, a zone could join the word before, and spell another term.
+    zones.length > 0
+      ? wording.zone.replace('{}', namesOf(venue.zones.filter(({ id }) => zones.includes(id))))
+      : '',
     write([venue.ticket.gateFormat[language]], address.gates, language),
     write(wording.aisle, address.aisles, language),
     block,

@@ -19,7 +19,7 @@ function lineOf(run: SeatRun): Line {
   return { run, start: floorAt(run), stepX: right[0] * stepM, stepZ: right[1] * stepM };
 }
 
-export function seatIn({ count: _, ...first }: SeatRun, offset = 0): Seat {
+function seatIn({ count: _, ...first }: SeatRun, offset: number): Seat {
   return { ...first, column: first.column + offset, number: first.number + offset };
 }
 

@@ -1,0 +1,65 @@
+import { summaryOf } from '../../../test/seat-text/readings';
+import { compiledVenue } from '../../../tools/compiled-venues';
+import { readSeat } from './read';
+
+it.each([
+  ['a lettered row with no unit', 'budokan', '2階 北西 K 41', '2階 北西 K列 41番'],
+  ['no compass point in other words', 'budokan', '東京 西口 2階 南 E列 20番', '2階 南 E列 20番'],
+  ['a block joined to its row', 'yokohama-arena', 'アリーナ D7列 21番', 'アリーナ Dブロック 7列 21番'],
+  ['the same with no unit', 'yokohama-arena', 'アリーナ A4 21番', 'アリーナ Aブロック 4列 21番'],
+  ['a missing row of such a block', 'yokohama-arena', 'アリーナ A12列 21番', 'error: row'],
+  ["no level in the venue's name", 'yokohama-arena', '横浜アリーナ センター 26列 41番', 'センター 26列 41番'],
+  ['a hyphenated short form', 'osaka-jo-hall', 'G-18-44', 'スタンド Gブロック 18列 44番'],
+  ['a level given by its gate', 'k-arena', '706ゲート 15列 130番', 'LEVEL 7 15列 130番'],
+  ['a level number after a row', 'k-arena', 'Row 15 Level 7 Seat 130', 'LEVEL 7 15列 130番'],
+  ['a stand given by its entrance', 'nissan-stadium', 'W22 10列 242', '2階 メインスタンド 10列 242番'],
+  ['a missing number beside unnumbered corners', 'nissan-stadium', 'W22 10列 259', 'error: number'],
+  [
+    'a class letter that is also a block',
+    'jingu',
+    '外野B20段3番 Sブロック',
+    '外野 レフト Sブロック 20段 3番',
+  ],
+  ['numbers that run on into left field', 'jingu', '3塁側 30段 260番', '外野 レフト 30段 260番'],
+  ['a block named by a word', 'jingu', '1塁 テラスC 2番', 'テラス 1塁側 テラスCブロック 1段 2番'],
+  [
+    'a numbered block with no unit',
+    'belluna-dome',
+    '3塁側 334 10段 172番',
+    '内野 3塁側 334ブロック 10段 172番',
+  ],
+  [
+    'a word for a level and a side',
+    'yokohama-stadium',
+    'ﾗｲﾄｳｲﾝｸﾞ 55段 331番',
+    'ウィング BAY SIDE 55段 331番',
+  ],
+  [
+    'the main stand, not the one on the field',
+    'yokohama-stadium',
+    'BAYSIDE 4段 13番',
+    '内野 BAY SIDE 4段 13番',
+  ],
+  [
+    'a gate named after a side',
+    'escon-field',
+    '3rd BASE GATE Sec.120 9列目',
+    'FIELD LEVEL 1塁側 Sec.120 9列',
+  ],
+  ['a section in two parts', 'escon-field', 'Sec321', 'STAR LEVEL 1塁側 Sec.321A〜321B'],
+  [
+    'a side joined to the number',
+    'mazda-stadium',
+    '内野指定席A 15列 L300',
+    '1階 3塁側 (内野指定席A) 15列 L300番',
+  ],
+])('reads %s at %s', (_, id, text, summary) => {
+  const venue = compiledVenue(id);
+  expect(summaryOf(venue, readSeat(venue, text))).toBe(summary);
+});
+
+it('gives the whole row, and says so, where the numbering is unknown', () => {
+  const reading = readSeat(compiledVenue('escon-field'), 'Sec.120 9列 4番');
+  expect(reading).toMatchObject({ notes: [{ en: expect.stringContaining('the whole row is shown') }] });
+  expect(reading.status === 'found' && reading.seats.count).toBeGreaterThan(1);
+});
