@@ -32,7 +32,6 @@ function phone({ watchPlugins, ...preset }) {
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
       pattern.replace('(?!(', `(?!(${ES_MODULES}|`),
     ),
-    setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/support/phone-setup.ts'],
   };
 }

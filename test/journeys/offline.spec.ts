@@ -20,6 +20,7 @@ interface Host {
 
 /** Each of these journeys has a host of its own, to stop or to update. */
 const test = journey.extend<{ host: Host }>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads what a fixture needs from this pattern.
   host: async ({}, run) => {
     const folder = mkdtempSync(join(tmpdir(), 'seat-view-host-'));
     cpSync(WEB_BUILD, folder, { recursive: true });

@@ -3,4 +3,7 @@ import { scenePage } from './stand-in-page';
 
 jest.mock('react-native-webview', () => jest.requireActual('./stand-in-page'));
 
+// Jest turns every bundled asset into the same number, with no file behind it.
+jest.mock('@/platform/asset-bytes', () => ({ readAssetBase64: async () => '' }));
+
 beforeEach(scenePage.reset);

@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
 import { MiniMap } from '../map/mini-map';
 import { viewHrefOf } from '../saved/view-href';
+import { SunRow } from './sun-row';
 import { CELL_PADDING, ColumnBox, ComparedRow } from './table-row';
 import type { Column } from './use-columns';
 import { useTableRows } from './use-table-rows';
@@ -94,6 +95,9 @@ export function CompareTable({ columns, namesVenues, viewer, onChangeViewer }: P
         {rows.map((row) => (
           <ComparedRow key={row.id} row={row} seatLabels={seatLabels} />
         ))}
+        {columns.some(({ house }) => house.venue.site) && (
+          <SunRow columns={columns} seatLabels={seatLabels} />
+        )}
         <View style={styles.smallPrint}>
           {columns.some(({ seats }) => seats.count > 1) && (
             <Text variant="caption" tone="inkSoft">

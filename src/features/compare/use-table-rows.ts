@@ -65,7 +65,7 @@ export interface Cell {
 }
 
 export interface TableRow {
-  id: RowId;
+  id: string;
   label: string;
   figures: boolean;
   /** What the marked cells are best at; null where none is marked. */

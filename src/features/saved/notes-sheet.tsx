@@ -13,6 +13,7 @@ import { Dialog } from '@/ui/dialog';
 import { Notice } from '@/ui/notice';
 import { Sheet } from '@/ui/sheet';
 import { TextField } from '@/ui/text-field';
+import { useSingleRun } from '@/ui/use-single-run';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -35,7 +36,6 @@ export function NotesSheet({ title, initial, warning, onSubmit, onDelete, onClos
   const [start] = useState({ memo: initial.memo, priceYen: String(initial.priceYen ?? '') });
   const [memo, setMemo] = useState(start.memo);
   const [priceYen, setPriceYen] = useState(start.priceYen);
-  const [busy, setBusy] = useState(false);
   const [refusal, setRefusal] = useState(warning);
   const [asking, setAsking] = useState(false);
 
@@ -47,14 +47,12 @@ export function NotesSheet({ title, initial, warning, onSubmit, onDelete, onClos
   const invalid = memoError !== null || priceError !== null;
   const edited = memo !== start.memo || priceYen !== start.priceYen;
 
-  async function submit() {
+  const [submit, busy] = useSingleRun(async () => {
     if (invalid) return;
-    setBusy(true);
     const answer = await onSubmit(notesSchema.cast({ memo, priceYen }));
-    if (answer === null) return onClose();
-    setRefusal(answer);
-    setBusy(false);
-  }
+    if (answer === null) onClose();
+    else setRefusal(answer);
+  });
 
   const footer = (
     <>

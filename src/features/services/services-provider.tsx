@@ -42,15 +42,17 @@ export function ServicesProvider({ children }: { children: ReactNode }) {
     );
   }, [stores, toast]);
 
-  if (fault) return <StartFailure fault={fault} />;
   return (
     <StoresContext value={stores}>
-      {children}
-      {!stores && <View testID="starting" style={styles.cover} />}
+      {/* A navigator that unmounted would reset the address, and Retry would lose the link. */}
+      <View style={fault ? styles.hidden : styles.app}>{children}</View>
+      {fault ? <StartFailure fault={fault} /> : !stores && <View testID="starting" style={styles.cover} />}
     </StoresContext>
   );
 }
 
 const useStyles = themedStyles((colours) => ({
+  app: { flex: 1 },
+  hidden: { display: 'none' },
   cover: { position: 'absolute', inset: 0, backgroundColor: colours.paper },
 }));

@@ -4,7 +4,8 @@ import { Notice } from '@/ui/notice';
 import { Sheet } from '@/ui/sheet';
 import { themedStyles, useTheme } from '@/ui/theme';
 import { useToast } from '@/ui/toast';
-import { useMemo, useRef, useState } from 'react';
+import { useSingleRun } from '@/ui/use-single-run';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Image, useWindowDimensions, View } from 'react-native';
 import { clamp } from 'remeda';
@@ -30,22 +31,18 @@ export function ShareSheet({ onClose, ...shared }: SharedView & { onClose: () =>
   const request = useMemo(() => ({ ...subject, card }), [subject, card]);
   const { dataUrl, failed, retry } = useCapture(request);
   const [unsent, setUnsent] = useState(false);
-  // Android throws if a second tap asks for its share sheet while one is opening.
-  const sending = useRef(false);
 
-  async function send() {
-    if (!dataUrl || sending.current) return;
-    sending.current = true;
+  // Android throws if a second tap asks for its share sheet while one is opening.
+  const [send] = useSingleRun(async () => {
+    if (!dataUrl) return;
     setUnsent(false);
     try {
       if ((await shareImage(dataUrl)) === 'downloaded') toast({ message: t('downloaded') });
       onClose();
     } catch {
       setUnsent(true);
-    } finally {
-      sending.current = false;
     }
-  }
+  });
 
   const footer = (
     <>
