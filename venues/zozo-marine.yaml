@@ -195,6 +195,7 @@ solids:
   - { name: batter's eye, kind: wall, colour: '#16294a', along: '-15,124.5 15,124.5', top: 11.5, depth: 0.6 }
   - { name: flagpoles, kind: pole, colour: '#e4e6e9', at: '-12,137 /4 12,137', width: 0.2, depth: 0.2, bottom: 27, top: 38 }
   - { name: national flag, kind: flag, colour: '#ffffff', at: '1.7,137', width: 3.2, depth: 0.05, bottom: 35.7, top: 37.8 }
+  - { name: Tokyo Bay, kind: ground, colour: '#4f7f9c', outline: '-500,260 500,260 1300,1300 -1300,1300', top: 0.05 }
   - { name: sea wall, kind: wall, colour: '#d5d6d2', along: 'about 0,43 99<105 /20 99<255', bottom: 14, top: 23, depth: 0.6 }
   - { name: outfield canopy, kind: canopy, colour: '#e4e5e1', along: 'about 0,43 94<105 /8 94<168', bottom: 23, top: 24, depth: 6, copies: [flip: x] }
   - { name: upper wall, kind: wall, colour: '#d5d6d2', along: 'about 0,43 99<-105 /28 99<105', bottom: 14, top: 27.5, depth: 0.6 }

@@ -39,7 +39,7 @@ it.each(houses)(
   async (house) => {
     const parts = await readModel(readFileSync(pathOf(house.layout.modelAsset)));
     const toDecoration = casterOf(
-      parts.filter(({ kind, pass }) => kind === 'decoration' && pass !== 'sheer'),
+      parts.filter(({ kind, pass }) => (kind === 'decoration' || kind === 'glass') && pass !== 'sheer'),
     );
     const [x, y, z] = house.target;
     const blinded = randomPlacesIn(house, 500).filter((place) => {

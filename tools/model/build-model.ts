@@ -25,7 +25,7 @@ export function buildModel(house: House): Promise<Uint8Array> {
   addSolids(parts, house);
   addHangers(works);
   addRoof(parts, house);
-  addShell(works);
+  addShell(parts.of('shell'), house);
   addGround(works);
   return glbOf(parts);
 }

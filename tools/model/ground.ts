@@ -147,7 +147,11 @@ export function addGround(works: Works): void {
   const lowest = INFIELD_SHEETS + painted.length + 1;
   if (venue.site) {
     const horizon = range(0, 24).map((step) => move(centroidOf(rim), forwardOf(step * 15), LAND_M));
-    addSheet(shapes, [horizon, rim], { colour: LAND, finish: 'foliage', under: lowest + 2 });
+    addSheet(works.parts.of('scenery'), [horizon, rim], {
+      colour: LAND,
+      finish: 'foliage',
+      under: lowest + 2,
+    });
   }
   const field = layout.stage ? null : venue.field;
   const colour = field ? PAVING : rgbOf(venue.building.floorColour);
@@ -158,6 +162,10 @@ export function addGround(works: Works): void {
   painted.forEach(({ colour, prisms }, index) => {
     const under = INFIELD_SHEETS + painted.length - index;
     for (const prism of prisms.filter(isPaintedOn))
-      addSheet(shapes, [outlineOf(prism)], { colour: rgbOf(colour), finish: 'earth', under });
+      addSheet(works.parts.of('ground'), [outlineOf(prism)], {
+        colour: rgbOf(colour),
+        finish: 'earth',
+        under,
+      });
   });
 }

@@ -12,6 +12,8 @@ import { addLattice } from './solids';
 
 const SECTORS = 48;
 const RINGS = 10;
+/** A pale crown up to this share of the roof is lit from behind. */
+const WIDEST_SKYLIGHT = 0.3;
 const GIRDER_SPACING_M = 16;
 
 /** A point of the roof, with how far it is from the middle to the eave, and how many ribs round or along. */
@@ -115,14 +117,14 @@ export function addRoof(parts: Parts, { venue, layout: { rim } }: House): void {
   const crownShare = roof.crown?.share ?? 0;
   const shares = ascending([...range(0, RINGS + 1).map((ring) => ring / RINGS), ...corners, crownShare]);
 
-  const addBand = (slope: Slope, band: number[], colour: string) => {
+  const addBand = (slope: Slope, band: number[], colour: string, finish = roofFinishOf(roof)) => {
     const knots = band.flatMap(slope);
     parts.of('roof').mesh(
       knots.map(({ point }) => at(point, ceilingAt(point))),
       gridIndices(band.length, knots.length / band.length),
       {
         colour: (_, index) => tinted(rgbOf(colour), 1.04 - 0.26 * knots[index].outward ** 3),
-        finish: roofFinishOf(roof),
+        finish,
       },
       knots.map((knot) => CELLS[roof.pattern](subtract(knot.point, middle), knot)),
     );
@@ -133,12 +135,14 @@ export function addRoof(parts: Parts, { venue, layout: { rim } }: House): void {
       shares.filter((share) => share >= crownShare),
       roof.colour,
     );
-    if (roof.crown)
-      addBand(
-        slope,
-        shares.filter((share) => share <= crownShare),
-        roof.crown.colour,
-      );
+    if (!roof.crown) continue;
+    const isSkylight = crownShare < WIDEST_SKYLIGHT && Math.min(...rgbOf(roof.crown.colour)) > 0.8;
+    addBand(
+      slope,
+      shares.filter((share) => share <= crownShare),
+      roof.crown.colour,
+      isSkylight ? 'lightWall' : undefined,
+    );
   }
   if (roof.pattern === 'trusses') addGirders(parts.of('decoration'), roof, rim);
 }

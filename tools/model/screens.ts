@@ -1,5 +1,5 @@
 import { centroidOf } from '@/domain/geometry/polygon';
-import { cross, onPlan, subtract } from '@/domain/geometry/vector';
+import { cross, onPlan, subtract, type Vec3 } from '@/domain/geometry/vector';
 import type { House } from '@/domain/venue/house';
 import type { Prism, Solid } from '@/domain/venue/model';
 import { aspectOf, croppedUvsOf, uvsOf, type RegionName } from '@/scene/venue/pictures/regions';
@@ -23,6 +23,8 @@ export const PICTURE = { colour: [1, 1, 1], finish: 'picture' } satisfies Paint;
 const CASING: Paint = { colour: [0.12, 0.13, 0.15], finish: 'plain' };
 /** The house's own displays are turned down for a show. */
 const DIMMED = 0.55;
+/** A screen this near a more central scoreboard does not repeat it. */
+const FLANK_M = 70;
 
 /** A scoreboard shows the line-up of panels that best fits its shape. */
 const LINE_UPS: RegionName[][] = [
@@ -82,14 +84,27 @@ function addPanels(shapes: Shapes, run: Quad[], panels: RegionName[], paint: Pai
 const repeatsOf = (panel: RegionName, run: Quad[]) =>
   times(Math.max(1, Math.round(aspectOfRun(run) / aspectOf(panel))), () => panel);
 
+const isAt = (front: Quad, centre: Vec3) => spanOf(centre, along(front[0], front[2], 0.5)) < 1;
+
 export function addScreens(shapes: Shapes, { prisms }: Solid, { layout }: House): void {
   for (const prism of prisms) addCasing(shapes, prism);
   for (const [nth, run] of runsOf(prisms).entries()) {
     const aspect = aspectOfRun(run);
-    const isMain = (front: Quad) =>
-      layout.screens.some(({ centre }) => spanOf(centre, along(front[0], front[2], 0.5)) < 1);
-    if (!layout.stage && aspect < 3 && !run.some(isMain)) {
-      addPanels(shapes, run, repeatsOf(nth % 2 ? 'graphic' : 'closeUp', run), PICTURE);
+    const isMain = (front: Quad) => layout.screens.some(({ centre }) => isAt(front, centre));
+    const offCentreM = Math.abs(run[0][0][0] + run[run.length - 1][1][0]) / 2 - 1;
+    const flanksMain = layout.screens.some(
+      ({ centre }) =>
+        Math.abs(centre[0]) < offCentreM &&
+        run.every((front) => !isAt(front, centre)) &&
+        spanOf(centre, run[0][0]) < FLANK_M,
+    );
+    if (!layout.stage && (flanksMain || (aspect < 3 && !run.some(isMain)))) {
+      addPanels(
+        shapes,
+        run,
+        repeatsOf('closeUp', run).map((panel, index) => ((nth + index) % 2 ? 'graphic' : panel)),
+        PICTURE,
+      );
     } else if (!layout.stage) {
       const panels = firstBy(LINE_UPS, (lineUp) => Math.abs(Math.log(sumBy(lineUp, aspectOf) / aspect)));
       addPanels(shapes, run, panels ?? [], PICTURE);

@@ -1,62 +1,34 @@
-import { centroidOf, closestOnOutline, edgesOf } from '@/domain/geometry/polygon';
-import { between, distance, move, subtract, unit, type Vec2, type Vec3 } from '@/domain/geometry/vector';
-import { ceilingOf } from '@/domain/venue/roof';
-import { at, rgbOf, outlineOf, tinted } from '@/scene/venue/shapes';
-import { range } from 'remeda';
-import { isSolidDeck, type Works } from './surroundings';
+import { distance, type Vec2, type Vec3 } from '@/domain/geometry/vector';
+import { WALL_BAY_M, wallBaysOf, wallTopOf } from '@/domain/sight/outer-wall';
+import type { House } from '@/domain/venue/house';
+import { at, rgbOf, tinted, type Shapes, type Uv } from '@/scene/venue/shapes';
 
-const BAY_M = 6;
 const STOREY_M = 4;
-/** Glass at least this tall and this near the rim is a window in the wall. */
-const WINDOW = { heightM: 6, withinM: 6 };
+/** A wall that meets the roof runs on this far, to close the chinks between their facets. */
+const LAP_M = 1.5;
+/** A greater step between the ends of a bay is the side of a window. */
+const STEEPEST_M = 10;
 
-/** The wall round the rim. Where it reaches the eave, it follows the roof up into any gable. */
-export function addShell({ house, parts, layersAt }: Works): void {
-  const {
-    venue,
-    layout: { rim, stage },
-    solids,
-  } = house;
-  const { wallTopY, wallColour, roof } = venue.building;
+/** The wall round the rim. */
+export function addShell(shapes: Shapes, house: House): void {
+  const { wallTopY, wallColour, roof } = house.venue.building;
   if (wallTopY <= 0) return;
-  const topAt = roof && wallTopY >= roof.eaveY ? ceilingOf(roof, rim) : () => wallTopY;
-  const windows = solids
-    .flatMap(({ kind, prisms }) => (kind === 'glass' && venue.site ? prisms : []))
-    .filter((prism) => prism.some(([, , bottomY, topY]) => topY - bottomY > WINDOW.heightM));
-  const sillAt = (point: Vec2) =>
-    Math.min(
-      ...windows
-        .filter((prism) => distance(closestOnOutline(outlineOf(prism), point), point) < WINDOW.withinM)
-        .map((prism) => prism[0][2]),
-    );
+  const topAt = wallTopOf(house);
   // A game is lit from the roof, and a show from the stage.
-  const colour = ([, y]: Vec3) =>
-    tinted(
-      rgbOf(wallColour),
-      stage ? 0.9 - 0.6 * Math.min(1, y / wallTopY) : 0.65 + 0.3 * Math.min(1, y / wallTopY),
-    );
-
-  const standTopAt = (point: Vec2) =>
-    layersAt(move(point, unit(subtract(centroidOf(rim), point)), 3)).find(isSolidDeck)?.topY ?? 0;
+  const [foot, head] = house.layout.stage ? [0.9, 0.3] : [0.65, 0.95];
+  const colour = ([, y]: Vec3) => tinted(rgbOf(wallColour), foot + (head - foot) * Math.min(1, y / wallTopY));
 
   let roundM = 0;
-  for (const [from, to] of edgesOf(rim)) {
-    const lengthM = distance(from, to);
-    const bays = Math.ceil(lengthM / BAY_M);
-    for (const bay of range(0, bays)) {
-      const [left, right] = [bay, bay + 1].map((edge) => between(from, to, edge / bays));
-      const sillY = sillAt(between(left, right));
-      // A little extra height closes the chinks where the roof's facets and the wall's differ.
-      const topOf = (point: Vec2) =>
-        at(point, Math.min(sillY, topAt(point) + (topAt(point) > wallTopY ? 1.5 : 0.05)));
-      const footY = Math.max(0, Math.min(standTopAt(left), standTopAt(right), wallTopY, sillY) - 3);
-      const corners = [at(left, footY), at(right, footY), topOf(right), topOf(left)];
-      parts.of('shell').face(
-        corners,
-        { colour, finish: 'cladding' },
-        corners.map(([x, y, z]) => [(roundM + distance(from, [x, z])) / BAY_M, y / STOREY_M]),
-      );
-    }
-    roundM += lengthM;
+  for (const [left, right] of wallBaysOf(house.layout.rim)) {
+    const highY = Math.max(topAt(left), topAt(right));
+    const lapM = roof && highY >= roof.eaveY ? LAP_M : 0;
+    const topOf = (end: Vec2) => at(end, lapM + (highY - topAt(end) > STEEPEST_M ? highY : topAt(end)));
+    const corners = [at(left, 0), at(right, 0), topOf(right), topOf(left)];
+    const uvs = corners.map(([x, y, z]): Uv => [
+      (roundM + distance(left, [x, z])) / WALL_BAY_M,
+      y / STOREY_M,
+    ]);
+    shapes.face(corners, { colour, finish: 'cladding' }, uvs);
+    roundM += distance(left, right);
   }
 }

@@ -86,7 +86,11 @@ const addGlass: DrawPrism = (shapes, prism, colour, { venue }) => {
     shapes.quad(
       sheet,
       isLightWall
-        ? { colour, finish: 'lightWall', cellM: [1.8, 1.2] }
+        ? {
+            colour: (_, corner) => tinted(colour, corner < 2 ? 1 : 0.1),
+            finish: 'lightWall',
+            cellM: [1.8, 1.2],
+          }
         : { colour, finish: 'glazing', cellM: [3, 3] },
     );
   }

@@ -1,11 +1,12 @@
 import { getPosition } from 'suncalc';
-import { toRadians, type Vec3 } from '../geometry/vector';
+import { toRadians, type Vec2, type Vec3 } from '../geometry/vector';
 import { floorAt, type Place } from '../venue/block';
 import type { House } from '../venue/house';
 import type { Site } from '../venue/model';
 import { ceilingOf } from '../venue/roof';
 import { hullOfPrism, rayOutOfWalls } from './hull';
 import { japanInstantOf, MINUTES_A_DAY } from './japan-time';
+import { wallTopOf } from './outer-wall';
 import { perLayout } from './per-layout';
 import { firstHit, isOpaque, type PartKind } from './structure';
 import type { SunSpell, SunState } from './types';
@@ -39,19 +40,24 @@ const keepsRainOff = (kind: PartKind) =>
 export const isCovered = (house: House, place: Place) =>
   house.venue.building.roof !== null || firstHit(house, faceAt(place), UP, Infinity, keepsRainOff) !== null;
 
-const shellOf = perLayout(({ layout: { rim }, venue: { building } }) => ({
-  walls: hullOfPrism(rim.map(([x, z]) => [x, z, 0, building.wallTopY])),
-  ceiling: building.roof && ceilingOf(building.roof, rim),
-}));
+const shellOf = perLayout((house) => {
+  const { rim } = house.layout;
+  const { wallTopY, roof } = house.venue.building;
+  return {
+    walls: hullOfPrism(rim.map(([x, z]) => [x, z, 0, wallTopY])),
+    wallTopAt: wallTopOf(house),
+    ceiling: roof && ceilingOf(roof, rim),
+  };
+});
 
-/** Sunlight comes in over the wall round the rim, and under the edge of any roof. */
+/** Sunlight comes in over the wall round the rim or through its windows, and under the edge of any roof. */
 function passesShell(house: House, face: Vec3, sun: Vec3): boolean {
-  const { walls, ceiling } = shellOf(house);
+  const { walls, wallTopAt, ceiling } = shellOf(house);
   if (!ceiling && face[1] >= walls.maxY) return true;
   const travel = rayOutOfWalls(walls, face, sun);
   const y = face[1] + sun[1] * travel;
-  if (y < walls.maxY) return false;
-  return !ceiling || y < ceiling([face[0] + sun[0] * travel, face[2] + sun[2] * travel]);
+  const exit: Vec2 = [face[0] + sun[0] * travel, face[2] + sun[2] * travel];
+  return y >= wallTopAt(exit) && (!ceiling || y < ceiling(exit));
 }
 
 export function sunStateUnder(house: House, place: Place, sun: Vec3): SunState {

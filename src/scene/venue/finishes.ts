@@ -40,7 +40,7 @@ const TABLE = {
   windows: { lines: [0.22, 0.48], cellTint: 0.4, glow: [0.09, 0.14, 0.2], variety: 0.55, isOutside: true },
   lamps: { lines: [0.24, 0.24], lineTint: 0.5, glow: [1.15, 1.13, 1.02], swell: 0.55 },
   lit: { shine: 1 },
-  lightWall: { lines: [0.04, 0.06], lineTint: 0.3, variety: 0.2, swell: 0.3, shine: 0.4 },
+  lightWall: { lines: [0.025, 0.04], lineTint: 0.45, variety: 0.14, swell: 0.12, shine: 0.4 },
   lightBars: { lines: [0.12, 0], cellTint: 0.12, swell: -0.9, shine: 1 },
   chairs: { lines: [0.12, 0], lineTint: 0.45, variety: 0.08, swell: 0.22 },
   rows: { lines: [0, 0.45], lineTint: 0.4, cellTint: 0.95 },

@@ -2,10 +2,11 @@ import { range } from 'remeda';
 import { centroidOf, contains, rectangle } from '../../domain/geometry/polygon';
 import { dot, forwardOf, move, onPlan, rightOf, subtract, type Vec3 } from '../../domain/geometry/vector';
 import type { House } from '../../domain/venue/house';
-import type { SolidKind, Stage } from '../../domain/venue/model';
+import type { Stage } from '../../domain/venue/model';
 import { ceilingOf } from '../../domain/venue/roof';
 import { addBeam, addHalo, type Beam } from './glows';
 import type { Lighting } from './lighting';
+import { prismsOf } from './masses';
 import type { Rgb } from './moods';
 import { uvsOf } from './pictures/regions';
 import {
@@ -24,8 +25,6 @@ import { showAt } from './shows';
 
 const WARM: Rgb = [1, 0.88, 0.7];
 
-const prismsOf = ({ solids }: House, wanted: SolidKind) =>
-  solids.flatMap(({ kind, prisms }) => (kind === wanted ? prisms : []));
 const spread = (count: number) => range(0, count).map((index) => (2 * index) / (count - 1) - 1);
 
 /** A fan from the truss out over the floor, and spots that cross on the deck. */

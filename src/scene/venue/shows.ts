@@ -23,7 +23,7 @@ const SHOWS: Show[] = [
   {
     lights: ['#ffb03d', '#4f8dff'],
     ground: ['#ffb347', '#b8402e', '#2c1a66', '#0a0c30'],
-    spill: [0.86, 0.58, 0.34],
+    spill: [0.5, 0.46, 0.86],
     sides: 48,
   },
   {
@@ -48,4 +48,4 @@ const SHOWS: Show[] = [
 
 /** Each venue always has the same show, so that two seats in it compare fairly. */
 export const showAt = ({ id }: Venue): Show =>
-  SHOWS[[...id].reduce((sum, letter) => sum + letter.charCodeAt(0), 0) % SHOWS.length];
+  SHOWS[[...id].reduce((sum, letter) => (31 * sum + letter.charCodeAt(0)) % 9973, 0) % SHOWS.length];

@@ -1,9 +1,10 @@
 import { range } from 'remeda';
 import { contains } from '../../domain/geometry/polygon';
-import { forwardOf, move } from '../../domain/geometry/vector';
+import { between, forwardOf, move } from '../../domain/geometry/vector';
 import type { House } from '../../domain/venue/house';
 import { chanceOf } from './chance';
 import type { Lighting } from './lighting';
+import { prismsOf } from './masses';
 import type { Rgb } from './moods';
 import { PLAIN_UV } from './pictures/regions';
 import { along, outlineOf, tinted, upright, type Shapes } from './shapes';
@@ -20,18 +21,20 @@ const RINGS = [
   { radiusM: 1700, lowM: 24, highM: 72, haziness: 0.8 },
 ];
 
-/** An anonymous town round an open venue, except where the venue has its own sea, park or hills. */
-export function addSkyline(shapes: Shapes, { venue, solids }: House, { haze, darkness }: Lighting): void {
-  if (!venue.site) return;
-  const taken = solids.flatMap(({ kind, prisms }) =>
-    kind === 'ground' || kind === 'scenery' ? prisms.map(outlineOf) : [],
+/** An anonymous town round an open venue, except on its own hills and beyond ground that reaches this far, such as a sea. */
+export function addSkyline(shapes: Shapes, house: House, { haze, darkness }: Lighting): void {
+  if (!house.venue.site) return;
+  const [grounds, hills] = [prismsOf(house, 'ground'), prismsOf(house, 'scenery')].map((prisms) =>
+    prisms.map(outlineOf),
   );
   RINGS.forEach(({ radiusM, lowM, highM, haziness }, ring) => {
     for (const index of range(0, FRONTAGES)) {
       const [from, to] = [index, index + 1].map((edge) =>
         move([0, 0], forwardOf((360 * edge) / FRONTAGES), radiusM),
       );
-      if (taken.some((outline) => contains(outline, from))) continue;
+      const shore = between([0, 0], from, RINGS[0].radiusM / radiusM);
+      if (grounds.some((outline) => contains(outline, shore))) continue;
+      if (hills.some((outline) => contains(outline, from))) continue;
       const isWooded = chanceOf(index >> 2, ring) < 0.6 - haziness;
       const paint = tinted(
         isWooded ? TREES : WALLS,

@@ -1,10 +1,13 @@
 import { Box3, Matrix4, Vector3 } from 'three';
-import { centroidOf, edgesOf } from '../../domain/geometry/polygon';
+import { centroidOf } from '../../domain/geometry/polygon';
 import type { Vec3 } from '../../domain/geometry/vector';
+import { wallBaysOf, wallTopOf } from '../../domain/sight/outer-wall';
 import type { House } from '../../domain/venue/house';
 import type { Prism } from '../../domain/venue/model';
+import { ceilingOf } from '../../domain/venue/roof';
 import { massesOf } from './masses';
 import { raiseTo, type GridPoint } from './raster';
+import { at, sidesOf, topOf } from './shapes';
 
 export const SUN_MAP_SIZE = 768;
 export const SUN_MAP_TOP_Y = 76;
@@ -19,39 +22,16 @@ export interface SunMap {
   texels: Uint8Array;
 }
 
-function facesOf(prism: Prism): Vec3[][] {
-  const sides = prism.map(([x, z, bottomY, topY], index): Vec3[] => {
-    const next = prism[(index + 1) % prism.length];
-    return [
-      [x, bottomY, z],
-      [x, topY, z],
-      [next[0], next[3], next[1]],
-      [next[0], next[2], next[1]],
-    ];
-  });
-  return [prism.map(([x, z, , topY]) => [x, topY, z]), ...sides];
-}
+const facesOf = (prism: Prism) => [topOf(prism), ...sidesOf(prism)];
 
-function shellOf({ venue, layout }: House): Vec3[][] {
-  const { roof, wallTopY } = venue.building;
-  const [middleX, middleZ] = centroidOf(layout.rim);
-  return edgesOf(layout.rim).flatMap(([[x0, z0], [x1, z1]]): Vec3[][] => {
-    const wall: Vec3[] = [
-      [x0, 0, z0],
-      [x0, wallTopY, z0],
-      [x1, wallTopY, z1],
-      [x1, 0, z1],
-    ];
-    return roof
-      ? [
-          wall,
-          [
-            [x0, roof.eaveY, z0],
-            [x1, roof.eaveY, z1],
-            [middleX, roof.apexY, middleZ],
-          ],
-        ]
-      : [wall];
+function shellOf(house: House): Vec3[][] {
+  const { roof } = house.venue.building;
+  const { rim } = house.layout;
+  const [topAt, ceilingAt] = [wallTopOf(house), roof && ceilingOf(roof, rim)];
+  const middle = centroidOf(rim);
+  return wallBaysOf(rim).flatMap(([left, right]) => {
+    const wall = [at(left, 0), at(right, 0), at(right, topAt(right)), at(left, topAt(left))];
+    return ceilingAt ? [wall, [left, right, middle].map((point) => at(point, ceilingAt(point)))] : [wall];
   });
 }
 
