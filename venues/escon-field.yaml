@@ -4,10 +4,11 @@ aliases: [エスコンフィールド北海道, エスコンフィールド, エ
 city: 北海道・北広島市 | Kitahiroshima, Hokkaido
 kind: baseball
 dataVersion: 1
-fingerprints: [0c257c05a553]
+fingerprints: [d831cc5dc2a6]
 
 ticket:
   block: Sec.{} | Sec. {}
+  gate: '{} GATE | {} Gate'
   example: MAIN LEVEL ライト側 Sec.204 3列 6番
 confidence:
   numbering: partial
@@ -57,9 +58,10 @@ building:
   roof: { shape: gable, pattern: trusses, eave: 46, apex: 70, colour: '#8b9094', lineColour: '#2c3035', retractable: true }
 
 # Sections count from right field round home to left field, and x25 is behind home on every tier.
+# The concourse is a loop, so every gate leads to every seat.
 stands:
   - name: FIELD LEVEL infield
-    <<: &chairs { knownTo: row, depth: 0.85, seatWidth: 0.56, aisleWidth: 1.7 }
+    <<: &chairs { knownTo: row, depth: 0.85, seatWidth: 0.56, aisleWidth: 1.7, gate: Coca-Cola 3rd-BASE F-NEOBANK TOWER11 }
     level: field
     side: '-, first x15'
     block: 125..110
@@ -139,7 +141,7 @@ stands:
     level: star
     side: '-, first x27'
     block: 325..323, 322B, 322A, 321B, 321A, 320..317, 316B, 316A, 315..301
-    edge: -3.2,-29 3.2,-29 /2:2:1:1~36 22.5,-20 /1:1:2:2:2:2 49,5.5 /1:1:2:2:2:2:2:2 88,56 /3~60 86,83 /4 57,118 /2 39,128
+    edge: -3.2,-29 3.2,-29 /4~36 22.5,-20 /6 49,5.5 /8 88,56 /3~60 86,83 /4 57,118 /2 39,128
     setback: 9.4
     rows: 1-8
     height: 22
@@ -161,7 +163,7 @@ stands:
     level: star
     side: '-, first x11'
     block: 425..423, 422B, 422A, 421..415
-    edge: -3.2,-29 3.2,-29 /2:2:1:1~36 22.5,-20 /5 49,5.5 /2 60.1,19.9
+    edge: -3.2,-29 3.2,-29 /4~36 22.5,-20 /5 49,5.5 /2 60.1,19.9
     setback: 18.2
     rows: 1-15
     height: 28.2

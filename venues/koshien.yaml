@@ -4,7 +4,7 @@ aliases: [甲子園, こうしえん, 甲子園球場, 甲子園大運動場, Ko
 city: 兵庫・西宮市 | Nishinomiya, Hyogo
 kind: baseball
 dataVersion: 1
-fingerprints: [c0f7acf7d535]
+fingerprints: [6778b52663c6]
 
 ticket:
   rowWord: 段
@@ -64,6 +64,7 @@ stands:
   # Row A is the front of each block, and the blocks reach further forward toward the dugouts.
   - name: TOSHIBA
     <<: &lettered { level: toshiba, zone: lower, gate: 8, height: 0.5, rise: 0.12, depth: 0.88, aisleWidth: 0.9, colour: '#1f5c40' }
+    side: first x2, -, third x2
     edge: 14.1,-19.3 /5 -14.1,-19.3
     rows: A-G
     walkway: 1.3
@@ -71,51 +72,56 @@ stands:
     seats: 10
   - name: TOSHIBA sides
     <<: *lettered
+    side: first
     edge: 18,-15.9 14.1,-15.9
     rows: A-H J-L
     walkway: 1.2
     first: 41
     seats: 7
-    copies: [{ flip: x, numbering: against, first: 101 }]
+    copies: [{ flip: x, side: third, numbering: against, first: 101 }]
   - name: TOSHIBA corners
     <<: *lettered
+    side: first
     edge: 23.2,-12.5 /3~-48 22,-13.2 18,-13.2
     rows: A-H J-O
     walkway: 1.6
     seatWidth: 0.44
     first: 1..31/10
     seats: 1>8 x3, 7
-    copies: [{ flip: x, numbering: against, first: 141..111/10 }]
+    copies: [{ flip: x, side: third, numbering: against, first: 141..111/10 }]
 
   # The corners gain aisles at each walkway, which shifts the numbers behind home.
   - name: グリーン front
     <<: &green { level: green, gate: 8, depth: 0.91, seatWidth: 0.47, aisleWidth: 0.9 }
+    side: first x7, -, third x7
     edge: 33.2,-19.4 /4~-57 19.7,-26.7 /7 -19.7,-26.7 /4~-57 -33.2,-19.4
     rows: 1-9
     height: 2.4
     rise: 0.27
     walkway: 1.4
     first: 1..141/10
-    seats: 8>10 x4, 10 x7, 8>10 x4
+    seats: 9>10 x4, 10 x7, 9>10 x4
     zone: lower middle
   - name: グリーン middle
     <<: *green
+    side: first x9, -, third x9
     edge: 41.2,-24.5 /6~-57 19.7,-36.2 /7 -19.7,-36.2 /6~-57 -41.2,-24.5
     rows: 10-20
     height: 5.1
     rise: 0.34
     walkway: 1.2
     first: 1..181/10
-    seats: 9>10 x6, 10 x7, 9>10 x6
+    seats: 10
     zone: lower middle upper
   - name: グリーン back
     <<: *green
+    side: first x11, -, third x11
     edge: 50.5,-30.6 /8~-57 19.7,-47.3 /7 -19.7,-47.3 /8~-57 -50.5,-30.6
     rows: 21-35
     height: 8.9
     rise: 0.435
     first: 1..81/10, - x2, 101..211/10
-    seats: 9>10 x8, 10, - x2, 10 x4, 9>10 x8
+    seats: 10 x9, - x2, 10 x12
     firstRow: 21 x11, 31 x3, 21 x9
     lastRow: 35 x8, 33, 35 x14
     zone: upper

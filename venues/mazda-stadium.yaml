@@ -4,7 +4,7 @@ aliases: [マツダスタジアム, まつだすたじあむ, マツダ, ズム�
 city: 広島・南区 | Minami, Hiroshima
 kind: baseball
 dataVersion: 1
-fingerprints: [c0c0d4cede14]
+fingerprints: [e94b5acbcfac]
 
 ticket:
   example: 内野指定席A 1塁側 11列 R239
@@ -13,29 +13,32 @@ confidence:
   heights: estimated
   asOf: 2025-07
   note: >-
-    座席番号の並びは不明のため、席種と列までの範囲で示します。2階席とレフトの列数は推定です。テラスなどのグループ席は含みません。
+    座席番号の並びは不明のため、席種と列までの範囲で示します。2階席とレフトの列数は推定です。グループ席は含みません。
     | How the seats are numbered is unknown, so a ticket is placed by its class and row. Row counts upstairs and in
-    left field are estimates. Terraces and other group areas are left out.
+    left field are estimates. Group areas are left out.
 # The fixed seats as designed. The capacity of 33,000 adds group areas and standing room.
 published: { seats: 30350, layout: baseball }
-site: { latitude: 34.3919, longitude: 132.4847, bearing: 70 }
+# The park faces east-north-east. Within that, the bearing is the one that best fits the reports of evening shade.
+site: { latitude: 34.3919, longitude: 132.4847, bearing: 75 }
 middle: 0,50
 
 levels:
-  front-pit: 正面砂かぶり席 | Backstop Pit | 砂かぶり, 砂被り, 正面砂被り
-  side-pit: 内野砂かぶり席 | Infield Pit | 砂かぶり, 砂被り, 内野砂被り
+  front-pit: 正面砂かぶり席 | Backstop Pit | 砂かぶり, 砂被り, 正面砂被り, 内野
+  side-pit: 内野砂かぶり席 | Infield Pit | 砂かぶり, 砂被り, 内野砂被り, 内野
   left-pit: 外野砂かぶり席 | Outfield Pit | 砂かぶり, 砂被り, 外野砂被り
-  1f: 1階 | Level 1 | 内野1階
+  1f: 1階 | Level 1 | 内野1階, 内野
   outfield: 外野指定席 | Outfield Reserved | 1階
-  sky: スカイシート | Sky Seat | スカイ, 2階
-  2f: 内野自由席 | Upper Infield | 内野2階指定席, 内野2階自由席, 2階
-  carp: カープパフォーマンス | Carp Performance | カープパフォ, パフォーマンス, パフォ, 2階
+  sky: スカイシート | Sky Seat | スカイ, 2階, 内野
+  terrace: コカ・コーラテラスシート | Terrace Seat | テラスシート, 2階, 内野
+  2f: 内野自由席 | Upper Infield | 内野2階指定席, 内野2階自由席, 2階, 内野
+  carp-a: カープパフォーマンスA | Carp Performance A | パフォーマンスA, カープパフォA, パフォA, カープパフォーマンス, カープパフォ, パフォーマンス, パフォ, 2階
+  carp-b: カープパフォーマンスB | Carp Performance B | パフォーマンスB, カープパフォB, パフォB, カープパフォーマンス, カープパフォ, パフォーマンス, パフォ, 2階
   visitor: ビジターパフォーマンス | Visitor Performance | ビジパフォ, ビジパ, パフォーマンス, パフォ, 2階
 sides:
   first: { words: '1塁側 | 1B side | 1塁寄り, 一塁寄り', numberPrefix: R }
   third: { words: '3塁側 | 3B side | 3塁寄り, 三塁寄り', numberPrefix: L }
-  right: ライト | Right field | 1塁側
-  left: レフト | Left field | 3塁側
+  right: { words: ライト | Right field | 1塁側, numberPrefix: R }
+  left: { words: レフト | Left field | 3塁側, numberPrefix: L }
 zones:
   royal: ロイヤルボックス | Royal Box
   dugout: ダッグアウトボックス | Dugout Box | ダグアウトボックス
@@ -45,8 +48,6 @@ zones:
   a: 内野指定席A | Infield Reserved A
   b: 内野指定席B | Infield Reserved B
   front: 正面 | Over the dugout
-  carp-a: カープパフォーマンスA | Carp Performance A | パフォーマンスA, パフォA
-  carp-b: カープパフォーマンスB | Carp Performance B | パフォーマンスB, パフォB
 
 # Left field ends in a straight wall, which is higher beside the pole.
 field:
@@ -115,12 +116,14 @@ stands:
     edge: 72,71 /6~20 45.2,108.2 /4~20 15,121.8
     rows: 1-30
     walkway: 8
+  # Unlike at most parks, left field is not the visitors' stand.
   - name: レフト
     <<: *outfield
     side: left
     edge: -65.3,81.3 /4 -45.2,108 /2~8 -29.5,117.4
     rows: 1-10
     walkway: 1
+    supporters: home
 
   # The front of the upper deck is over row 25. It runs from the third-base dugout to near the right pole.
   - name: スカイシート
@@ -135,6 +138,18 @@ stands:
     walkway: 2.4
     zone: front x8, - x9
     copies: [{ flip: x, side: third, skip: 1-2 9-17 }]
+  - name: テラスシート
+    <<: *upper
+    level: terrace
+    knownTo: block
+    edge: -7.04,-16.9 /4~45 7.04,-16.9
+    setback: 21
+    rows: 1-5
+    height: 13.5
+    rise: 0.9
+    depth: 1.55
+    walkway: 2.3
+    seatWidth: 0.65
   - name: 内野自由席
     <<: *upper
     level: 2f
@@ -150,14 +165,14 @@ stands:
 
   - name: カープパフォーマンス
     <<: *upper
-    level: carp
     side: right
     edge: 82,95 /5~12 55,126
     height: 14
     supporters: home
     bands:
-      - { rows: 1-9, walkway: 1.5, zone: carp-a }
-      - { rows: 10-24, zone: carp-b }
+      - { rows: 1-9, walkway: 1.5, level: carp-a }
+      # Whether these rows restart at 1 is unknown.
+      - { rows: 10-24, level: carp-b, knownTo: block }
   - name: ビジターパフォーマンス
     <<: *upper
     level: visitor
@@ -170,10 +185,10 @@ stands:
       - { rows: 10-24 }
 
 solids:
-  - { name: terrace behind home, kind: canopy, colour: '#b9b4aa', along: '-7.04,-16.9 /4~45 7.04,-16.9', setback: 21, depth: 10, bottom: 12.5>16.5, top: 14>17.5 }
   - { name: canopy behind home, kind: canopy, colour: '#e4e2dc', along: &home '-19.3,-6.2 -13,-12.9 /8~90 13,-12.9 19.3,-6.2', setback: 41, depth: 8, bottom: 30.1, top: 30.65 }
   - { name: booths under the canopy, kind: suites, colour: '#8c8f92', along: *home, setback: 48.1, depth: 2, bottom: 26, top: 30.1 }
   - { name: concourse shops, kind: suites, colour: '#a4604a', along: '-35,11 -13,-12.9 /4~90 13,-12.9 35,11 54,38 71.5,65.7', setback: 40, depth: 5, top: 13.6 }
+  - { name: upper concourse, kind: wall, colour: '#a4604a', along: '-35,11 -13,-12.9 /8~90 13,-12.9 35,11 54,38', setback: 39.6, depth: 5, bottom: 13.6, top: 22 }
   - {
       name: upper deck columns,
       kind: pillar,
@@ -218,5 +233,6 @@ sources:
   - Seat classes, https://ntecland.biz/archives/1234 and the seat reports on https://yoichit.net/
   - Rows and cover, https://kurumicat.com/mazda001
   - Bearing, https://www.mc.ccnw.ne.jp/tubomi/zatugaku/zatu/base.html
+  - Evening shade, https://kurumicat.com/20250727mazda
   - Screen, https://newswitch.jp/index.php/p/16874
   - The plan and the light towers are estimated, with no chart

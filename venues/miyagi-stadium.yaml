@@ -43,14 +43,14 @@ middle: 0,50
 levels:
   pit: プレステージ | Prestige | 砂被り席, 砂かぶり席
   backnet: バックネット裏 | Behind home
-  field: フィールドシート | Field Seat | エキサイティングフィールドシート, ヴィクトリーフィールドシート
-  infield: 内野 | Infield | 内野指定席
-  upper: バイバースタンド | Viber Stand | バイバーシート, Viberスタンド
+  field: フィールドシート | Field Seat | フィールド, エキサイティングフィールドシート, ヴィクトリーフィールドシート
+  infield: 内野 | Infield | 内野指定席, 内野3塁側上段
+  upper: バイバースタンド | Viber Stand | バイバーシート, Viberスタンド, 内野3塁側上段
   wing: Eウィング | E Wing
   outfield: 外野 | Outfield | 外野指定席
 sides:
   first: 1塁側 | 1B side
-  third: 3塁側 | 3B side
+  third: 3塁側 | 3B side | 内野3塁側上段
   right: ライト | Right field | 1塁側
   left: レフト | Left field | 3塁側
 zones:
