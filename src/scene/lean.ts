@@ -10,6 +10,7 @@ import {
   subtract,
   type Vec3,
 } from '../domain/geometry/vector';
+import { PANEL } from '../domain/sight/blocks-ahead';
 import { BODY, DEFAULT_HEIGHTS, eyeAt, headTopM, type Posture } from '../domain/sight/viewer';
 import type { Place } from '../domain/venue/block';
 import type { Spectator } from './people/crowd';
@@ -24,9 +25,33 @@ export function leaned(upright: Vec3, lookAt: Vec3, leanM: number): Vec3 {
 }
 
 /** Shares of a full lean, the least effort first. */
-const LEANS = [0, 0.7, -0.7, 1, -1] as const;
-/** A head counts in part when its crown is this close to the line of sight, above or below. */
+const LEANS = [0, 0.35, -0.35, 0.7, -0.7, 0.85, -0.85, 1, -1] as const;
+/** Upright strips round the point looked at, each as tall as the sightlines' panel. */
+const STRIPS_M = [-1.6, -0.3, -0.1, 0, 0.1, 0.3, 1.6];
+/** A head crowds the view when its crown is less than this below the line of sight. */
 const CLOSE_M = 0.15;
+
+/** Against the upright line of sight: how far to its right, what share of the way along, and how far above. */
+interface Head {
+  sideM: number;
+  share: number;
+  overM: number;
+}
+
+const missOf = ({ sideM, share }: Head, lean: number, stripM: number) =>
+  Math.abs(sideM - MathUtils.lerp(lean * BODY.leanM, stripM, share));
+
+function coverBy(head: Head, lean: number, stripM: number): number {
+  const missM = missOf(head, lean, stripM);
+  if (missM > BODY.shoulderWidthM / 2) return 0;
+  const overM = head.overM - (missM > BODY.headWidthM / 2 ? BODY.shoulderDropM : 0);
+  return Math.min(1, 0.5 + overM / head.share / PANEL.heightM);
+}
+
+const crowdingBy = (head: Head, lean: number) =>
+  (smoothstep(head.overM, -CLOSE_M, 0) *
+    (1 - smoothstep(missOf(head, lean, 0), 0, BODY.shoulderWidthM / 2))) /
+  head.share;
 
 /**
  * The lean that best finds a gap between the heads, as the Blocked figure supposes that anyone does. It goes
@@ -36,23 +61,16 @@ export function naturalLeanM(others: Spectator[], place: Place, posture: Posture
   const eye = eyeAt(place, { ...DEFAULT_HEIGHTS, posture, soleCm: 0 });
   const [ahead, right] = [forwardOf, rightOf].map((axisOf) => axisOf(facingFrom(eye, lookAt)));
   const rangeM = distance(onPlan(eye), onPlan(lookAt));
-  const heads: { sideM: number; nearness: number; weight: number }[] = [];
+  const heads: Head[] = [];
   for (const { floor, tallerCm } of others) {
     const sideM = (floor[0] - eye[0]) * right[0] + (floor[2] - eye[2]) * right[1];
     const share = ((floor[0] - eye[0]) * ahead[0] + (floor[2] - eye[2]) * ahead[1]) / rangeM;
-    if (Math.abs(sideM) > BODY.leanM + BODY.headWidthM || share <= 0 || share >= 1) continue;
+    if (Math.abs(sideM) > -STRIPS_M[0] || share <= 0 || share >= 1 || floor[1] > eye[1]) continue;
     const crownY = floor[1] + headTopM(DEFAULT_HEIGHTS.frontHeightCm + tallerCm, posture);
-    const overM = crownY - MathUtils.lerp(eye[1], lookAt[1], share);
-    heads.push({
-      sideM,
-      nearness: 1 - share,
-      weight: smoothstep(overM, -CLOSE_M, CLOSE_M) / Math.sqrt(share),
-    });
+    heads.push({ sideM, share, overM: crownY - MathUtils.lerp(eye[1], lookAt[1], share) });
   }
-  const hindranceOf = (lean: number) =>
-    sumBy(heads, ({ sideM, nearness, weight }) => {
-      const missM = Math.abs(sideM - lean * BODY.leanM * nearness);
-      return weight * (1 - smoothstep(missM, BODY.headWidthM / 2, BODY.headWidthM));
-    });
-  return BODY.leanM * firstBy(LEANS, hindranceOf);
+  const coverAt = (lean: number) =>
+    sumBy(STRIPS_M, (stripM) => Math.max(0, ...heads.map((head) => coverBy(head, lean, stripM))));
+  const crowdingAt = (lean: number) => sumBy(heads, (head) => crowdingBy(head, lean));
+  return BODY.leanM * firstBy(LEANS, coverAt, crowdingAt);
 }

@@ -98,6 +98,8 @@ function start() {
   };
   window.addEventListener('message', onMessage, { capture: true });
   post({ type: 'ready' });
+  // In a task of its own, so that it cannot hold up that message.
+  setTimeout(painter.warmUp);
 }
 
 window.addEventListener('error', ({ message }) => reportFailure(message));

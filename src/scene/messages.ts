@@ -70,6 +70,9 @@ export interface PictureSize {
 
 export const CARD_SIZE: PictureSize = { widthPx: 1080, heightPx: 1350 };
 
+/** The side of the page's frame until the app has a place for it. So small, it draws no views. */
+export const PARKED_PX = 16;
+
 /** The page holds one layout at a time, and takes its messages strictly in order. */
 export type ToPage =
   | { type: 'load'; venue: Venue; modelBase64: string }

@@ -112,7 +112,7 @@ export function createPainter(canvas: HTMLCanvasElement) {
     gl.deleteSync(fence);
   };
 
-  return { renderer, drawOutlook, drawVignette, drawSharp, photograph, finished };
+  return { renderer, drawOutlook, drawVignette, drawSharp, photograph, finished, warmUp: people.warmUp };
 }
 
 export type Painter = ReturnType<typeof createPainter>;

@@ -2,7 +2,7 @@ import { isDeepEqual } from 'remeda';
 import { toDegrees } from '../domain/geometry/vector';
 import { listenToControls } from './controls';
 import { aimedCamera, lensOf, STRAIGHT_AHEAD, turned, type Gaze } from './lens';
-import type { FromPage, PictureSize, Shot } from './messages';
+import { PARKED_PX, type FromPage, type PictureSize, type Shot } from './messages';
 import type { Painter } from './painter';
 import { createPanorama } from './panorama';
 import type { World } from './world';
@@ -14,6 +14,9 @@ const MAX_PIXELS = 2_200_000;
 /** Where a sharp frame takes longer than this, a change of height or power is answered with a draft first. */
 const DRAFT_FROM_MS = 80;
 const REST_MS = 120;
+
+/** A phone's size brings out the finest figures. A draft cannot be cut to one pixel, so it is small. */
+const WARM_UP_SIZES = { sharp: { widthPx: 400, heightPx: 500 }, draft: { widthPx: 40, heightPx: 50 } };
 
 type Finish = 'cached' | 'draft' | 'sharp';
 
@@ -49,8 +52,7 @@ export function createScreen(painter: Painter, post: (message: FromPage) => void
     };
   }
 
-  function draw(world: World, shot: Shot, finish: Finish) {
-    const size = sizeOnScreen();
+  function draw(world: World, shot: Shot, finish: Finish, size = sizeOnScreen()) {
     if (canvas.width !== size.widthPx || canvas.height !== size.heightPx) {
       renderer.setSize(size.widthPx, size.heightPx, false);
       panorama.forget();
@@ -70,7 +72,7 @@ export function createScreen(painter: Painter, post: (message: FromPage) => void
     while (isStale) {
       await new Promise(requestAnimationFrame);
       isStale = false;
-      if (!showing) continue;
+      if (!showing || window.innerWidth <= PARKED_PX) continue;
       const { world, shot, id } = showing;
       const finish = isTurning ? 'cached' : isAdjusting && sharpMs > DRAFT_FROM_MS ? 'draft' : 'sharp';
       const startMs = performance.now();
@@ -138,12 +140,14 @@ export function createScreen(painter: Painter, post: (message: FromPage) => void
       panorama.forget();
       redraw();
     },
-    /** Drivers finish a shader only when it first draws, so this draws a frame and wipes it. */
+    /** Drivers finish a shader only when it first draws, so this draws one pixel of each kind of frame. */
     warmUp(world: World, shot: Shot) {
-      draw(world, shot, 'sharp');
-      draw(world, shot, 'draft');
+      renderer.setScissor(0, 0, 1, 1);
+      renderer.setScissorTest(true);
+      draw(world, shot, 'sharp', WARM_UP_SIZES.sharp);
+      draw(world, shot, 'draft', WARM_UP_SIZES.draft);
+      renderer.setScissorTest(false);
       renderer.getContext().flush();
-      renderer.clear();
     },
     /** Keeps the last frame, but lets go of its world. */
     freeze() {

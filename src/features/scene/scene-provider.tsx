@@ -1,5 +1,6 @@
 import { readAssetBase64 } from '@/platform/asset-bytes';
 import { SceneHost } from '@/platform/scene-host';
+import { PARKED_PX } from '@/scene/messages';
 import { BarlowSemiCondensed_600SemiBold } from '@expo-google-fonts/barlow-semi-condensed/600SemiBold';
 import { MODELS } from '@generated/assets';
 import { SCENE_PAGE } from '@generated/scene-page';
@@ -14,8 +15,7 @@ const PORTS: ScenePorts = {
   readFont: () => readAssetBase64(BarlowSemiCondensed_600SemiBold),
 };
 
-/** Until a surface gives it a size, the page warms up on a frame that costs little to draw. */
-const WARM_UP_FRAME: ViewStyle = { left: 0, top: 0, width: 96, height: 120 };
+const PARKED: ViewStyle = { left: 0, top: 0, width: PARKED_PX, height: PARKED_PX };
 
 /**
  * Keeps one page alive for all the screens inside it. Neither a WebView nor an iframe survives a change of
@@ -27,7 +27,7 @@ export function SceneProvider({ children }: { children: ReactNode }) {
   const { connect, receive, died } = client;
   const { status, generation } = useSyncExternalStore(client.subscribe, client.getState);
   const root = useRef<View>(null);
-  const [frame, setFrame] = useState(WARM_UP_FRAME);
+  const [frame, setFrame] = useState(PARKED);
   const [overlay, present] = useState<{ controls: ReactNode } | null>(null);
 
   const dock = useMemo<SceneDock>(

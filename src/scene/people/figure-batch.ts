@@ -19,17 +19,18 @@ void main() {
   float distanceM = length(toEye);
   toEye /= distanceM;
 
-  vec3 followSpot = vec3(0.74, 0.63, 0.68) + vec3(0.34, 0.42, 0.37) * max(dot(normal, normalize(toEye + vec3(0.25, 0.45, 0.0))), 0.0);
-  vec3 light = mix(lightAt(position, normal, openness), followSpot, spotlit);
+  float facing = max(dot(normal, normalize(toEye + vec3(0.25, 0.45, 0.0))), 0.0);
+  vec3 followSpot = vec3(0.74, 0.63, 0.68) + vec3(0.34, 0.42, 0.37) * facing;
   float edge = 1.0 - abs(dot(normal, toEye));
   // Against a bright stage, heads and shoulders are outlined in its light.
   float backlit = max(dot(normalize(position - uSpillFrom.xyz), toEye), 0.0) * uDarkness;
   vec3 rim = uSpill * backlit * edge * edge * edge * max(0.45 + 0.55 * normal.y, 0.0);
 
   vec3 haze = hazed(vec3(0.0), distanceM);
+  vec3 houseLight = hazed(lightAt(position, normal, openness), distanceM) - haze;
   vUv = uv;
   vDye = dye;
-  vLight = hazed(light * exposure * (1.0 - 0.2 * edge), distanceM * (1.0 - spotlit)) - haze * (1.0 - spotlit);
+  vLight = mix(houseLight, followSpot, spotlit) * exposure * (1.0 - 0.2 * edge);
   vGlow = rim + haze * (1.0 - spotlit);
   gl_Position = projectionMatrix * viewMatrix * vec4(position, 1.0);
 }`;
@@ -42,7 +43,8 @@ varying vec3 vDye, vLight, vGlow;
 
 void main() {
   vec4 print = texture2D(uPrints, vUv, -1.0);
-  gl_FragColor = vec4((vDye * (1.0 - print.a) + print.rgb * uInk) * clamp(vLight, 0.0, 1.2) + clamp(vGlow, 0.0, 0.5), uOpacity);
+  vec3 colour = vDye * (1.0 - print.a) + print.rgb * uInk;
+  gl_FragColor = vec4(colour * clamp(vLight, 0.0, 1.2) + clamp(vGlow, 0.0, 0.5) * uInk, uOpacity);
 }`;
 
 /** Above this drop from the crown everyone is the same size; taller people are longer below it. */
@@ -108,7 +110,7 @@ export function createFigureBatch(
 
   return {
     mesh: batch.mesh,
-    /** 1 prints in colour; 0 lets prints only darken. */
+    /** 0 keeps the dyes pure: prints then only darken, and nothing glows. */
     ink,
     triangleCount: () => indexCount / 3,
     clear() {

@@ -45,10 +45,10 @@ function once<Key extends (string | number | boolean)[]>(
   return pieces;
 }
 
-export const piecesOf = ({ look, stance, onTrolley }: Person, fineness: Fineness): Piece[] => [
-  ...once(headOf, look.hairstyle, fineness),
-  ...once(trunkOf, stance, look.skirted, fineness),
-  ...once(armsOf, look.gesture, fineness),
+export const piecesOf = ({ look, stance, onTrolley }: Person, head: Fineness, body = head): Piece[] => [
+  ...once(headOf, look.hairstyle, head),
+  ...once(trunkOf, stance, look.skirted, body),
+  ...once(armsOf, look.gesture, body),
   ...(onTrolley ? once(trolleyUnder, stance) : []),
 ];
 

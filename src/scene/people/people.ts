@@ -1,4 +1,4 @@
-import { Box3, Group, type Frustum, type PerspectiveCamera, type WebGLRenderer } from 'three';
+import { Box3, Camera, Group, type Frustum, type PerspectiveCamera, type WebGLRenderer } from 'three';
 import type { Vec3 } from '../../domain/geometry/vector';
 import { BODY, type Posture } from '../../domain/sight/viewer';
 import { frustumOf, type Lens } from '../lens';
@@ -8,7 +8,7 @@ import { FINENESS, piecesOf, shadowOf, type Person } from './figure';
 import { createFigureBatch } from './figure-batch';
 import { createPrintSheet } from './prints';
 import { createSpriteBatch, spriteTrianglesAt } from './sprite-batch';
-import { CELL, createSpriteSheet } from './sprite-sheet';
+import { CELL, createSpriteSheet, sitterAt } from './sprite-sheet';
 
 /** Everyone who can be seen from one eye. Spectators come nearest first. */
 export interface Gathering {
@@ -36,6 +36,9 @@ const MESHES = [
 
 const finenessFor = (headPx: number, spent: number) =>
   MESHES.find((mesh) => headPx >= mesh.headPx && spent < mesh.untilSpent)?.fineness;
+
+/** Beyond this, little of a spectator shows but the head. */
+const WHOLE_BODY_M = 2;
 
 /** A narrower picture gets its share of the budget. */
 const FULL_BUDGET_PX = 900;
@@ -66,36 +69,39 @@ export function createPeople(renderer: WebGLRenderer) {
   sprites.mesh.renderOrder = 5;
   glass.mesh.renderOrder = 20;
 
-  let sheetPosture: Posture | null = null;
-  renderer.domElement.addEventListener('webglcontextrestored', () => (sheetPosture = null));
+  const batches = [figures, glass, sprites];
+  const object = new Group().add(figures.mesh, glass.mesh, sprites.mesh);
 
   /** Fills the batches for one camera. */
   function compose(gathering: Gathering, lighting: Lighting, camera: PerspectiveCamera, lens: Lens) {
     lights.set(lighting);
-    if (sheetPosture !== gathering.posture) sheet.draw(gathering.posture);
-    sheetPosture = gathering.posture;
+    sheet.prepare(gathering.posture);
 
     const eye: Vec3 = camera.position.toArray();
     const pixelAt = (person: Person) => rangeTo(person, eye) / lens.focalPx;
     const budget = TRIANGLES.figures * Math.min(1, lens.widthPx / FULL_BUDGET_PX);
-    const finenessOf = (person: Person, attention = 1) =>
-      finenessFor((attention * BODY.headHeightM) / pixelAt(person), figures.triangleCount() / budget);
+    const headPxOf = (person: Person) => BODY.headHeightM / pixelAt(person);
     const frustum = frustumOf(camera);
-    const batches = [figures, glass, sprites];
     batches.forEach((batch) => batch.clear());
 
     for (const ghost of within(frustum, gathering.ghosts))
       glass.add(ghost, piecesOf(ghost, FINENESS.middling));
     for (const actor of within(frustum, gathering.cast, CAST_REACH_M)) {
-      figures.add(actor, piecesOf(actor, finenessOf(actor, CAST_ATTENTION) ?? FINENESS.coarse));
+      figures.add(
+        actor,
+        piecesOf(actor, finenessFor(CAST_ATTENTION * headPxOf(actor), 0) ?? FINENESS.coarse),
+      );
       glass.add(actor, shadowOf(actor));
     }
 
     const inView = within(frustum, gathering.spectators);
+    const castTriangles = figures.triangleCount();
     let meshCount = 0;
     for (const person of inView) {
-      const fineness = finenessOf(person);
-      if (!fineness || !figures.add(person, piecesOf(person, fineness))) break;
+      const fineness = finenessFor(headPxOf(person), (figures.triangleCount() - castTriangles) / budget);
+      if (!fineness) break;
+      const body = rangeTo(person, eye) < WHOLE_BODY_M ? fineness : Math.min(fineness, FINENESS.middling);
+      if (!figures.add(person, piecesOf(person, fineness, body))) break;
       meshCount++;
     }
 
@@ -112,5 +118,18 @@ export function createPeople(renderer: WebGLRenderer) {
     batches.forEach((batch) => batch.commit());
   }
 
-  return { object: new Group().add(figures.mesh, glass.mesh, sprites.mesh), compose };
+  /** Has the driver finish these shaders while the app is still finding the venue. Nothing shows. */
+  function warmUp() {
+    sheet.prepare('seated');
+    const outOfFrame = sitterAt(1, 9, 'seated');
+    batches.forEach((batch) => batch.clear());
+    for (const batch of [figures, glass]) batch.add(outOfFrame, piecesOf(outOfFrame, FINENESS.good));
+    sprites.addPerson(outOfFrame, [0, 0, 0], 1);
+    batches.forEach((batch) => batch.commit());
+    renderer.setRenderTarget(null);
+    renderer.render(object, new Camera());
+    renderer.getContext().flush();
+  }
+
+  return { object, compose, warmUp };
 }

@@ -149,7 +149,9 @@ export function printCorner(print: Print): [u: number, v: number] {
 }
 
 export function createPrintSheet(): CanvasTexture {
-  const pen = createPen({ widthPx: SHEET_PX, heightPx: SHEET_PX });
+  const density = window.devicePixelRatio > 1.5 ? 2 : 1;
+  const pen = createPen({ widthPx: density * SHEET_PX, heightPx: density * SHEET_PX });
+  pen.scale(density, density);
   pen.lineCap = pen.lineJoin = 'round';
   const scale = (PRINT_SIZE * SHEET_PX) / 100;
   for (const print of NAMES) {

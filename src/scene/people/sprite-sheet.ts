@@ -37,6 +37,20 @@ export const columnOf = (look: Look, turnRad: number) =>
 
 export const rowOf = (look: Look) => ROW_OF[look.hairstyle];
 
+export function sitterAt(row: number, column: number, stance: Posture): Person {
+  const crownM = STANCES[stance].crownY;
+  const [hairstyle, gesture] = [HAIRSTYLES[row], GESTURES[Math.floor(column / TURNS)]];
+  return {
+    floor: [(column + 0.5) * CELL.widthM, (row + 1) * CELL.heightM - CELL.headroomM - crownM, 0],
+    facingRad: (2 * Math.PI * column) / TURNS,
+    look: { hairstyle, gesture, skirted: false, face: 'calm', shirt: 'plain', colours: CHANNELS, glow: 0 },
+    crownM,
+    stance,
+    openness: 1,
+    spotlit: true,
+  };
+}
+
 /** Pictures of the near crowd's own figures, so that nobody changes on becoming a sprite. */
 export function createSpriteSheet(renderer: WebGLRenderer, figures: FigureBatch) {
   const target = new WebGLRenderTarget(CELL.columns * CELL_PX.width, CELL.rows * CELL_PX.height, {
@@ -46,40 +60,27 @@ export function createSpriteSheet(renderer: WebGLRenderer, figures: FigureBatch)
   const camera = new OrthographicCamera(0, CELL.columns * CELL.widthM, CELL.rows * CELL.heightM, 0, 99, 101);
   camera.position.z = 100;
 
-  function draw(stance: Posture) {
-    const crownM = STANCES[stance].crownY;
+  let drawn: Posture | null = null;
+  renderer.domElement.addEventListener('webglcontextrestored', () => (drawn = null));
+
+  function prepare(stance: Posture) {
+    if (drawn === stance) return;
+    drawn = stance;
     renderer.setRenderTarget(target);
     renderer.setClearAlpha(0);
     renderer.clear();
     figures.ink.value = 0;
-    HAIRSTYLES.forEach((hairstyle, row) => {
+    for (let row = 0; row < CELL.rows; row++) {
       figures.clear();
       for (let column = 0; column < CELL.columns; column++) {
-        const gesture = GESTURES[Math.floor(column / TURNS)];
-        const sitter: Person = {
-          floor: [(column + 0.5) * CELL.widthM, (row + 1) * CELL.heightM - CELL.headroomM - crownM, 0],
-          facingRad: (2 * Math.PI * column) / TURNS,
-          look: {
-            hairstyle,
-            gesture,
-            skirted: false,
-            face: 'calm',
-            shirt: 'plain',
-            colours: CHANNELS,
-            glow: 0,
-          },
-          crownM,
-          stance,
-          openness: 1,
-          spotlit: true,
-        };
+        const sitter = sitterAt(row, column, stance);
         figures.add(sitter, piecesOf(sitter, FINENESS.middling));
       }
       figures.commit();
       renderer.render(figures.mesh, camera);
-    });
+    }
     figures.ink.value = 1;
   }
 
-  return { texture: target.texture, draw };
+  return { texture: target.texture, prepare };
 }
