@@ -87,7 +87,7 @@ const addGlass: DrawPrism = (shapes, prism, colour, { venue }) => {
       sheet,
       isLightWall
         ? {
-            colour: (_, corner) => tinted(colour, corner < 2 ? 1 : 0.1),
+            colour: (_, corner) => tinted(colour, corner < 2 ? 1 : 0.25),
             finish: 'lightWall',
             cellM: [1.8, 1.2],
           }

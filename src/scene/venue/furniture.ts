@@ -1,7 +1,7 @@
 import { closestOnOutline, contains } from '../../domain/geometry/polygon';
 import { distance, onPlan, type Vec3 } from '../../domain/geometry/vector';
 import { rowFloorY } from '../../domain/venue/block';
-import type { House } from '../../domain/venue/house';
+import { isOnFloor, type House } from '../../domain/venue/house';
 import type { Block } from '../../domain/venue/model';
 import { addChairs, ROWS_WITHIN_M } from './chairs';
 import { opennessOf } from './openness';
@@ -26,9 +26,9 @@ export function furnitureOf(house: House, eye: Vec3): Shapes {
   for (const block of house.blocks) {
     const rangeM = rangeTo(block, eye);
     if (rangeM < ROWS_WITHIN_M || house.closedBlocks.has(block)) addChairs(shapes, house, block, eye);
-    if (block.rowRise === 0) continue;
+    if (isOnFloor(block)) continue;
     if (rangeM < ROWS_WITHIN_M) addTreads(shapes, block, eye, SAME_PLACE_M);
-    if (rangeM < AISLES_WITHIN_M) addAisleSteps(shapes, block);
+    if (rangeM < AISLES_WITHIN_M && block.rowRise > 0) addAisleSteps(shapes, block);
   }
   for (const { kind, outline, deckY } of house.platforms) {
     // A runway ends inside the stages that it joins, so its deck lies just under theirs.

@@ -94,8 +94,8 @@ export const LAMPS_UNDER_ROOF: Partial<Mood> = {
 };
 
 export const SHOW: Mood = {
-  above: [0.22, 0.25, 0.39],
-  below: [0.08, 0.11, 0.22],
+  above: [0.27, 0.27, 0.38],
+  below: [0.16, 0.16, 0.24],
   key: [0.04, 0.05, 0.08],
   spill: [0.4, 0.4, 0.4],
   haze: [0.06, 0.06, 0.2],

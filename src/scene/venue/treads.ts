@@ -7,6 +7,8 @@ import { at, gridIndices, type Paint, type Shapes } from './shapes';
 
 const NOSING: Paint = { colour: [0.9, 0.76, 0.3], finish: 'plain' };
 const NOSING_M = 0.045;
+/** Treads stand this far above their true level, to cover the paint where the rake is flat. */
+const PROUD_M = 0.015;
 /** A lower riser is climbed in one stride. */
 const HALF_STEP_FROM_M = 0.22;
 const HALF_AISLE_M = { min: 0.25, max: 0.9 };
@@ -25,10 +27,11 @@ export function addTreads(shapes: Shapes, block: Block, eye: Vec3, slackM: numbe
       at(point(left(backM), backM), y),
       at(point(right(backM), backM), y),
     ];
-    for (let rowIndex = Math.max(1, firstRow); rowIndex <= lastRow; rowIndex++) {
-      const [noseM, y] = [rowIndex * block.rowDepth, rowFloorY(block, rowIndex)];
+    for (let rowIndex = firstRow; rowIndex <= lastRow; rowIndex++) {
+      const [noseM, y] = [rowIndex * block.rowDepth, rowFloorY(block, rowIndex) + PROUD_M];
+      const footY = rowFloorY(block, Math.max(0, rowIndex - 1));
       shapes.mesh(
-        [...line(noseM, y - block.rowRise), ...line(noseM, y), ...line(noseM + block.rowDepth, y)],
+        [...line(noseM, footY), ...line(noseM, y), ...line(noseM + block.rowDepth, y)],
         CHEEKS.concat(eyeBackM < noseM + slackM ? RISER : [], eye[1] > y - slackM ? TREAD : []),
         CONCRETE,
       );
@@ -41,7 +44,7 @@ export function addAisleSteps(shapes: Shapes, block: Block): void {
   const { point, leftAt, rightAt, rowEndsOf } = deckFrameOf(block);
   for (let rowIndex = 1; rowIndex < block.rowCount; rowIndex++) {
     const [leftM, rightM] = rowEndsOf(rowIndex);
-    const [noseM, y] = [rowIndex * block.rowDepth, rowFloorY(block, rowIndex)];
+    const [noseM, y] = [rowIndex * block.rowDepth, rowFloorY(block, rowIndex) + PROUD_M];
     const halves = [
       { edge: leftAt, widthM: Math.min(HALF_AISLE_M.max, leftM - leftAt(noseM)) },
       { edge: rightAt, widthM: Math.max(-HALF_AISLE_M.max, rightM - rightAt(noseM)) },
