@@ -21,7 +21,7 @@ aliases:
 city: 福岡・中央区 | Chuo, Fukuoka
 kind: baseball
 dataVersion: 1
-fingerprints: ['476eb1277307']
+fingerprints: ['09722de3054b']
 
 ticket:
   example: 3塁側 13通路 48列 26番
@@ -243,9 +243,8 @@ stands:
 
   - name: スーパーボックス
     level: 4f
-    side: first
     knownTo: block
-    edge: about 0,49 101<0 /22 101<110
+    edge: about 0,49 101<-110 /44 101<110
     rows: 1-2
     height: 22.6
     rise: 0.4
@@ -254,12 +253,7 @@ stands:
     seatWidth: 0.6
     first: +
     seats: 6
-    copies:
-      - { level: 5f, height: 26 }
-      - { level: 6f, height: 29.4 }
-      - { flip: x, side: third }
-      - { flip: x, side: third, level: 5f, height: 26 }
-      - { flip: x, side: third, level: 6f, height: 29.4 }
+    copies: [{ level: 5f, height: 26 }, { level: 6f, height: 29.4 }]
 
 solids:
   - { name: main screen, kind: screen, colour: '#20242c', main: true, along: '-29,144 29,144', bottom: 18.5, top: 33.5, depth: 1 }
@@ -293,11 +287,11 @@ layouts:
     type: concertEnd
     stage: { front: '0,97', width: 62, depth: 16, deck: 2.2, truss: 23, towers: '-27,28 27,28' }
     close: [外野]
-    closeBeyond: 86
+    closeBeyond: 82
     floor: &floor
       level: arena
       front: 0,92
-      bands: [A1..A15, B1..B17, C1..C17, D1..D15, E1..E13, F1..F11, G1..G7]
+      bands: [A1..A17, B1..B17, C1..C17, D1..D15, E1..E13, F1..F11, G1..G7]
       rows: 15
       seats: 12
       seatWidth: 0.46

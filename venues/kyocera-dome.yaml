@@ -4,7 +4,7 @@ aliases: [京セラドーム, 京セラ, 京セラD, 大阪ドーム, おおさ�
 city: 大阪・西区 | Nishi, Osaka
 kind: baseball
 dataVersion: 1
-fingerprints: ['4d857fe2e55a']
+fingerprints: ['434197de4e7f']
 
 ticket:
   example: 三塁側 上段 1列 181番
@@ -32,7 +32,7 @@ sides:
   centre: 中央 | Centre
 zones:
   backnet: バックネット裏 | Behind home | ネット裏指定席, ネット裏特別指定席, エクセレント指定席
-  upper-centre: 上段中央指定席 | Upper centre reserved | 上段中央, 上段中央自由席
+  upper-centre: 上段中央指定席 | Upper centre reserved | 中央, 上段中央, 上段中央自由席
   view: ビュー指定席 | View Seat | ライブ指定席, SS指定席
   s: 内野指定席S | Reserved S
   a: 内野指定席A | Reserved A
@@ -319,7 +319,7 @@ layouts:
     floor: &floor
       level: arena
       front: 0,95
-      bands: [A1..A15, B1..B17, C1..C17, D1..D15, E1..E13, F1..F11, G1..G9]
+      bands: [A1..A17, B1..B17, C1..C17, D1..D15, E1..E13, F1..F11, G1..G9]
       rows: 15
       seats: 12
       seatWidth: 0.46
@@ -332,6 +332,7 @@ layouts:
     floor: { <<: *floor, front: '0,100' }
 
 anchors:
+  - { level: field, side: first, seats: { FA r2: '35,8', FB r3: '56,45' } }
   - { level: lower, side: centre, seats: { C: '0,-19', A: '14,-17', I: '0,-33' } }
   - level: lower
     side: first

@@ -4,7 +4,7 @@ aliases: [バンテリンドーム, バンテリン, ナゴヤドーム, 名古�
 city: 名古屋・東区 | Higashi, Nagoya
 kind: baseball
 dataVersion: 1
-fingerprints: ['c8c6f48c7e36']
+fingerprints: ['e25b0b196bca']
 
 ticket:
   example: 1塁側 2階 20通路 21R列 387番
@@ -88,10 +88,10 @@ stands:
         omit: { 5: 101-107 347-349, 6: 101-103, 7: 101 363-369, 8: 365-369, 9: 81-82 89 368-369, 10: 81 89, 11: 382-389 }
       - rows: 12-19
         rise: 0.15
-        seats: 10 x5, 9 10*7 x15, 10 x15
+        seats: 10 x4, 10*7 11, 9 10*7 x15, 10 x15
         omit: { 12: 61-63 70 384-389, 13: 386-390, 14: 41-44 389-390, 15: 21-26, 17: 402-410, 18: 404-410, 19: 406-410 }
       - { rows: 20-24, rise: 0.15, walkway: 1, seats: 11, omit: { 20: 408-411, 21: 410-411 } }
-      - { rows: 25-34, height: 5.2, rise: 0.35, walkway: 1.2, seats: '12*6 13*4 x21, 13, 16, 13 x9, 13*5 14*4 x2, 6', omit: { 26-34: 447-450 } }
+      - { rows: 25-34, height: 5.2, rise: 0.35, walkway: 1.2, seats: '12*6 13*4 x13, 12*6 13 14*3 x2, 12*6 13*4 x6, 13, 16, 13 x9, 13*5 14*4 x2, 6', omit: { 26-34: 447-450 } }
     copies:
       - flip: x
         skip: 35
@@ -256,11 +256,11 @@ layouts:
   - id: end
     type: concertEnd
     stage: { front: '0,98', width: 62, depth: 16, deck: 2.2, truss: 23, towers: '-27,28 27,28' }
-    closeBeyond: 84
+    closeBeyond: 87
     floor: &floor
       level: arena
       front: 0,93
-      bands: [A1..A15, B1..B17, C1..C17, D1..D15, E1..E13, F1..F11, G1..G7]
+      bands: [A1..A17, B1..B17, C1..C17, D1..D15, E1..E13, F1..F11, G1..G7]
       rows: 15
       seats: 12
       seatWidth: 0.46

@@ -17,7 +17,7 @@ aliases:
 city: 東京・渋谷区 | Shibuya, Tokyo
 kind: concert
 dataVersion: 1
-fingerprints: ['be3852b1bb20']
+fingerprints: ['56d781b88bfb']
 
 ticket:
   example: 南スタンド 1階 Dブロック 5列 12番
@@ -119,19 +119,19 @@ stands:
     numbers: { A/2: 2-30, A/3: 5-30, A/4: 7-31, A/5: 9-31, A/6: 11-31, A/7-8: 14-31, A/9: 15-31, A/10: 23-31, A/11: 30-31, B/12: 3-17, B/13: 9-17, C/15: 8-17, C/16: 14-17, D/17: 4-16 }
 
 solids:
-  - { name: masts, kind: pillar, colour: '#c2bfb6', at: '-50.6,0 50.6,0', width: 6, depth: 1.6, top: 29 }
+  - { name: masts, kind: pillar, colour: '#c2bfb6', at: '-54,0 54,0', width: 6, depth: 1.6, top: 29 }
   - {
       name: main cables,
       kind: pole,
       colour: '#5d6269',
-      along: '-50,1.2 /10~-14 50,1.2',
+      along: '-53.2,1.2 /10~-14 53.2,1.2',
       depth: 0.5,
       bottom: '28.4, 27.2, 26.2, 25.5, 25.1, 25, 25.1, 25.5, 26.2, 27.2, 28.4',
       top: '28.9, 27.7, 26.7, 26, 25.6, 25.5, 25.6, 26, 26.7, 27.7, 28.9',
       copies: [flip: y],
     }
-  - { name: west screen, kind: screen, colour: '#20242c', along: '49,-6 49,6', bottom: 8, top: 14.5, depth: 0.6 }
-  - { name: entrance lobbies, kind: suites, colour: '#a5a29a', along: '50.8,4 50.8,26', bottom: 6.5, top: 9.9, depth: 0.5, copies: [flip: x, flip: y, turn: 180] }
+  - { name: west screen, kind: screen, colour: '#20242c', along: '52.4,-6 52.4,6', bottom: 8, top: 14.5, depth: 0.6 }
+  - { name: entrance lobbies, kind: suites, colour: '#a5a29a', along: '54,4 54,26', bottom: 6.5, top: 9.9, depth: 0.5, copies: [flip: x, flip: y, turn: 180] }
   - { name: concourse behind 1階, kind: ground, colour: '#8a8781', along: 'about 0,85 119.3<-24 /12 119.3<24', depth: 4.8, top: 6.2, copies: [flip: y] }
   - { name: slope behind 2階, kind: ground, colour: '#9c9992', along: 'about 0,85 127<-21 /12 127<21', depth: 5, top: 10.9>13.4, copies: [flip: y] }
   - { name: royal box, kind: wall, colour: '#7b5f48', along: '-6,-24.6 6,-24.6', depth: 4.6, top: 3.9>4.8 }
@@ -143,8 +143,8 @@ layouts:
     floor: &floor
       level: arena
       front: 24,0
-      bands: [A1..A6, B1..B6, C1..C6, D1..D6, E1..E5]
-      rows: 14, 14, 14, 12, 12
+      bands: [A1..A6, B1..B6, C1..C6, D1..D6, E1..E5, F1..F4]
+      rows: 14, 14, 12 x3, 7
       seats: 12
       seatWidth: 0.48
       depth: 0.8
