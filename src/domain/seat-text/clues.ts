@@ -62,6 +62,10 @@ function ordinalClues(venue: Venue, ordinal: ValuesMention, all: ValuesMention[]
   return [{ ...row, meanings, force: printed.length > 0 ? 'hint' : 'firm' }];
 }
 
+/** Its tickets may print blocks that the model could not place. */
+const hasUnchartedBlocks = ({ blocks }: Venue) =>
+  blocks.every(({ floorPlace, label, knownTo }) => floorPlace || (label === '' && knownTo !== 'seat'));
+
 function valuesClues(venue: Venue, values: ValuesMention, all: ValuesMention[], onFloor: boolean): Clue[] {
   const { quantity, doubtful, ranges, shapes } = values;
   if (quantity === null || (quantity === 'level' && !lexiconOf(venue).hasNumberedLevels)) return [];
@@ -79,6 +83,7 @@ function valuesClues(venue: Venue, values: ValuesMention, all: ValuesMention[], 
     if (block.meanings.length > 0 && !all.some((other) => other.quantity === 'block')) return [block];
   }
   const clue = clueOf(venue, values, quantity);
+  if (quantity === 'block' && !onFloor && hasUnchartedBlocks(venue)) return [{ ...clue, force: 'hint' }];
   if (quantity === 'row' && constrains(clue, 'blocks')) {
     // A12列 is two clues, so that an error can name the row alone.
     const without = (part: RegExp): Values => ({

@@ -34,8 +34,26 @@ function narrowed(venue: Venue, candidate: Candidate, meaning: SeatQuery): Candi
   return result;
 }
 
-/** A block on the centre line has no side of its own, and its tickets may print either. */
-const NO_SIDE: SeatQuery[] = [{ sides: [null] }];
+const NO_SIDE: SeatQuery = { sides: [null] };
+
+const centreLineOf = cached(({ blocks }: Venue): SeatQuery => ({
+  ...standsOf(blocks.filter(({ side }) => side)),
+  ...NO_SIDE,
+}));
+
+/**
+ * A block with no side of its own takes any side word. But a whole level that has no sides must be named,
+ * and two sides that disagree do not mean the middle.
+ */
+function sidelessMeaningsOf(venue: Venue, side: Clue, clues: Clue[]): SeatQuery[] {
+  if (
+    clues.some(
+      (other) => other !== side && other.field === 'side' && !both(other.meanings[0][0], side.meanings[0][0]),
+    )
+  )
+    return [];
+  return [clues.some(({ field }) => field === 'level' || field === 'block') ? NO_SIDE : centreLineOf(venue)];
+}
 
 /** Every way to meet all the clues, which come in the order of an address; or how far the best attempt got. */
 export function meetAll(venue: Venue, clues: Clue[], start = wholeVenue(venue)): Candidate[] | DeadEnd {
@@ -44,7 +62,9 @@ export function meetAll(venue: Venue, clues: Clue[], start = wholeVenue(venue)):
     const clue = clues[depth];
     if (!clue) return [candidate];
     if (depth > furthest.depth) furthest = { depth, before: candidate };
-    for (const group of clue.field === 'side' ? [...clue.meanings, NO_SIDE] : clue.meanings) {
+    for (const group of clue.field === 'side'
+      ? [...clue.meanings, sidelessMeaningsOf(venue, clue, clues)]
+      : clue.meanings) {
       const met = group
         .flatMap((meaning) => narrowed(venue, candidate, meaning))
         .flatMap((next) => meetFrom(depth + 1, next));

@@ -69,6 +69,9 @@ function rivalOf(venue: Venue, { clue }: DeadEnd, firm: Clue[]): Clue | undefine
     );
 }
 
+/** More than this, and what is left of the text does not place the seat. */
+const PLACES_EACH_WAY = 4;
+
 /** Offers the seats that each side of a contradiction gives. */
 function eitherWay(venue: Venue, deadEnd: DeadEnd, clues: Clue[], preferred?: Layout): Reading | null {
   const rival = rivalOf(venue, deadEnd, firmOf(clues));
@@ -88,7 +91,7 @@ function eitherWay(venue: Venue, deadEnd: DeadEnd, clues: Clue[], preferred?: La
       clues.filter((clue) => clue === kept || !opposes(clue)),
       preferred,
     );
-    return 'places' in outcome && outcome.places.length === 1 ? outcome.places : [];
+    return 'places' in outcome && outcome.places.length <= PLACES_EACH_WAY ? outcome.places : [];
   });
   if (places.length === 0) return null;
   const [a, b] = pair.map((clue) => quote(venue, clue));

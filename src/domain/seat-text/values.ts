@@ -86,9 +86,14 @@ function labelsIn(venue: Venue, field: CodeField, ranges: CodeRange[], seenAs?: 
 const mapRanges = (ranges: CodeRange[], change: (code: Code) => Code) =>
   ranges.map(([first, last]): CodeRange => [change(first), change(last)]);
 
-/** Letters alone name a whole band of blocks, B1 to B12; and 321 names 321A and 321B. */
+/** Letters alone name a whole band of blocks, B1 to B12; 321 names 321A and 321B, and 329A is in 329. */
 const bandOf = (venue: Venue, ranges: CodeRange[]) =>
-  labelsIn(venue, 'blocks', ranges, ranges[0][0].number === null ? lettersOf : withoutSuffix);
+  labelsIn(
+    venue,
+    'blocks',
+    mapRanges(ranges, withoutSuffix),
+    ranges[0][0].number === null ? lettersOf : withoutSuffix,
+  );
 
 /** A12 as block A, row 12. */
 function blockAndRow(venue: Venue, ranges: CodeRange[]): SeatQuery[] {
@@ -117,11 +122,21 @@ const sidesWith = (venue: Venue, affix: 'rowSuffix' | 'numberPrefix', letter: st
 
 function rowMeanings(venue: Venue, ranges: CodeRange[]): SeatQuery[][] {
   const exact = [{ rows: labelsIn(venue, 'rows', ranges) }];
-  const { prefix, number } = ranges[0][0];
-  const suffix = ranges[0][1].suffix;
-  if (suffix) {
-    const rows = labelsIn(venue, 'rows', mapRanges(ranges, withoutSuffix));
-    return [exact, [{ rows, sides: sidesWith(venue, 'rowSuffix', suffix) }]];
+  const { prefix, number, suffix } = ranges[0][0];
+  const sides = number === null ? [] : sidesWith(venue, 'rowSuffix', ranges[0][1].suffix || suffix || prefix);
+  if (sides.length > 0) {
+    return [
+      [
+        {
+          rows: labelsIn(
+            venue,
+            'rows',
+            mapRanges(ranges, (code) => withoutSuffix(digitsOf(code))),
+          ),
+          sides,
+        },
+      ],
+    ];
   }
   if (!prefix || number === null) return [exact];
   if (codesOf(venue).rows.some((row) => row.prefix === prefix && row.number !== null)) return [exact];
