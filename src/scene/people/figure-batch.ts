@@ -18,6 +18,8 @@ void main() {
   vec3 toEye = cameraPosition - position;
   float distanceM = length(toEye);
   toEye /= distanceM;
+  // The eye adapts to the shade that it sits in.
+  openness = mix(openness, 1.0, 0.7 / (1.0 + 0.25 * distanceM));
 
   float facing = max(dot(normal, normalize(toEye + vec3(0.25, 0.45, 0.0))), 0.0);
   vec3 followSpot = vec3(0.74, 0.63, 0.68) + vec3(0.34, 0.42, 0.37) * facing;

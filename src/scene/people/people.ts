@@ -28,9 +28,9 @@ const GHOST_OPACITY = 0.25;
  * Those left over are sprites.
  */
 const MESHES = [
-  { fineness: FINENESS.fine, headPx: 110, untilSpent: 0.35 },
-  { fineness: FINENESS.good, headPx: 55, untilSpent: 0.55 },
-  { fineness: FINENESS.middling, headPx: 28, untilSpent: 0.8 },
+  { fineness: FINENESS.fine, headPx: 110, untilSpent: 0.25 },
+  { fineness: FINENESS.good, headPx: 55, untilSpent: 0.42 },
+  { fineness: FINENESS.middling, headPx: 28, untilSpent: 0.62 },
   { fineness: FINENESS.coarse, headPx: 22, untilSpent: 1 },
 ];
 
