@@ -7,7 +7,7 @@ import { rangeTo } from './crowd';
 import { FINENESS, piecesOf, shadowOf, type Person } from './figure';
 import { createFigureBatch } from './figure-batch';
 import { createPrintSheet } from './prints';
-import { createSpriteBatch, spriteTrianglesAt } from './sprite-batch';
+import { createSpriteBatch, showsPenlight, spriteTrianglesAt } from './sprite-batch';
 import { CELL, createSpriteSheet, sitterAt } from './sprite-sheet';
 
 /** Everyone who can be seen from one eye. Spectators come nearest first. */
@@ -109,7 +109,7 @@ export function createPeople(renderer: WebGLRenderer) {
     let spare = TRIANGLES.sprites;
     const affords = (person: Person) => (spare -= spriteTrianglesAt(pixelAt(person))) >= 0;
     const drawn = inView.filter(affords);
-    const isLit = drawn.map((person) => person.look.gesture === 'penlight' && affords(person));
+    const isLit = drawn.map((person) => showsPenlight(person, pixelAt(person)) && affords(person));
     for (let rank = drawn.length - 1; rank >= 0; rank--) {
       const pixelM = pixelAt(drawn[rank]);
       if (rank >= meshCount) sprites.addPerson(drawn[rank], eye, pixelM);

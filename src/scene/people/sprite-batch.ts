@@ -6,7 +6,7 @@ import { PENLIGHT, STANCES } from './body';
 import type { Person } from './figure';
 import { CELL, columnOf, rowOf } from './sprite-sheet';
 
-// `dyes` holds three colours as 24-bit numbers. Its last part is the openness, or −1 for a penlight.
+// `dyes` holds three colours as 24-bit numbers. Its last part is the openness, or a penlight's strength negated.
 const VERTEX = /* glsl */ `
 ${LIGHTING_GLSL}
 attribute vec4 dyes;
@@ -25,7 +25,7 @@ void main() {
   vec3 light = hazed(lightAt(position, normalize(toEye / distanceM + vec3(0.0, 0.6, 0.0)), dyes.w), distanceM) - haze;
   bool isGlow = dyes.w < 0.0;
   vUv = uv;
-  vSkin = unpacked(dyes.x) * (isGlow ? vec3(1.0) : light);
+  vSkin = unpacked(dyes.x) * (isGlow ? vec3(-dyes.w) : light);
   vHair = unpacked(dyes.y) * light;
   vClothes = unpacked(dyes.z) * light;
   vHaze = vec4(haze, isGlow ? 0.35 + 0.65 * uDarkness : 0.0);
@@ -45,13 +45,22 @@ void main() {
     float fromTube = length(vec2(vUv.x, max(abs(vUv.y) - 1.0, 0.0)));
     float halo = max(1.0 - fromTube, 0.0);
     float tube = 1.0 - smoothstep(0.14, 0.24, fromTube);
-    gl_FragColor = vec4(vSkin * min((halo * halo * 0.8 + tube * 0.6) * vHaze.a, 1.2) + 0.12 * tube, 0.8 * tube);
+    gl_FragColor = vec4(vSkin * min((halo * halo * 0.8 + tube * 0.6) * vHaze.a, 1.2) + 0.08 * tube, max(0.85 * tube, 0.5 * halo * halo));
   }
 }`;
 
 const HALO_M = 0.075;
 /** A far penlight is smaller than a pixel, yet the eye sees it as a point of light. */
-const LEAST_HALO_PX = 1.5;
+const LEAST_HALO_PX = 1.2;
+
+const ALL_LIT_TO_PIXEL_M = 0.11;
+
+/** Far penlights are thinned out as they are enlarged, or they would add up to white. */
+export function showsPenlight({ look, floor }: Person, pixelM: number): boolean {
+  if (look.gesture !== 'penlight') return false;
+  const luck = Math.abs(9973 * Math.sin(12.9 * floor[0] + 78.2 * floor[2])) % 1;
+  return luck < (ALL_LIT_TO_PIXEL_M / pixelM) ** 1.5;
+}
 
 const TOP = [
   { side: 1, isTop: true },
@@ -161,7 +170,7 @@ export function createSpriteBatch(lights: LightingUniforms, sheet: Texture, maxT
       quad.bottom = -1 - crop;
       quad.top = 1 + crop;
       quad.skin = look.glow;
-      quad.openness = -1;
+      quad.openness = -(0.6 + 0.4 * crop);
       addQuad(eye, pixelM);
     },
     commit: () => batch.commit(floatCount, indexCount),

@@ -1,5 +1,6 @@
 import type { House } from '../../domain/venue/house';
-import type { Block } from '../../domain/venue/model';
+import type { Block, Colour } from '../../domain/venue/model';
+import { showAt } from '../venue/shows';
 import type { Hex, Look } from './figure';
 import type { Hairstyle } from './head';
 import type { Print } from './prints';
@@ -27,8 +28,10 @@ const WOMENS_HAIR: Hairstyle[] = ['bob', 'bob', 'long', 'long', 'ponytail', 'bun
 const SHIRTS: Print[] = ['plain', 'plain', 'plain', 'plain', 'striped', 'hooded'];
 const JERSEYS: Print[] = ['jersey', 'jerseyTens', 'pinstripes', 'plain'];
 
+const hexOf = (colour: Colour): Hex => parseInt(colour.slice(1), 16);
+
 export const teamColourOf = ({ venue }: House, team: 'home' | 'visitor'): Hex =>
-  team === 'home' && venue.field ? parseInt(venue.field.teamColour.slice(1), 16) : VISITOR_COLOUR;
+  team === 'home' && venue.field ? hexOf(venue.field.teamColour) : VISITOR_COLOUR;
 
 type Outfit = Pick<Look['colours'], 'skin' | 'hair' | 'top' | 'legs'> & Partial<Look['colours']>;
 
@@ -67,6 +70,6 @@ export function spectatorLookOf(house: House, supporters: Block['supporters'], r
       hat: pick([teamColour, 0x24283a]),
       shoe: pick([WHITE, 0x24242a]),
     }),
-    glow: pick(PENLIGHTS),
+    glow: random() < 0.65 ? hexOf(pick(showAt(house.venue).lights)) : pick(PENLIGHTS),
   };
 }
