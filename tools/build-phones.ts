@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { runExpo } from './expo-cli';
+import { exportApp } from './expo-cli';
 
 const OUTPUT = '.expo/phone-export';
 const PLATFORMS = ['ios', 'android'] as const;
@@ -12,7 +12,7 @@ interface ExportMetadata {
 
 const digestOf = (path: string) => createHash('sha256').update(readFileSync(path)).digest('hex');
 
-runExpo(['export', ...PLATFORMS.flatMap((platform) => ['--platform', platform]), '--output-dir', OUTPUT]);
+exportApp(PLATFORMS, OUTPUT);
 
 // Whatever a bundle lacks, a phone with no signal cannot get.
 const models = readdirSync('generated/models').map((name) => join('generated/models', name));

@@ -1,6 +1,6 @@
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join, sep } from 'node:path';
-import { runExpo, WEB_BUILD } from './expo-cli';
+import { exportApp, WEB_BUILD } from './expo-cli';
 import { writeServiceWorker } from './service-worker';
 
 /** The app would ask for the venue database only once its own script has run. */
@@ -14,7 +14,7 @@ function preloadDatabase() {
   writeFileSync(page, readFileSync(page, 'utf8').replace('</head>', `${link}</head>`));
 }
 
-runExpo(['export', '--platform', 'web', '--output-dir', WEB_BUILD]);
+exportApp(['web'], WEB_BUILD);
 preloadDatabase();
 void writeServiceWorker(WEB_BUILD).then(({ count, size }) =>
   console.log(`Kept for offline use: ${count} files, ${(size / 1e6).toFixed(1)} MB`),

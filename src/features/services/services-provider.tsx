@@ -1,11 +1,10 @@
 import { i18n } from '@/i18n/i18n';
 import { AnotherTabError } from '@/platform/databases';
 import { keepOffline } from '@/platform/web-release';
-import { themedStyles } from '@/ui/theme';
 import { useToast } from '@/ui/toast';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, useLayoutEffect, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { StartFailure, type StartFault } from './start-failure';
 import { openStores, StoresContext, type Stores } from './stores';
 import { useServices } from './use-services';
@@ -13,12 +12,11 @@ import { useServices } from './use-services';
 void preventAutoHideAsync();
 
 /**
- * Opens both databases. Its children mount at once, so that the 3D page starts meanwhile, but stay covered:
- * until the settings are read they may be in the wrong language.
+ * Opens both databases. Its children mount at once, so that the 3D page starts meanwhile, but stay hidden:
+ * until the settings are read they may be in the wrong language, and could not store what is typed.
  */
 export function ServicesProvider({ children }: { children: ReactNode }) {
   const adapters = useServices();
-  const styles = useStyles();
   const toast = useToast();
   const [stores, setStores] = useState<Stores | null>(null);
   const [fault, setFault] = useState<StartFault | null>(null);
@@ -42,17 +40,21 @@ export function ServicesProvider({ children }: { children: ReactNode }) {
     );
   }, [stores, toast]);
 
+  const phase = stores ? 'ready' : fault ? 'failed' : 'starting';
   return (
     <StoresContext value={stores}>
       {/* A navigator that unmounted would reset the address, and Retry would lose the link. */}
-      <View style={fault ? styles.hidden : styles.app}>{children}</View>
-      {fault ? <StartFailure fault={fault} /> : !stores && <View testID="starting" style={styles.cover} />}
+      <View testID={phase} style={[styles.ready, styles[phase]]}>
+        {children}
+      </View>
+      {fault && <StartFailure fault={fault} />}
     </StoresContext>
   );
 }
 
-const useStyles = themedStyles((colours) => ({
-  app: { flex: 1 },
-  hidden: { display: 'none' },
-  cover: { position: 'absolute', inset: 0, backgroundColor: colours.paper },
-}));
+const styles = StyleSheet.create({
+  ready: { flex: 1 },
+  // On a phone the splash screen does this.
+  starting: Platform.select<object>({ web: { visibility: 'hidden' }, default: {} }),
+  failed: { display: 'none' },
+});
