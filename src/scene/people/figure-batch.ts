@@ -35,6 +35,8 @@ void main() {
   vLight = mix(houseLight, followSpot, spotlit) * exposure * (1.0 - 0.2 * edge);
   vGlow = rim + haze * (1.0 - spotlit);
   gl_Position = projectionMatrix * viewMatrix * vec4(position, 1.0);
+  // Leaning brings a neighbour inside the near plane. This moves it to 4 cm, and keeps the order of depths.
+  gl_Position.z = max(gl_Position.z, -0.5 * gl_Position.w - 0.02);
 }`;
 
 const FRAGMENT = /* glsl */ `
