@@ -19,7 +19,7 @@ async function standInShareSheet(page: Page, errorName?: string) {
   });
   await page.addInitScript((name) => {
     navigator.canShare = () => true;
-    navigator.share = async ({ files: [file] = [] } = {}) => {
+    navigator.share = async ({ files: [file] = [] }: ShareData = {}) => {
       if (name) throw new DOMException('', name);
       const reader = new FileReader();
       reader.onload = () => Reflect.get(window, 'keepFile')(file.type, reader.result);

@@ -1,4 +1,5 @@
 import { filter, groupBy, map, pipe, sortBy, values } from 'remeda';
+import type { Span } from '../seats/types';
 import type { Words } from '../venue/model';
 import type { FigureName, SavedSeat } from './types';
 
@@ -10,7 +11,7 @@ export interface Order {
   direction: 'asc' | 'desc';
 }
 
-function spanOf({ readouts }: SavedSeat, name: FigureName) {
+export function spanOf({ readouts }: Pick<SavedSeat, 'readouts'>, name: FigureName): Span {
   const figures = readouts.map((readout) => readout[name]);
   return [Math.min(...figures), Math.max(...figures)];
 }

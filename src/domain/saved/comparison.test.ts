@@ -1,7 +1,7 @@
 import { expect, test } from '@jest/globals';
 import { draftOf, seatAt } from '../../../test/support/test-hall';
 import type { Viewer } from '../sight/viewer';
-import { bestOf, commonViewerOf } from './comparison';
+import { bestOf, commonViewerOf, middlesOf } from './comparison';
 
 test.each([
   ['the lowest', [30, 10, 20], [false, true, false]],
@@ -13,6 +13,12 @@ test.each([
   expect(bestOf(costs.map((cost) => (cost === null ? null : { cost, text: cost.toFixed(0) })))).toEqual(
     marks,
   );
+});
+
+test('a range is judged by the middle of its span, wherever its typical seat lies', () => {
+  const clear = { distanceM: 50, angleDeg: 5, blockedPct: 0, hiddenPct: 0, nobodyAhead: false };
+  const middles = middlesOf([clear, { ...clear, distanceM: 48 }, { ...clear, distanceM: 80, hiddenPct: 40 }]);
+  expect(middles).toEqual({ distanceM: 64, angleDeg: 5, blockedPct: 0, hiddenPct: 20 });
 });
 
 test('columns share the viewer that all were saved with, or else the default', () => {

@@ -1,7 +1,8 @@
-import { firstBy, isDeepEqual, uniqueWith } from 'remeda';
+import { firstBy, fromKeys, isDeepEqual, sum, uniqueWith } from 'remeda';
 import type { Viewer } from '../sight/viewer';
 import type { LayoutType } from '../venue/model';
-import type { SeatDraft } from './types';
+import { spanOf } from './arrange';
+import { FIGURE_NAMES, type FigureName, type Figures, type SeatDraft } from './types';
 
 export const COMPARED = { min: 2, max: 4 };
 
@@ -21,6 +22,10 @@ export function bestOf(row: (Ranked | null)[]): boolean[] {
   const hasWorse = present.some(({ text, cost }) => best && text !== best.text && cost > best.cost);
   return row.map((value) => hasWorse && (value?.text === best?.text || value?.cost === best?.cost));
 }
+
+/** The middle of each printed span, so that a range's mark can be checked against the table. */
+export const middlesOf = (readouts: Figures[]): Record<FigureName, number> =>
+  fromKeys(FIGURE_NAMES, (name) => sum(spanOf({ readouts }, name)) / 2);
 
 /**
  * The one viewer for every column: the one that the seats were all saved with, so that the table agrees with

@@ -7,7 +7,15 @@ import type { Seat, SeatSet } from '../seats/types';
 import { readoutsOf } from '../sight/readouts';
 import { openHouse, type House } from '../venue/house';
 import type { Venue } from '../venue/model';
-import type { Figures, SavedSeat, SeatChoice, SeatDescription, SeatDraft, SeatNames } from './types';
+import {
+  FIGURE_NAMES,
+  type Figures,
+  type SavedSeat,
+  type SeatChoice,
+  type SeatDescription,
+  type SeatDraft,
+  type SeatNames,
+} from './types';
 
 /** Entries that agree in these are one entry. */
 type Identity = Pick<SavedSeat, 'venueId' | 'layoutId' | 'seatKey'>;
@@ -48,7 +56,7 @@ export function describeSeats({ house, seats, viewer }: SeatDraft): SeatDescript
   const readouts = figuresOf({ house, seats, viewer });
   const only = seats.count === 1 ? seats.runs[0] : null;
   return {
-    ...pick(readouts[0], ['distanceM', 'angleDeg', 'blockedPct', 'hiddenPct']),
+    ...pick(readouts[0], FIGURE_NAMES),
     readouts,
     ...identityOf(house, seats),
     names: namesOf(house, seats),

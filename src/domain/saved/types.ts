@@ -28,7 +28,8 @@ export interface SeatChoice {
   viewer: Viewer;
 }
 
-export type FigureName = 'distanceM' | 'angleDeg' | 'blockedPct' | 'hiddenPct';
+export const FIGURE_NAMES = ['distanceM', 'angleDeg', 'blockedPct', 'hiddenPct'] as const;
+export type FigureName = (typeof FIGURE_NAMES)[number];
 
 export type Figures = Omit<Readouts, 'eye'>;
 

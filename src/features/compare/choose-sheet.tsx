@@ -3,10 +3,12 @@ import { COMPARED } from '@/domain/saved/comparison';
 import type { SavedSeat } from '@/domain/saved/types';
 import { useLanguage } from '@/i18n/language';
 import { Button } from '@/ui/button';
-import { ListRow, RowGroup } from '@/ui/list-row';
+import { ListRow } from '@/ui/list-row';
 import { Sheet } from '@/ui/sheet';
+import { SIZE } from '@/ui/theme';
 import { TickBox } from '@/ui/tick-box';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useReadoutWords } from '../answers/readout-words';
 import { useSelection } from '../saved/use-selection';
 
@@ -28,7 +30,7 @@ export function ChooseSheet({ offered, shownIds, onDone }: Props) {
       onClose={done}
       footer={<Button variant="primary" label={t('done')} disabled={!isEnough} onPress={done} />}
     >
-      <RowGroup>
+      <View style={styles.rows}>
         {offered.map((seat) => {
           const { distance, blocked } = wordsOf(seat.readouts);
           const ticked = ids.includes(seat.id);
@@ -47,7 +49,10 @@ export function ChooseSheet({ offered, shownIds, onDone }: Props) {
             />
           );
         })}
-      </RowGroup>
+      </View>
     </Sheet>
   );
 }
+
+// The rows fill the sheet, and the last shares its rule with the footer.
+const styles = StyleSheet.create({ rows: { margin: -SIZE.margin, marginBottom: -SIZE.margin - 1 } });

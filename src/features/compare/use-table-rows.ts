@@ -1,7 +1,7 @@
 import { formatYen } from '@/domain/format';
-import { bestOf } from '@/domain/saved/comparison';
+import { bestOf, middlesOf } from '@/domain/saved/comparison';
 import { figuresOf } from '@/domain/saved/describe';
-import type { Figures } from '@/domain/saved/types';
+import type { FigureName } from '@/domain/saved/types';
 import { pickSeats } from '@/domain/seats/pick';
 import { answersOf } from '@/domain/sight/answers';
 import type { Answers, BodyInView } from '@/domain/sight/types';
@@ -16,8 +16,8 @@ import type { Column } from './use-columns';
 
 type RowId = AnswerRow['id'] | 'distance' | 'angle' | 'blocked' | 'price' | 'memo';
 
-/** What is known of a column's typical seat. */
-type Facts = Figures & Answers & { priceYen: number | null };
+/** What a column is judged by. */
+type Facts = Record<FigureName, number> & Answers & { priceYen: number | null };
 
 interface RowRule {
   figures?: boolean;
@@ -95,7 +95,7 @@ export function useTableRows(columns: Column[], viewer: Viewer): TableRow[] {
       ];
       if (priceYen !== null) lines.push({ id: 'price', label: t('price'), value: formatYen(priceYen) });
       if (memo) lines.push({ id: 'memo', label: t('memo'), value: memo });
-      return { lines, facts: { ...readouts[0], ...answers, priceYen } };
+      return { lines, facts: { ...middlesOf(readouts), ...answers, priceYen } };
     });
 
     return entries(ROWS).flatMap(([id, { figures = false, best }]) => {

@@ -17,7 +17,7 @@ export const compare = defineStrings({
     choose: '{{shown}} of {{all}}',
     chooseTitle: 'Choose {{min}}–{{max}} seats to show',
     done: 'Done',
-    rangeNote: 'A range’s picture, details and marks are those of the seat in its middle.',
+    rangeNote: 'A range is judged by its middle. Its picture and details are from its typical seat.',
     gone: {
       title: 'Nothing to compare',
       message: 'These seats are no longer in My Seats.',
@@ -51,7 +51,7 @@ export const compare = defineStrings({
     choose: '{{all}}件中{{shown}}件',
     chooseTitle: '表示する座席を{{min}}〜{{max}}件選ぶ',
     done: '完了',
-    rangeNote: '範囲で保存した座席の画像・詳細・印は、範囲の真ん中の席のものです。',
+    rangeNote: '範囲で保存した座席は中間の値で比べています。画像と詳細は真ん中の席のものです。',
     gone: {
       title: '比較する座席がありません',
       message: 'これらの座席はマイシートにありません。',
