@@ -30,12 +30,16 @@ const LEANS = [0, 0.35, -0.35, 0.7, -0.7, 0.85, -0.85, 1, -1] as const;
 const STRIPS_M = [-1.6, -0.3, -0.1, 0, 0.1, 0.3, 1.6];
 /** A head crowds the view when its crown is less than this below the line of sight. */
 const CLOSE_M = 0.15;
+/** Nobody leans into a neighbour unless the view is that way. */
+const ELBOW_ROOM_M = 0.6;
 
 /** Against the upright line of sight: how far to its right, what share of the way along, and how far above. */
 interface Head {
   sideM: number;
   share: number;
   overM: number;
+  /** How far to one side it should be, so as not to crowd the view. */
+  roomM: number;
 }
 
 const missOf = ({ sideM, share }: Head, lean: number, stripM: number) =>
@@ -49,9 +53,7 @@ function coverBy(head: Head, lean: number, stripM: number): number {
 }
 
 const crowdingBy = (head: Head, lean: number) =>
-  (smoothstep(head.overM, -CLOSE_M, 0) *
-    (1 - smoothstep(missOf(head, lean, 0), 0, BODY.shoulderWidthM / 2))) /
-  head.share;
+  (smoothstep(head.overM, -CLOSE_M, 0) * (1 - smoothstep(missOf(head, lean, 0), 0, head.roomM))) / head.share;
 
 /**
  * The lean that best finds a gap between the heads, as the Blocked figure supposes that anyone does. It goes
@@ -67,7 +69,8 @@ export function naturalLeanM(others: Spectator[], place: Place, posture: Posture
     const share = ((floor[0] - eye[0]) * ahead[0] + (floor[2] - eye[2]) * ahead[1]) / rangeM;
     if (Math.abs(sideM) > -STRIPS_M[0] || share <= 0 || share >= 1 || floor[1] > eye[1]) continue;
     const crownY = floor[1] + headTopM(DEFAULT_HEIGHTS.frontHeightCm + tallerCm, posture);
-    heads.push({ sideM, share, overM: crownY - MathUtils.lerp(eye[1], lookAt[1], share) });
+    const roomM = share * rangeM < ELBOW_ROOM_M ? ELBOW_ROOM_M : BODY.shoulderWidthM / 2;
+    heads.push({ sideM, share, roomM, overM: crownY - MathUtils.lerp(eye[1], lookAt[1], share) });
   }
   const coverAt = (lean: number) =>
     sumBy(STRIPS_M, (stripM) => Math.max(0, ...heads.map((head) => coverBy(head, lean, stripM))));
