@@ -2,7 +2,14 @@ import { EMPTY_FIELDS, fieldsOf, guidesFor, readFields } from '@/domain/seat-tex
 import { MAX_PASTE_CHARS } from '@/domain/seat-text/limits';
 import { readPaste } from '@/domain/seat-text/read';
 import type { FieldName, Found, Listing, Reading, SeatFields } from '@/domain/seat-text/types';
+import { selectSeats } from '@/domain/seats/select';
+import { openHouse } from '@/domain/venue/house';
 import type { Venue } from '@/domain/venue/model';
+
+interface EntryListing extends Listing {
+  /** The seat classes that its text named. No field holds them, so they are kept here while it is edited. */
+  zones?: string[];
+}
 
 /** What the entry screen holds. `text` and `fields` stay exactly as typed, so composition is never cut short. */
 export interface Entry {
@@ -10,7 +17,7 @@ export interface Entry {
   text: string;
   fields: SeatFields;
   /** Empty until something is entered. */
-  listings: Listing[];
+  listings: EntryListing[];
   /** Which of them the fields show. */
   listingIndex: number;
   /** Which of the two the reading came from. */
@@ -44,9 +51,29 @@ export const withListing = (entry: Entry, listingIndex: number): Entry => ({
   source: 'text',
 });
 
+function zonesOf(entry: Entry) {
+  const listing = listingOf(entry);
+  return (
+    listing?.zones ?? (listing?.reading.status === 'found' ? listing.reading.seats.query.zones : undefined)
+  );
+}
+
+/** A seat class narrows the seats that the fields give, but never overrules them. */
+function readWithinZones(entry: Entry, fields: SeatFields): Reading {
+  const reading = readFields(entry.venue, fields);
+  const zones = zonesOf(entry);
+  if (reading.status !== 'found' || !zones) return reading;
+  const seats = selectSeats(openHouse(entry.venue, reading.layout), { ...reading.seats.query, zones });
+  return seats && seats.count < reading.seats.count ? { ...reading, seats } : reading;
+}
+
 function withReading(entry: Entry, fields: SeatFields, reading: Reading): Entry {
   const listings = [...entry.listings];
-  listings[entry.listingIndex] = { reading, priceYen: listingOf(entry)?.priceYen ?? null };
+  listings[entry.listingIndex] = {
+    reading,
+    priceYen: listingOf(entry)?.priceYen ?? null,
+    zones: zonesOf(entry),
+  };
   return { ...entry, fields, listings, source: 'fields' };
 }
 
@@ -61,7 +88,7 @@ export function withField(entry: Entry, name: FieldName, value: string): Entry {
   const isBlank = entry.listings.length <= 1 && Object.values(fields).every((typed) => !typed.trim());
   return isBlank
     ? { ...entry, fields, listings: [] }
-    : withReading(entry, fields, readFields(entry.venue, fields));
+    : withReading(entry, fields, readWithinZones(entry, fields));
 }
 
 export function withChoice(entry: Entry, { layout, seats }: Found): Entry {

@@ -2,17 +2,18 @@ import { expect, test } from '@jest/globals';
 import { createActor, SimulatedClock } from 'xstate';
 import { PLAIN_SETUP } from '@/domain/venue/stage-setup';
 import { HALL } from '../../../test/support/test-hall';
+import { compiledVenue, venueIds } from '../../../tools/compiled-venues';
 import { seatFlowMachine, TYPING_PAUSE_MS } from './machine';
 import { linkOf, visitOfLink } from './visit';
 
 const SEAT = 'Aブロック 3列 5番';
 
-function startAtEntry() {
+function startAtEntry(venue = HALL) {
   const clock = new SimulatedClock();
   const flow = createActor(seatFlowMachine, { clock }).start();
   const moves: unknown[] = [];
   flow.on('*', (move) => moves.push(move));
-  flow.send({ type: 'entry.shown', venue: HALL });
+  flow.send({ type: 'entry.shown', venue });
   return {
     clock,
     moves,
@@ -112,4 +113,24 @@ test('a visit’s link opens the same visit', () => {
     pick: 'nearest',
     viewer: { selfHeightCm: 150, soleCm: 5 },
   });
+});
+
+test.each(venueIds())('%s: its example gives the same seats as text, as fields and as a link', (id) => {
+  const venue = compiledVenue(id);
+  const { send, entry, visit } = startAtEntry(venue);
+  send({ type: 'text.pasted', text: venue.ticket.example });
+  send({ type: 'map.requested' });
+  const { seats, picks } = visit();
+  const { block, rowIndex, column } = picks!.typical;
+  const same = {
+    seats: { count: seats!.count },
+    picks: { typical: { block: { id: block.id }, rowIndex, column } },
+  };
+  expect(visitOfLink(venue, linkOf(visit()))).toMatchObject(same);
+
+  send({ type: 'visit.left' });
+  send({ type: 'entry.shown', venue });
+  send({ type: 'field.typed', name: 'number', value: entry().fields.number });
+  send({ type: 'map.requested' });
+  expect(visit()).toMatchObject(same);
 });

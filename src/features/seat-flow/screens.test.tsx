@@ -1,4 +1,4 @@
-import { expect, jest, test } from '@jest/globals';
+import { expect, test } from '@jest/globals';
 import { router } from 'expo-router';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { Modal } from 'react-native';
@@ -6,9 +6,6 @@ import { press, renderApp } from '../../../test/support/render-app';
 import { scenePage } from '../../../test/support/stand-in-page';
 import { bundleOf, HALL, HALL_VIEW } from '../../../test/support/test-hall';
 import { seatHref } from './seat-link';
-
-// The stand-in hall has no model in the bundle.
-jest.mock('@/platform/asset-bytes', () => ({ readAssetBase64: async () => '' }));
 
 const SEAT = 'Aブロック 3列 5番';
 
