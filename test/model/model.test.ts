@@ -1,7 +1,7 @@
 import type { Vec3 } from '@/domain/geometry/vector';
 import { firstHit, isOpaque } from '@/domain/sight/structure';
 import { eyeAt } from '@/domain/sight/viewer';
-import { floorAt, type Place } from '@/domain/venue/block';
+import { floorAt, placesOf, type Place } from '@/domain/venue/block';
 import { isOnFloor, openHouse } from '@/domain/venue/house';
 import { furnitureOf } from '@/scene/venue/furniture';
 import { spanOf } from '@/scene/venue/shapes';
@@ -65,7 +65,8 @@ describe.each(houses.filter(({ venue, layout }) => layout === venue.layouts[0]))
 
   it('has a floor within a step under every seat', () => {
     const toFloor = casterOf(parts.filter(({ kind }) => kind === 'deck' || kind === 'floor'));
-    const unsupported = places.filter((place) => {
+    const sunken = house.blocks.filter(({ originY }) => originY < 0).flatMap(placesOf);
+    const unsupported = [...places, ...sunken].filter((place) => {
       const [eye, floor] = [eyeAt(place, SEATED), floorAt(place)];
       const dropM = toFloor(eye, floor) - spanOf(eye, floor);
       return !(dropM > -0.03 && dropM < place.block.rowRise / 2 + 0.03);

@@ -29,6 +29,7 @@ const PANELS_A_STRIP = 4;
 const SAFE_DROP_M = 0.9;
 /** Low enough to stay under a seated child's line of sight. */
 const FRONT_RAIL_M = 0.7;
+const PIT_WALL_M = 0.2;
 const BARRIERS: Layer['kind'][] = ['rail', 'wall', 'fence', 'glass'];
 
 /** The level of what one would step onto from a floor at `y`. */
@@ -72,6 +73,15 @@ function addFront({ house, parts, layersAt }: Works, block: Block): void {
     const ends: [Vec2, Vec2] = [between(left, right, 0.5 - half), between(left, right, 0.5 + half)];
     addDoorway(parts.of('decoration'), ends, forward, [landingY, landingY + Math.min(2.3, dropM)]);
   }
+}
+
+/** Its coping covers the edge of the field, which reaches a little past the front of the deck. */
+function addPitWall({ parts }: Works, block: Block): void {
+  const { point, leftAt, rightAt } = deckFrameOf(block);
+  const line = (backM: number, y: number) =>
+    [leftAt, rightAt].map((edge) => at(point(edge(backM), backM), y));
+  const section = [line(0, 0.02), line(PIT_WALL_M, 0.02), line(PIT_WALL_M, block.originY)];
+  parts.of('deck').mesh(section.flat(), gridIndices(section.length, 2), CONCRETE);
 }
 
 function addEnd({ parts, layersAt }: Works, block: Block, hand: -1 | 1): void {
@@ -135,7 +145,8 @@ function addSoffit({ parts }: Works, block: Block): void {
 
 /** The tier front, the two ends and the underside of a deck. */
 export function addDeckEdges(works: Works, block: Block): void {
-  addFront(works, block);
+  if (block.originY < 0) addPitWall(works, block);
+  else addFront(works, block);
   addEnd(works, block, -1);
   addEnd(works, block, 1);
   if (block.deck.thicknessM !== null) addSoffit(works, block);

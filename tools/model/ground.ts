@@ -1,5 +1,11 @@
-import { centroidOf, closestOnOutline, rayToOutline, type Polygon } from '@/domain/geometry/polygon';
-import { distance, forwardOf, move, subtract, unit, type Vec2 } from '@/domain/geometry/vector';
+import {
+  centroidOf,
+  closestOnOutline,
+  rayToOutline,
+  rectangle,
+  type Polygon,
+} from '@/domain/geometry/polygon';
+import { distance, forwardOf, move, subtract, unit, type Vec2, type Vec3 } from '@/domain/geometry/vector';
 import { fieldMarkingsOf, type FieldMarkings } from '@/domain/venue/ballfield';
 import type { Ballfield, Prism } from '@/domain/venue/model';
 import type { Rgb } from '@/scene/venue/moods';
@@ -116,9 +122,10 @@ function addBallfield(shapes: Shapes, field: Ballfield, floor: Polygon, lowest: 
 
 const SECTOR_DEG = 4;
 const STRIDE_M = 2;
+const PIT_APRON_M = 20;
 
 /** The ground between the floor and the rim, less what is buried under the stands. */
-function yardsOf({ house, layersAt }: Works): Polygon[] {
+function yardsOf({ house, layersAt }: Works): Vec3[][] {
   const { floor, rim } = house.layout;
   const middle = centroidOf(floor);
   return range(0, 360 / SECTOR_DEG).flatMap((sector) => {
@@ -129,12 +136,17 @@ function yardsOf({ house, layersAt }: Works): Polygon[] {
     const isBare = range(0, Math.ceil((toM - fromM) / STRIDE_M)).map((stride) =>
       rays.some((ray) => !layersAt(pointAt(ray, stride)).some(isSolidDeck)),
     );
-    return spellsOf(isBare).map(([first, last]) => [
-      pointAt(rays[0], first - 1),
-      pointAt(rays[4], first - 1),
-      pointAt(rays[4], last + 1),
-      pointAt(rays[0], last + 1),
-    ]);
+    return spellsOf(isBare).map(([first, last]) => {
+      // A yard is tucked under the stands round it, so beside a sunken stand it must sink too.
+      const decks = rays
+        .flatMap((ray) => range(first - 1, last + 2).flatMap((stride) => layersAt(pointAt(ray, stride))))
+        .filter(isSolidDeck);
+      const y = Math.min(0, ...decks.map(({ bottomY }) => bottomY));
+      const [near, far] = [first - 1, last + 1].map((stride) =>
+        [rays[0], rays[4]].map((ray) => at(pointAt(ray, stride), y)),
+      );
+      return [...near, ...far.reverse()];
+    });
   });
 }
 
@@ -155,8 +167,15 @@ export function addGround(works: Works): void {
   }
   const field = layout.stage ? null : venue.field;
   const colour = field ? PAVING : rgbOf(venue.building.floorColour);
-  for (const yard of yardsOf(works))
-    addSheet(shapes, [yard], { colour, finish: 'concrete', under: lowest + 1 });
+  for (const yard of yardsOf(works)) shapes.face(yard, { colour, finish: 'concrete', under: lowest + 1 });
+  for (const { originY, deck } of works.house.blocks.filter((block) => block.originY < 0)) {
+    // This shows through the step between a sunken yard and the next.
+    const apron = rectangle(centroidOf(deck.outline), 0, PIT_APRON_M, PIT_APRON_M);
+    shapes.face(
+      apron.map((corner) => at(corner, originY - 0.1)),
+      { colour, finish: 'concrete', under: lowest + 2 },
+    );
+  }
   if (field) addBallfield(shapes, field, floor, lowest);
   else addSheet(shapes, [floor], { colour, finish: 'sheeting', under: lowest }, ([x, z]) => [x / 2, z / 2]);
   painted.forEach(({ colour, prisms }, index) => {
