@@ -4,7 +4,7 @@ export const MAX_PASTE_CHARS = 20_000;
 export const MAX_LISTINGS = 20;
 
 /** Seats in all of those listings together. It stops a paste that names the whole venue again and again. */
-export const MAX_LISTED_SEATS = 200_000;
+export const MAX_LISTED_SEATS = 100_000;
 
 /** Different things that one listing may say of its seat. The wordiest real ones say about ten. */
 export const MAX_CLUES = 24;

@@ -3,6 +3,9 @@ import { MAX_FIELD_CHARS, MAX_PASTE_CHARS } from './limits';
 
 const PASTE_LIMIT = MAX_PASTE_CHARS.toLocaleString('en');
 
+/** A clue writes its values the Japanese way: 10〜15・20. */
+export const inEnglish = (values: string) => values.replace(/〜/g, '–').replace(/・/g, ' & ');
+
 export const ERRORS = {
   empty: { ja: '座席の文字を貼り付けるか、入力してください', en: 'Paste or type the seat text' },
   tooLong: {
@@ -46,17 +49,17 @@ export const FIELD_ERRORS = {
 
 export const blockElsewhere = (block: string): Words => ({
   ja: `ブロック「${block}」は、指定の階・方向にはありません`,
-  en: `Block ${block} is not on this level or side`,
+  en: `Block ${inEnglish(block)} is not on this level or side`,
 });
 
 export const noSuchRow = (row: string, valid: Words, rowWord: Ticket['rowWord']): Words => ({
   ja: `${row}${rowWord}は見つかりません（ここは${valid.ja}${rowWord}）`,
-  en: `Row ${row} not found. Rows here: ${valid.en}`,
+  en: `Row ${inEnglish(row)} not found. Rows here: ${valid.en}`,
 });
 
 export const noSuchNumber = (number: string, valid: Words): Words => ({
   ja: `${number}番は見つかりません（ここは${valid.ja}番）`,
-  en: `Seat number ${number} not found. Numbers here: ${valid.en}`,
+  en: `Seat number ${inEnglish(number)} not found. Numbers here: ${valid.en}`,
 });
 
 export const QUESTIONS = {

@@ -2,6 +2,7 @@ import { summaryOf } from '../../../test/seat-text/readings';
 import { compiledVenue, venueIds } from '../../../tools/compiled-venues';
 import { selectSeats } from '../seats/select';
 import { openHouse } from '../venue/house';
+import { readFields } from './fields';
 import { MAX_PASTE_CHARS, readPaste, readSeat } from './read';
 
 const DOME = compiledVenue('tokyo-dome');
@@ -152,10 +153,9 @@ describe('the floor', () => {
     compiledVenue(id).blocks.some(({ floorPlace, label }) => floorPlace && /^[A-Z]\d/.test(label));
 
   it.each(venueIds().filter(hasLetteredFloor))('fills the form from a full-width ticket at %s', (id) => {
-    expect(readSeat(compiledVenue(id), 'アリーナ Ａ５ブロック １２列 ３４番')).toMatchObject({
-      status: 'found',
-      fields: { block: 'A5', row: '12', number: '34' },
-    });
+    const reading = readSeat(compiledVenue(id), 'アリーナ Ａ５ブロック １２列 ３４番');
+    const seat = { status: 'found', seats: { count: 1 }, fields: { block: 'A5', row: '12', number: '34' } };
+    expect([reading, readFields(compiledVenue(id), reading.fields)]).toMatchObject([seat, seat]);
   });
 });
 

@@ -5,7 +5,7 @@ import { both, type Clue } from './clue';
 import { explain } from './dead-end';
 import { fieldsOf, fieldsSaidBy } from './field-values';
 import { MAX_CHOICES } from './limits';
-import { ERRORS, FIELD_ERRORS, NOTES, QUESTIONS } from './messages';
+import { ERRORS, FIELD_ERRORS, inEnglish, NOTES, QUESTIONS } from './messages';
 import { loosen, meetAll, type DeadEnd } from './narrow';
 import { firmOf, search } from './search';
 import type { FieldName, Found, Reading, SeatFields } from './types';
@@ -30,7 +30,7 @@ function quote({ ticket }: Venue, { field, text, force }: Clue): Words {
     number: { ja: '{}番', en: 'Seat {}' },
   };
   const { ja, en } = formats[field] ?? { ja: '{}', en: '{}' };
-  return { ja: ja.replace('{}', text), en: en.replace('{}', text) };
+  return { ja: ja.replace('{}', text), en: en.replace('{}', inEnglish(text)) };
 }
 
 function notesOn({ query, runs, blocks, count }: SeatSet): Words[] {

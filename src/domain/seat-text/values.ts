@@ -117,13 +117,16 @@ function blockMeanings(venue: Venue, ranges: CodeRange[], values: Values): SeatQ
   ];
 }
 
-const sidesWith = (venue: Venue, affix: 'rowSuffix' | 'numberPrefix', letter: string) =>
-  venue.sides.filter((side) => side[affix] === letter).map(({ id }) => id);
+/** People join a side's letter to the row or to the number, whichever the ticket does. */
+const sidesWith = (venue: Venue, letter: string) =>
+  venue.sides
+    .filter(({ rowSuffix, numberPrefix }) => rowSuffix === letter || numberPrefix === letter)
+    .map(({ id }) => id);
 
 function rowMeanings(venue: Venue, ranges: CodeRange[]): SeatQuery[][] {
   const exact = [{ rows: labelsIn(venue, 'rows', ranges) }];
   const { prefix, number, suffix } = ranges[0][0];
-  const sides = number === null ? [] : sidesWith(venue, 'rowSuffix', ranges[0][1].suffix || suffix || prefix);
+  const sides = number === null ? [] : sidesWith(venue, ranges[0][1].suffix || suffix || prefix);
   if (sides.length > 0) {
     return [
       [
@@ -155,7 +158,7 @@ const spansOf = (ranges: CodeRange[]) =>
 function numberMeanings(venue: Venue, ranges: CodeRange[]): SeatQuery[][] {
   const numbers = spansOf(ranges);
   const { prefix } = ranges[0][0];
-  return [[prefix ? { numbers, sides: sidesWith(venue, 'numberPrefix', prefix) } : { numbers }]];
+  return [[prefix ? { numbers, sides: sidesWith(venue, prefix) } : { numbers }]];
 }
 
 /** A way in that is not the seat's own still tells its stand, or at least its level. */

@@ -49,6 +49,7 @@ it.each([
   ['a part of a section', 'escon-field', 'Sec.329A 2列', 'STAR LEVEL 3塁側 Sec.329 2列'],
   ['a side joined to the row', 'nagoya-dome', '33L列 205番', '2階 3塁側 33L列 205番'],
   ['the same in a range', 'nagoya-dome', '31〜33R列 205番', '2階 1塁側 31〜33列 205番'],
+  ['that letter on the number', 'nagoya-dome', '33列 L205番', '2階 3塁側 33L列 205番'],
   ['no sideless deck for a side word', 'jingu', '1塁側 1段 100番', 'error: number'],
   ['a section in two parts', 'escon-field', 'Sec321', 'STAR LEVEL 1塁側 Sec.321A〜321B'],
   [
