@@ -3,19 +3,25 @@ import { join, sep } from 'node:path';
 import { exportApp, WEB_BUILD } from './expo-cli';
 import { writeServiceWorker } from './service-worker';
 
-/** The app would ask for the venue database only once its own script has run. */
-function preloadDatabase() {
-  const database = readdirSync(WEB_BUILD, { recursive: true, encoding: 'utf8' }).find((path) =>
-    path.endsWith('.db'),
-  );
-  if (!database) throw new Error('The web export has no venue database');
-  const link = `<link rel="preload" as="fetch" crossorigin href="/${database.replaceAll(sep, '/')}" />`;
+function addressOf(name: RegExp): string {
+  const path = readdirSync(WEB_BUILD, { recursive: true, encoding: 'utf8' }).find((file) => name.test(file));
+  if (!path) throw new Error(`The web export has no file that matches ${name}`);
+  return `/${path.replaceAll(sep, '/')}`;
+}
+
+/** The app would ask for these only once its own script has run, and for SQLite's two files in turn. */
+function fetchDatabaseEarly() {
+  const links = [
+    `<link rel="preload" as="fetch" crossorigin href="${addressOf(/\.db$/)}" />`,
+    // A worker cannot use the page's preloads, but it shares the page's HTTP cache.
+    ...[/worker-\w+\.js$/, /\.wasm$/].map((name) => `<link rel="prefetch" href="${addressOf(name)}" />`),
+  ];
   const page = join(WEB_BUILD, 'index.html');
-  writeFileSync(page, readFileSync(page, 'utf8').replace('</head>', `${link}</head>`));
+  writeFileSync(page, readFileSync(page, 'utf8').replace('</head>', `${links.join('')}</head>`));
 }
 
 exportApp(['web'], WEB_BUILD);
-preloadDatabase();
+fetchDatabaseEarly();
 void writeServiceWorker(WEB_BUILD).then(({ count, size }) =>
   console.log(`Kept for offline use: ${count} files, ${(size / 1e6).toFixed(1)} MB`),
 );

@@ -3,7 +3,7 @@ import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import sirv from 'sirv';
 
-export interface WebServer {
+interface WebServer {
   port: number;
   url: string;
   stop(): Promise<void>;

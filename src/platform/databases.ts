@@ -8,7 +8,7 @@ import { Platform } from 'react-native';
 const USER_FILE = 'user.db';
 const TAB_LOCK = 'seat-view-tab';
 
-export interface Databases {
+interface Databases {
   user: Database;
   venues: Database;
 }

@@ -7,7 +7,7 @@ const FILE_NAME = 'seat-view.png';
 const MIME_TYPE = 'image/png';
 
 /** `offered` covers a cancelled share sheet too: phones do not say which it was. */
-export type ShareOutcome = 'offered' | 'downloaded';
+type ShareOutcome = 'offered' | 'downloaded';
 
 const base64Of = (dataUrl: string) => dataUrl.slice(dataUrl.indexOf(',') + 1);
 

@@ -59,7 +59,7 @@ test('of five listings saved at once, the user chooses which four to show', asyn
 test('open-air seats are compared for sun and rain', async ({ page }) => {
   await page.clock.setFixedTime('2027-07-15T03:00:00Z');
   await page.goto('/entry?venue=koshien');
-  await field(page, 'Seat text').fill('ライト外野 20〜29段 5,000円\nグリーンシート 40〜45段 9,800円');
+  await field(page, 'Seat text').fill('ライト外野 20〜29段 5,000円\nグリーンシート 30〜35段 9,800円');
   await button(page, 'Save all 2 and compare').click();
   await expect(cells(page, 'sun')).toHaveText([/sun/, 'In shade']);
   await expect(page.getByRole('group', { name: 'Dry' })).toHaveText(['Under a roof']);

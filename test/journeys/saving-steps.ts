@@ -8,7 +8,7 @@ export const memoField = (page: Page) => field(page, 'Memo (optional)');
 export const priceField = (page: Page) => field(page, 'Price in yen (optional)');
 
 /** The second is the nearest, and the third the cheapest. */
-export const LISTINGS = [
+const LISTINGS = [
   '1階席 3塁側 33列 130番 9,800円',
   '1階席 1塁側 10列 62番 15,000円',
   '2階席 1塁側 10〜19列 4,500円',

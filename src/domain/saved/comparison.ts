@@ -7,7 +7,7 @@ import { FIGURE_NAMES, type FigureName, type Figures, type SeatDraft } from './t
 export const COMPARED = { min: 2, max: 4 };
 
 /** A value as printed, and its cost, where lower is better. */
-export interface Ranked {
+interface Ranked {
   text: string;
   cost: number;
 }

@@ -3,7 +3,7 @@ import type { Optics } from '../sight/types';
 import { DEFAULT_HEIGHTS, HEIGHT_RANGE_CM, type PostureSetting } from '../sight/viewer';
 import type { Language } from '../venue/model';
 
-export type LanguageSetting = Language | 'auto';
+type LanguageSetting = Language | 'auto';
 
 export interface Settings {
   selfHeightCm: number;

@@ -1,4 +1,5 @@
 import { Icon } from '@/ui/icon';
+import { SHRINK_TO_FIT } from '@/ui/shrink-to-fit';
 import { Text } from '@/ui/text';
 import { themedStyles } from '@/ui/theme';
 import { useTranslation } from 'react-i18next';
@@ -46,6 +47,7 @@ export function ComparedRow({ row, seatLabels }: { row: TableRow; seatLabels: st
           >
             <View style={styles.cell}>
               <Text
+                {...(row.figures && SHRINK_TO_FIT)}
                 variant={row.figures ? 'figureSmall' : 'caption'}
                 tone={cell ? (row.figures ? 'cobalt' : 'ink') : 'inkSoft'}
               >

@@ -4,6 +4,7 @@ import type { SavedSeat } from '@/domain/saved/types';
 import { useLanguage } from '@/i18n/language';
 import { Icon } from '@/ui/icon';
 import { IconButton } from '@/ui/icon-button';
+import { SHRINK_TO_FIT } from '@/ui/shrink-to-fit';
 import { Text } from '@/ui/text';
 import { SIZE, themedStyles } from '@/ui/theme';
 import { TickBox } from '@/ui/tick-box';
@@ -100,6 +101,7 @@ export const SeatRow = memo(function SeatRow({
                     {caption}
                   </Text>
                   <Text
+                    {...SHRINK_TO_FIT}
                     testID={`saved-${name}`}
                     variant="figureSmall"
                     tone={name === sortKey ? 'cobalt' : 'ink'}

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useStores } from '../services/stores';
 
 /** `refusal` is a sentence for the user. Nothing has changed then. */
-export type Attempt<Result> = { refusal: null; result: Result } | { refusal: string };
+type Attempt<Result> = { refusal: null; result: Result } | { refusal: string };
 
 /** The ways to change My Seats. Those that a sheet calls hand back their refusal, as it would cover a toast. */
 export function useSavedSeats() {
