@@ -3,7 +3,7 @@ import type { Span } from './seats/types';
 /** Rounds before it prints, so that −0.04 gives "0.0" and never "-0.0". */
 const fixed = (value: number, digits: number) => Number(value.toFixed(digits)).toFixed(digits);
 
-const grouped = (value: number) => fixed(value, 0).replace(/\B(?=(\d{3})+$)/g, ',');
+export const grouped = (value: number) => fixed(value, 0).replace(/\B(?=(\d{3})+$)/g, ',');
 
 export const formatMetres = (metres: number, digits = 1) => `${fixed(metres, digits)} m`;
 

@@ -46,6 +46,9 @@ function rangeClue(venue: Venue, values: Values, lacksRow: boolean): Clue {
   };
 }
 
+/** Three digits before a seat number are a room's or a door's. */
+const mayBeRow = ({ ranges }: Values) => Number(ranges[0][0]) < 100;
+
 /** Values with no unit fill what the address still lacks, in the order block, row, number. */
 export function bareClues(venue: Venue, all: ValuesMention[]): Clue[] {
   const has = (quantity: Values['quantity']) => all.some((values) => values.quantity === quantity);
@@ -82,10 +85,10 @@ export function bareClues(venue: Venue, all: ValuesMention[]): Clue[] {
   const lacksRow = !has('row') && clues[0]?.field !== 'row';
   if (!first) return clues;
   if (has('number')) {
-    const row = lacksRow && digits.find((values) => leads(values, 'number'));
+    const row = lacksRow && digits.find((values) => mayBeRow(values) && leads(values, 'number'));
     return row ? [...clues, clueOf(venue, row, 'row')] : clues;
   }
-  if (digits.length === 2 && lacksRow)
+  if (digits.length === 2 && lacksRow && mayBeRow(first))
     return [...clues, clueOf(venue, first, 'row'), clueOf(venue, second, 'number')];
   if (!second && first.ranges[0][0] !== first.ranges[0][1])
     return [...clues, rangeClue(venue, first, lacksRow)];

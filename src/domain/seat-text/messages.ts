@@ -1,7 +1,8 @@
+import { grouped } from '../format';
 import type { Ticket, Words } from '../venue/model';
 import { MAX_FIELD_CHARS, MAX_PASTE_CHARS } from './limits';
 
-const PASTE_LIMIT = MAX_PASTE_CHARS.toLocaleString('en');
+const PASTE_LIMIT = grouped(MAX_PASTE_CHARS);
 
 /** A clue writes its values the Japanese way: 10〜15・20. */
 export const inEnglish = (values: string) => values.replace(/〜/g, '–').replace(/・/g, ' & ');

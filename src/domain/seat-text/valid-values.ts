@@ -1,9 +1,10 @@
 import { firstBy } from 'remeda';
 import type { Ranges } from '../seats/address';
+import { cached } from '../seats/cached';
 import { rowLabelsOf } from '../seats/codes';
 import { writeRanges } from '../seats/label';
 import type { SeatRun, Span } from '../seats/types';
-import type { Words } from '../venue/model';
+import type { Block, Words } from '../venue/model';
 import { joinSpans } from './clue';
 import type { Candidate } from './narrow';
 
@@ -11,14 +12,15 @@ const RANGES_SHOWN = 3;
 
 export const gapTo = ([min, max]: Span, value: number) => Math.max(min - value, value - max, 0);
 
-export function rowsOf(candidates: Candidate[]): string[] {
-  const rows = new Set<string>();
-  for (const { query, blocks } of candidates) {
-    for (const block of blocks)
-      (query.blocks ? block.rowLabels : rowLabelsOf(block)).forEach((row) => rows.add(row));
-  }
-  return [...rows];
-}
+const everyRowIn = cached((blocks: Block[]) => [...new Set(blocks.flatMap(rowLabelsOf))]);
+
+export const rowsOf = (candidates: Candidate[]) => [
+  ...new Set(
+    candidates.flatMap(({ query, blocks }) =>
+      query.blocks ? blocks.flatMap((block) => block.rowLabels) : everyRowIn(blocks),
+    ),
+  ),
+];
 
 const numberRangesOf = (runs: SeatRun[]) =>
   joinSpans(runs.map(({ number, count }) => [number, number + count - 1]));

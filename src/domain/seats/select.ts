@@ -93,6 +93,7 @@ function runsIn(venue: Venue, block: Block, query: SeatQuery, enough: number): S
   const rows = knownTo !== 'block' || query.spots ? query.rows : undefined;
   let asked = knownTo === 'seat' ? query.numbers : query.spots;
   if (knownTo === 'seat' && query.spots) return [];
+  if (rows?.length === 1 && !floorPlace && !block.rowLabels.includes(rows[0])) return [];
   if (asked?.length === 1 && !floorPlace) {
     const own = numberSpanOf(block);
     if (asked[0][0] > own[1] || asked[0][1] < own[0]) return [];
