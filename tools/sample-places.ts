@@ -1,10 +1,10 @@
 import { forwardOf, onPlan, subtract, unit, dot } from '@/domain/geometry/vector';
 import { floorAt, stretchesOf, type Place } from '@/domain/venue/block';
-import { isOnFloor, type House } from '@/domain/venue/house';
+import { isOnFloor, openBlocksOf, type House } from '@/domain/venue/house';
 import type { Block } from '@/domain/venue/model';
 import { sortBy } from 'remeda';
 
-export function middleOf(block: Block): Place {
+function middleOf(block: Block): Place {
   const rowIndex = Math.floor(block.rowCount / 2);
   const [[first, last]] = stretchesOf(block, rowIndex);
   return { block, rowIndex, column: Math.floor((first + last) / 2) };
@@ -12,7 +12,7 @@ export function middleOf(block: Block): Place {
 
 /** Three stand seats that between them show most of a house. */
 export function samplePlacesOf(house: House): Record<'low' | 'high' | 'side', Place> {
-  const open = house.blocks.filter((block) => !house.closedBlocks.has(block));
+  const open = openBlocksOf(house);
   const stands = open.filter((block) => !isOnFloor(block));
   const places = (stands.length > 0 ? stands : open).map(middleOf);
   const front = forwardOf(house.layout.stage?.facingDeg ?? 0);

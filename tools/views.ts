@@ -4,7 +4,7 @@ import { labelOf } from '@/domain/seats/label';
 import { pickSeats, queryOfPlace } from '@/domain/seats/pick';
 import { selectSeats } from '@/domain/seats/select';
 import { readoutsOf } from '@/domain/sight/readouts';
-import { DEFAULT_HEIGHTS, postureFor } from '@/domain/sight/viewer';
+import { postureFor, usualViewer } from '@/domain/sight/viewer';
 import type { Place } from '@/domain/venue/block';
 import { openHouse, type House } from '@/domain/venue/house';
 import type { Layout, Venue } from '@/domain/venue/model';
@@ -12,7 +12,7 @@ import { chromium, type Browser } from '@playwright/test';
 import { parseArgs } from 'node:util';
 import { chromiumOptions } from './chromium';
 import { exitWith, fault } from './compiler/fault';
-import { venueFromArgument } from './compiler/source-file';
+import { layoutFromArgument, venueFromArgument } from './compiler/source-file';
 import { buildModel } from './model/build-model';
 import { samplePlacesOf } from './sample-places';
 import { openScene } from './scene-driver';
@@ -35,10 +35,8 @@ function seatOf(venue: Venue, layout: Layout, text: string): { house: House; pla
   return { house, place: pickSeats(house, reading.seats).typical };
 }
 
-function seatsOf(venue: Venue, layoutId = venue.layouts[0].id, texts: string[] = []) {
-  const layout =
-    venue.layouts.find(({ id }) => id === layoutId) ??
-    fault(`The layouts of ${venue.id} are: ${venue.layouts.map(({ id }) => id).join(', ')}`);
+function seatsOf(venue: Venue, layoutId?: string, texts: string[] = []) {
+  const layout = layoutFromArgument(venue, layoutId);
   if (texts.length > 0) return texts.map((text) => seatOf(venue, layout, text));
   const house = openHouse(venue, layout);
   return Object.values(samplePlacesOf(house)).map((place) => ({ house, place }));
@@ -86,7 +84,7 @@ async function main() {
     const frames: Frame[] = [];
     for (const [index, { house, place }] of seats.entries()) {
       if (house !== seats[index - 1]?.house) await scene.load(house, await buildModel(house));
-      const viewer = { ...DEFAULT_HEIGHTS, posture: postureFor('auto', house.layout.type), soleCm: 0 };
+      const viewer = usualViewer(postureFor('auto', house.layout.type));
       const { distanceM, angleDeg, hiddenPct } = readoutsOf(house, place, viewer);
       const seat = selectSeats(house, queryOfPlace(place));
       const title = `${house.venue.id} ${house.layout.id} ${seat ? labelOf(house.venue, seat, 'ja') : place.block.id}`;
