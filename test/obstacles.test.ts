@@ -18,7 +18,7 @@ import {
 } from 'three';
 import { compiledVenue, venueIds } from '../tools/compiled-venues';
 import { readModel } from '../tools/model/read-model';
-import { randomPlacesIn } from './fixtures/random-places';
+import { placeNameOf, randomPlacesIn } from './fixtures/random-places';
 import { SEATED } from './fixtures/tiny-house';
 
 const SEATS_A_LAYOUT = 3;
@@ -67,7 +67,7 @@ describe.each(venueIds())('%s', (id) => {
     const disagreements: object[] = [];
 
     for (const place of randomPlacesIn(house, SEATS_A_LAYOUT)) {
-      const seat = `${place.block.id}, row ${place.rowIndex}, column ${place.column}`;
+      const seat = placeNameOf(place);
       const eye = eyeAt(place, SEATED);
       // A closed seat that the stage is built over looks out from inside the set, where faces coincide.
       if (layout.stage && contains(stageOutlineOf(layout.stage), onPlan(eye))) continue;
@@ -76,7 +76,7 @@ describe.each(venueIds())('%s', (id) => {
       );
 
       for (const { name, points } of subjectsOf(house, eye)) {
-        const hides = (kind: string) => kind !== name && !isSeeThrough(kind);
+        const hides = (kind: string) => kind !== name && kind !== 'rail' && !isSeeThrough(kind);
         const counts = countBy(points, (point) => kindsBetween(meshes, eye, point).find(hides));
         const stated = figures.filter(({ subject }) => subject === name);
         for (const kind of unique([...Object.keys(counts), ...stated.map((figure) => figure.kind)])) {

@@ -1,7 +1,7 @@
 import type { Database } from '@/storage/database';
 import initSqlJs from 'sql.js';
 
-export interface MemoryDatabase extends Database {
+interface MemoryDatabase extends Database {
   /** The database as a file. */
   toBytes(): Uint8Array;
 }

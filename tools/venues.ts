@@ -1,5 +1,5 @@
 import { seatCountOf } from '@/domain/venue/block';
-import { openHouse } from '@/domain/venue/house';
+import { openBlocksOf, openHouse } from '@/domain/venue/house';
 import type { Layout, Venue } from '@/domain/venue/model';
 import { writeFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
@@ -9,7 +9,7 @@ import { venueIds } from './compiled-venues';
 import { auditOf, fingerprintOf, modelledSeatsOf } from './compiler/audit';
 import { exitWith, fault } from './compiler/fault';
 import { PLAN_SIZE_PX, planDrawingOf } from './compiler/plan-drawing';
-import { venueFromArgument } from './compiler/source-file';
+import { layoutFromArgument, venueFromArgument } from './compiler/source-file';
 
 const USAGE = `npm run venues                    a table of every venue
 npm run venues -- --json          their layouts and open seats
@@ -17,10 +17,8 @@ npm run venues -- <id | file>     check one venue
     --plan <file.svg | file.png>  and draw its plan
     --layout <id> --level <id>…   of this layout, with only these levels`;
 
-function openSeatsOf(venue: Venue, layout: Layout): number {
-  const { blocks, closedBlocks } = openHouse(venue, layout);
-  return sumBy(blocks, (block) => (closedBlocks.has(block) ? 0 : seatCountOf(block)));
-}
+const openSeatsOf = (venue: Venue, layout: Layout) =>
+  sumBy(openBlocksOf(openHouse(venue, layout)), seatCountOf);
 
 const summaryOf = (venue: Venue) => ({
   id: venue.id,
@@ -90,9 +88,7 @@ async function main() {
   for (const venue of venues) {
     console.log(reportOn(venue));
     if (values.plan) {
-      const layoutId = values.layout ?? venue.layouts[0].id;
-      const layout =
-        venue.layouts.find(({ id }) => id === layoutId) ?? fault(`There is no layout ${layoutId}`);
+      const layout = layoutFromArgument(venue, values.layout);
       await savePlan(planDrawingOf(openHouse(venue, layout), values.level), values.plan);
     }
     for (const line of auditOf(venue)) {

@@ -4,7 +4,7 @@ aliases: [武道館, にほんぶどうかん, ぶどうかん, Budokan]
 city: 東京・千代田区 | Chiyoda, Tokyo
 kind: concert
 dataVersion: 1
-fingerprints: [df9e92f64c28]
+fingerprints: [ce83ba2e4a8e]
 
 ticket:
   example: 2階 南東 G列 20番

@@ -1,7 +1,7 @@
 import { heightSchema } from '@/domain/saved/settings';
 import type { SavedSeat, SeatChoice, SeatDescription } from '@/domain/saved/types';
 import type { SeatQuery } from '@/domain/seats/types';
-import { DEFAULT_HEIGHTS, SOLE_RANGE_CM, type Posture } from '@/domain/sight/viewer';
+import { SOLE_RANGE_CM, usualViewer, type Posture } from '@/domain/sight/viewer';
 import { PLAIN_SETUP } from '@/domain/venue/stage-setup';
 import { array, boolean, mixed, number, object, string, tuple } from 'yup';
 import { parseJson } from './json';
@@ -60,7 +60,7 @@ const descriptionSchema = object({
 const LOST_CHOICE: Pick<SeatChoice, 'query' | 'setup' | 'viewer'> = {
   query: { numbers: [[0, -1]] },
   setup: PLAIN_SETUP,
-  viewer: { ...DEFAULT_HEIGHTS, posture: 'seated', soleCm: 0 },
+  viewer: usualViewer('seated'),
 };
 
 const NO_WORDS = { ja: '', en: '' };

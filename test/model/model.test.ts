@@ -1,27 +1,24 @@
-import type { Vec3 } from '@/domain/geometry/vector';
-import { firstHit, isOpaque } from '@/domain/sight/structure';
+import { distance3, raised, subtract3 } from '@/domain/geometry/vector';
+import { firstHit } from '@/domain/sight/structure';
 import { eyeAt } from '@/domain/sight/viewer';
-import { floorAt, placesOf, type Place } from '@/domain/venue/block';
-import { isOnFloor, openHouse } from '@/domain/venue/house';
+import { floorAt, placesOf } from '@/domain/venue/block';
+import { isOnFloor } from '@/domain/venue/house';
+import { isOpaque } from '@/domain/venue/masses';
 import { furnitureOf } from '@/scene/venue/furniture';
-import { spanOf } from '@/scene/venue/shapes';
 import { readFileSync, statSync } from 'node:fs';
 import { range, sum, sumBy } from 'remeda';
-import { compiledVenue, venueIds } from '../../tools/compiled-venues';
 import { buildModel } from '../../tools/model/build-model';
 import { readModel, type ModelPart } from '../../tools/model/read-model';
-import { randomPlacesIn } from '../fixtures/random-places';
+import { everyHouse } from '../fixtures/every-house';
+import { placeNameOf, randomPlacesIn } from '../fixtures/random-places';
 import { SEATED } from '../fixtures/tiny-house';
 import { casterOf, partsOf } from './rays';
 
 const MEGABYTE = 1_000_000;
 const GOLDEN_ANGLE = 2.39996;
 
-const houses = venueIds()
-  .map(compiledVenue)
-  .flatMap((venue) => venue.layouts.map((layout) => openHouse(venue, layout)));
+const houses = everyHouse();
 const pathOf = (modelAsset: string) => `generated/models/${modelAsset}`;
-const nameOf = ({ block, rowIndex, column }: Place) => `${block.id}, row ${rowIndex}, column ${column}`;
 
 it('keeps each model within 1 MB, and all with the database within 12 MB', () => {
   const sizes = houses.map(({ layout }) => statSync(pathOf(layout.modelAsset)).size);
@@ -41,15 +38,14 @@ it.each(houses)(
     const toDecoration = casterOf(
       parts.filter(({ kind, pass }) => (kind === 'decoration' || kind === 'glass') && pass !== 'sheer'),
     );
-    const [x, y, z] = house.target;
     const blinded = randomPlacesIn(house, 500).filter((place) => {
       const eye = eyeAt(place, SEATED);
       return (
-        toDecoration(eye, house.target) < spanOf(eye, house.target) &&
-        !firstHit(house, eye, [x - eye[0], y - eye[1], z - eye[2]], 1, isOpaque)
+        toDecoration(eye, house.target) < distance3(eye, house.target) &&
+        !firstHit(house, eye, subtract3(house.target, eye), 1, isOpaque)
       );
     });
-    expect(blinded.map(nameOf)).toEqual([]);
+    expect(blinded.map(placeNameOf)).toEqual([]);
   },
   60_000,
 );
@@ -68,17 +64,17 @@ describe.each(houses.filter(({ venue, layout }) => layout === venue.layouts[0]))
     const sunken = house.blocks.filter(({ originY }) => originY < 0).flatMap(placesOf);
     const unsupported = [...places, ...sunken].filter((place) => {
       const [eye, floor] = [eyeAt(place, SEATED), floorAt(place)];
-      const dropM = toFloor(eye, floor) - spanOf(eye, floor);
+      const dropM = toFloor(eye, floor) - distance3(eye, floor);
       return !(dropM > -0.03 && dropM < place.block.rowRise / 2 + 0.03);
     });
-    expect(unsupported.map(nameOf)).toEqual([]);
+    expect(unsupported.map(placeNameOf)).toEqual([]);
   });
 
   it('puts a tread under the viewer’s feet, within the budget of triangles', () => {
     const [place] = places.filter(({ block }) => !isOnFloor(block));
     const [eye, floor] = [eyeAt(place, SEATED), floorAt(place)];
     const furniture = partsOf(furnitureOf(house, eye));
-    const underChair: Vec3 = [floor[0], floor[1] + 0.3, floor[2]];
+    const underChair = raised(floor, 0.3);
     expect(Math.abs(casterOf(furniture)(underChair, floor) - 0.3)).toBeLessThan(0.02);
     expect(sumBy([...parts, ...furniture], ({ triangles }) => triangles.length)).toBeLessThan(130_000);
   });

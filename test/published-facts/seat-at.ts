@@ -4,7 +4,7 @@ import type { SeatPick } from '@/domain/seats/types';
 import { answersOf } from '@/domain/sight/answers';
 import { readoutsOf } from '@/domain/sight/readouts';
 import { sunStateAt } from '@/domain/sight/sun';
-import { DEFAULT_HEIGHTS, postureFor } from '@/domain/sight/viewer';
+import { postureFor, usualViewer } from '@/domain/sight/viewer';
 import { openHouse } from '@/domain/venue/house';
 import type { LayoutType } from '@/domain/venue/model';
 import { compiledVenue } from '../../tools/compiled-venues';
@@ -22,7 +22,7 @@ export function seatAt(venueId: string, layoutType: LayoutType, text: string, pi
 
   const house = openHouse(venue, reading.layout);
   const seat = pickSeats(house, reading.seats)[pick];
-  const viewer = { ...DEFAULT_HEIGHTS, posture: postureFor('auto', layoutType), soleCm: 0 };
+  const viewer = usualViewer(postureFor('auto', layoutType));
   return {
     ...readoutsOf(house, seat, viewer),
     ...answersOf(house, seat, viewer),

@@ -1,12 +1,14 @@
 import { boundsOf, contains, overlaps } from '@/domain/geometry/polygon';
-import { cross, onPlan, subtract, type Vec2, type Vec3 } from '@/domain/geometry/vector';
-import { deckPrismOf, floorAt, placesOf, seatCountOf, type Place } from '@/domain/venue/block';
-import { isOnFloor, openHouse, type House } from '@/domain/venue/house';
-import type { Block, Prism, Venue } from '@/domain/venue/model';
+import { footprintOf, heightsAt, type Prism } from '@/domain/geometry/prism';
+import { onPlan, type Vec2, type Vec3 } from '@/domain/geometry/vector';
+import { fairGroundOf } from '@/domain/venue/ballfield';
+import { floorAt, placesOf, seatCountOf, type Place } from '@/domain/venue/block';
+import { existsIn, openBlocksOf, openHouse, type House } from '@/domain/venue/house';
+import { massesOf } from '@/domain/venue/masses';
+import type { Block, Venue } from '@/domain/venue/model';
 import { ceilingOf } from '@/domain/venue/roof';
 import { sumBy, unique } from 'remeda';
 import { hashOf } from '../build-cache';
-import { footprintOf } from './prisms';
 import { MIN_SEAT_WIDTH_M } from './rows';
 
 /** Above the eye of the tallest spectator that the app allows, standing. */
@@ -41,34 +43,24 @@ function overlapsAmong(chairs: Chair[]): string[] {
 }
 
 /** Whether a prism takes any of the room between a seat's floor and the headroom over it. */
-function crowds([a, b, c]: Prism, outline: Vec2[], floor: Vec3): boolean {
+function crowds(prism: Prism, outline: Vec2[], floor: Vec3): boolean {
   if (!contains(outline, onPlan(floor))) return false;
-  const [ab, ac, ap] = [outline[1], outline[2], onPlan(floor)].map((point) => subtract(point, outline[0]));
-  const [u, v] = [cross(ap, ac) / cross(ab, ac), cross(ab, ap) / cross(ab, ac)];
-  const [bottomY, topY] = [2, 3].map((face) => a[face] + u * (b[face] - a[face]) + v * (c[face] - a[face]));
+  const { bottomY, topY } = heightsAt(prism, onPlan(floor));
   return topY > floor[1] + 0.3 && bottomY < floor[1] + HEADROOM_M;
 }
 
 function houseFaultsOf(house: House, chairsOf: (block: Block) => Chair[]): string[] {
   const { venue, layout } = house;
-  const masses = [
-    ...house.solids.flatMap(({ kind, prisms }) =>
-      prisms.map((prism) => ({ name: `a ${kind} solid`, prism, block: null })),
-    ),
-    ...house.blocks
-      .filter((block) => !isOnFloor(block))
-      .map((block) => ({ name: `the deck of ${block.id}`, prism: deckPrismOf(block), block })),
-  ].map((mass) => {
+  const masses = massesOf(house).map((mass) => {
     const outline = footprintOf(mass.prism);
-    return { ...mass, outline, bounds: boundsOf(outline) };
+    const name = mass.block ? `the deck of ${mass.block.id}` : `a ${mass.kind} solid`;
+    return { ...mass, name, outline, bounds: boundsOf(outline) };
   });
-  const fairGround: Vec2[] | null =
-    layout.type === 'baseball' && venue.field ? [[0, 0], ...venue.field.fence] : null;
+  const fairGround = layout.type === 'baseball' && venue.field ? fairGroundOf(venue.field) : null;
   const { roof } = venue.building;
   const ceilingAt = roof && ceilingOf(roof, layout.rim);
 
-  const open = house.blocks.filter((block) => !house.closedBlocks.has(block));
-  const misplaced = open.flatMap((block) => {
+  const misplaced = openBlocksOf(house).flatMap((block) => {
     const bounds = boundsOf(block.deck.outline);
     const rules: [string, (floor: Vec3) => boolean][] = masses
       .filter((mass) => mass.block !== block && overlaps(mass.bounds, bounds))
@@ -94,10 +86,9 @@ function houseFaultsOf(house: House, chairsOf: (block: Block) => Chair[]): strin
 
 /** The seats that the published count describes. */
 export function modelledSeatsOf({ blocks, published }: Venue): number {
-  const counted = blocks.filter(
-    ({ layoutIds, floorPlace }) =>
-      (layoutIds?.includes(published.layoutId) ?? true) && (published.withFloor || !floorPlace),
-  );
+  const counted = blocks
+    .filter(existsIn(published.layoutId))
+    .filter(({ floorPlace }) => published.withFloor || !floorPlace);
   return sumBy(counted, seatCountOf);
 }
 

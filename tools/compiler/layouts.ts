@@ -1,4 +1,5 @@
 import { boundsOf, centroidOf, contains, overlaps, type Polygon } from '@/domain/geometry/polygon';
+import { footprintOf } from '@/domain/geometry/prism';
 import { dot, forwardOf, move, onPlan, subtract, toDegrees, unit, type Vec2 } from '@/domain/geometry/vector';
 import { floorAt, placesOf } from '@/domain/venue/block';
 import { existsIn } from '@/domain/venue/house';
@@ -8,7 +9,6 @@ import { floorBlocksOf } from './floor-blocks';
 import type { Frame } from './frame';
 import { bothLanguagesIn } from './notation/words';
 import { floorWithin, rimAround } from './outlines';
-import { footprintOf } from './prisms';
 import type { LayoutSource } from './schema';
 import { screenOn } from './solids';
 import { performerSpotOf, stageOf } from './stage';
@@ -28,7 +28,7 @@ const USUAL_NAMES: Record<LayoutType, string> = {
 };
 
 /** What a venue has in every layout, or marks as belonging to some. */
-export interface Fabric {
+interface Fabric {
   venueId: string;
   frame: Frame;
   stands: StandBlock[];
@@ -107,7 +107,7 @@ export function layoutOf(
     .flatMap(({ prisms }) => prisms)
     .filter(([[, , bottomY]]) => bottomY === 0)
     .map(footprintOf);
-  const [targetX, targetZ] = performerSpotOf(stage);
+  const [targetX, targetZ] = performerSpotOf(stage, type);
   const layout = {
     ...bare,
     targetX,

@@ -1,12 +1,13 @@
 import { boundsOf, centroidOf } from '@/domain/geometry/polygon';
+import { footprintOf } from '@/domain/geometry/prism';
 import { onPlan, type Vec2 } from '@/domain/geometry/vector';
 import { outlinesPathOf, planShapesOf, seatsPathOf } from '@/domain/plan/shapes';
 import type { PlanRole } from '@/domain/plan/types';
+import { numberSpanOf } from '@/domain/seats/row-depth';
 import { floorAt, stretchesOf } from '@/domain/venue/block';
 import type { House } from '@/domain/venue/house';
 import type { Block } from '@/domain/venue/model';
 import { range } from 'remeda';
-import { footprintOf } from './prisms';
 
 export const PLAN_SIZE_PX = 2000;
 const GRID_M = 10;
@@ -38,12 +39,11 @@ function drawingOf(block: Block, hueDeg: number, textM: number): string {
     })),
   );
   const [dotX, dotZ] = onPlan(floorAt(runs[0]));
-  const highest = Math.max(...block.firstNumbers.map((first, row) => first + block.seatsPerRow[row] - 1));
   const [x, z] = centroidOf(block.deck.outline);
   const lines = [
     block.label,
     `r${block.rowLabels[0]}-${block.rowLabels.at(-1)}`,
-    `${Math.min(...block.firstNumbers)}-${highest}`,
+    numberSpanOf(block).join('-'),
   ];
   return [
     `<path d="${seatsPathOf(runs)}" fill="hsl(${hueDeg} 80% 55% / 0.35)"/>`,

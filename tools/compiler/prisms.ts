@@ -1,15 +1,10 @@
-import { rectangle, type Polygon } from '@/domain/geometry/polygon';
+import { rectangle } from '@/domain/geometry/polygon';
+import { prismOf, type Prism } from '@/domain/geometry/prism';
 import { forwardOf, move, rightOf, type Vec2 } from '@/domain/geometry/vector';
-import type { Prism } from '@/domain/venue/model';
 import { times } from 'remeda';
 
-export const uprightOn = (outline: Polygon, bottomY: number, topY: number): Prism =>
-  outline.map(([x, z]) => [x, z, bottomY, topY]);
-
-export const footprintOf = (prism: Prism) => prism.map(([x, z]): Vec2 => [x, z]);
-
 /** Something that stands at one point of the plan. */
-export interface Post {
+interface Post {
   at: Vec2;
   facingDeg: number;
   widthM: number;
@@ -19,14 +14,14 @@ export interface Post {
 }
 
 export const boxOf = ({ at, facingDeg, widthM, depthM, bottomY, topY }: Post) =>
-  uprightOn(rectangle(at, facingDeg, widthM, depthM), bottomY, topY);
+  prismOf(rectangle(at, facingDeg, widthM, depthM), bottomY, topY);
 
 const octagonOf = ({ at, facingDeg, widthM }: Post) =>
   times(8, (corner) => move(at, forwardOf(facingDeg + 22.5 - 45 * corner), widthM / 2));
 
 export const POST_SHAPES = {
   box: (post: Post) => [boxOf(post)],
-  round: (post: Post) => [uprightOn(octagonOf(post), post.bottomY, post.topY)],
+  round: (post: Post) => [prismOf(octagonOf(post), post.bottomY, post.topY)],
   /** A triangle standing on its point. */
   vee: ({ at, facingDeg, widthM, depthM, bottomY, topY }: Post) =>
     [-1, 1].map((hand): Prism => {
@@ -42,7 +37,7 @@ export const POST_SHAPES = {
   /** A cone. */
   peak: (post: Post) =>
     octagonOf(post).map((corner, index, corners): Prism => {
-      const foot = uprightOn([corner, corners[(index + 1) % 8]], post.bottomY, post.bottomY + 0.1);
+      const foot = prismOf([corner, corners[(index + 1) % 8]], post.bottomY, post.bottomY + 0.1);
       return [...foot, [...post.at, post.bottomY, post.topY]];
     }),
 };

@@ -52,7 +52,7 @@ function rowIndexesOf({ rowLabels }: Band, { firstRow, lastRow }: BaySource, sta
   return range(0, rowLabels.length).filter((index) => index >= from && index <= to);
 }
 
-export interface BandNumbering {
+interface BandNumbering {
   standRows: string[];
   kept: RowTable;
   omitted: RowTable;

@@ -1,11 +1,12 @@
 import { hullOf } from '@/domain/geometry/polygon';
+import { prismOf, type Prism } from '@/domain/geometry/prism';
 import { between, distance, facingOf, subtract, type Vec2 } from '@/domain/geometry/vector';
-import type { Prism, Screen, Solid } from '@/domain/venue/model';
+import type { Screen, Solid } from '@/domain/venue/model';
 import { baysOf, stripOf } from './bays';
 import { fault, within } from './fault';
 import type { Frame } from './frame';
 import { numberOf, rampOf, seriesIn, seriesOf, wordsIn } from './notation/series';
-import { POST_SHAPES, uprightOn } from './prisms';
+import { POST_SHAPES } from './prisms';
 import type { Placement, SolidSource, VenueSource } from './schema';
 
 type Strip = Pick<SolidSource, 'setback' | 'depth' | 'bottom' | 'top'>;
@@ -42,7 +43,7 @@ function prismsOf(source: SolidSource, frame: Frame, placement: Placement): Pris
   if (source.along) return stripsAlong(frame.path(source.along, placement), faces, source);
   if (source.outline) {
     return [
-      uprightOn(hullOf(frame.path(source.outline, placement)), numberOf(source.bottom), numberOf(source.top)),
+      prismOf(hullOf(frame.path(source.outline, placement)), numberOf(source.bottom), numberOf(source.top)),
     ];
   }
   const points = frame.path(source.at ?? fault('needs along, at or outline'), placement);

@@ -1,3 +1,4 @@
+import type { Venue } from '@/domain/venue/model';
 import { existsSync, readFileSync } from 'node:fs';
 import { basename } from 'node:path';
 import { sourcePathOf } from '../compiled-venues';
@@ -12,3 +13,8 @@ export function venueFromArgument(argument: string) {
   const path = argument.endsWith('.yaml') ? argument : sourcePathOf(argument);
   return existsSync(path) ? compileVenueFile(path) : fault(`There is no venue file ${path}`);
 }
+
+/** A command's layout: the usual one unless it names another. */
+export const layoutFromArgument = ({ id, layouts }: Venue, layoutId = layouts[0].id) =>
+  layouts.find((layout) => layout.id === layoutId) ??
+  fault(`The layouts of ${id} are: ${layouts.map((layout) => layout.id).join(', ')}`);

@@ -1,8 +1,9 @@
+import { prismOf, type Prism } from '@/domain/geometry/prism';
 import { forwardOf, move, rightOf, type Vec2 } from '@/domain/geometry/vector';
-import type { Prism, Solid, SolidKind, Stage } from '@/domain/venue/model';
+import type { Solid, SolidKind, Stage } from '@/domain/venue/model';
 import { stageOutlineOf } from '@/domain/venue/stage-setup';
 import { entries } from 'remeda';
-import { boxOf, uprightOn } from './prisms';
+import { boxOf } from './prisms';
 import type { StageSource } from './schema';
 import { OPEN_DECK_SHARE } from './stage';
 
@@ -15,7 +16,7 @@ const COLOURS = {
   truss: '#8b909b',
   speaker: '#131316',
   screen: '#0b0b10',
-  tower: '#6f747e',
+  tower: '#34373e',
 } satisfies Partial<Record<SolidKind, string>>;
 
 type SetPieces = Partial<Record<keyof typeof COLOURS, Prism[]>>;
@@ -110,7 +111,7 @@ function roundSetOf(stage: Stage, source: StageSource): SetPieces {
 export function stageSetOf(stage: Stage, source: StageSource, towers: Vec2[], layoutId: string): Solid[] {
   const facingDeg = stage.facingDeg;
   const pieces: SetPieces = {
-    stage: [uprightOn(stageOutlineOf(stage), 0, stage.deckY)],
+    stage: [prismOf(stageOutlineOf(stage), 0, stage.deckY)],
     tower: towers.map((at) =>
       boxOf({ at, facingDeg, widthM: 2.5, depthM: 2.5, bottomY: 0, topY: 0.8 * stage.trussY }),
     ),

@@ -63,6 +63,8 @@ export function stageOf(
   };
 }
 
-/** The middle of the deck that performers use. */
-export const performerSpotOf = ({ centre, facingDeg, depthM, inTheRound }: Stage) =>
-  inTheRound ? centre : move(centre, forwardOf(facingDeg), (depthM * (1 - OPEN_DECK_SHARE)) / 2);
+/** The middle of the deck that performers use. A 360° stage has no backdrop, but is still played from its front. */
+export const performerSpotOf = ({ centre, facingDeg, depthM }: Stage, type: LayoutType) =>
+  type === 'concertCenter'
+    ? centre
+    : move(centre, forwardOf(facingDeg), (depthM * (1 - OPEN_DECK_SHARE)) / 2);

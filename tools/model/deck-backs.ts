@@ -1,11 +1,13 @@
 import { contains } from '@/domain/geometry/polygon';
-import { between, distance, forwardOf, type Vec2 } from '@/domain/geometry/vector';
+import { at, between, distance, forwardOf, type Vec2 } from '@/domain/geometry/vector';
 import { deckPrismOf, rowFloorY } from '@/domain/venue/block';
+import { deckFrameOf } from '@/domain/venue/deck-frame';
 import type { Block } from '@/domain/venue/model';
 import { chanceOf } from '@/scene/venue/chance';
-import { deckFrameOf } from '@/scene/venue/deck-frame';
+import { rgbOf, tinted } from '@/scene/venue/colour';
 import { CONCRETE } from '@/scene/venue/flights';
-import { at, rgbOf, tinted, upright, type Paint } from '@/scene/venue/shapes';
+import { upright } from '@/scene/venue/quad';
+import type { Paint } from '@/scene/venue/shapes';
 import { addDoorway, addRail } from './fittings';
 import type { Layer, Works } from './surroundings';
 

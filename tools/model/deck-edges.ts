@@ -1,22 +1,24 @@
-import { between, distance, forwardOf, move, onPlan, rightOf, type Vec2 } from '@/domain/geometry/vector';
+import { bottomOf } from '@/domain/geometry/prism';
+import {
+  at,
+  between,
+  between3,
+  distance,
+  distance3,
+  forwardOf,
+  move,
+  onPlan,
+  rightOf,
+  type Vec2,
+} from '@/domain/geometry/vector';
 import { deckPrismOf, rowFloorY } from '@/domain/venue/block';
+import { deckFrameOf } from '@/domain/venue/deck-frame';
 import type { House } from '@/domain/venue/house';
 import type { Block } from '@/domain/venue/model';
+import { rgbOf, type Rgb } from '@/scene/venue/colour';
 import { CONCRETE } from '@/scene/venue/flights';
-import { deckFrameOf } from '@/scene/venue/deck-frame';
-import type { Rgb } from '@/scene/venue/moods';
-import {
-  along,
-  at,
-  bottomOf,
-  DOWN,
-  gridIndices,
-  rgbOf,
-  spanOf,
-  upright,
-  type Paint,
-  type Uv,
-} from '@/scene/venue/shapes';
+import { upright, type Uv } from '@/scene/venue/quad';
+import { DOWN, gridIndices, type Paint } from '@/scene/venue/shapes';
 import { range } from 'remeda';
 import { addDoorway, addRail } from './fittings';
 import { spellsOf } from './spells';
@@ -96,9 +98,9 @@ function addEnd({ parts, layersAt }: Works, block: Block, hand: -1 | 1): void {
 
   const beside = range(0, block.rowCount).map((rowIndex) => {
     const share = ((rowIndex + 0.5) * block.rowDepth) / frame.depthM;
-    const top = along(topFront, topBack, share);
+    const top = between3(topFront, topBack, share);
     const layers = layersAt(move(onPlan(top), rightOf(block.facingDeg), hand * 0.1));
-    const footY = along(footFront, footBack, share)[1];
+    const footY = between3(footFront, footBack, share)[1];
     return {
       isJoined: layers.some(
         ({ kind, bottomY, topY }) =>
@@ -126,13 +128,13 @@ function addEnd({ parts, layersAt }: Works, block: Block, hand: -1 | 1): void {
 /** In strips from front to back, so that the shade can deepen along it. */
 function addSoffit({ parts }: Works, block: Block): void {
   const [frontLeft, frontRight, backRight, backLeft] = bottomOf(deckPrismOf(block));
-  const across = Math.ceil(spanOf(backLeft, backRight) / SOFFIT_PANEL_M);
-  const deep = Math.ceil(spanOf(frontLeft, backLeft) / SOFFIT_PANEL_M / PANELS_A_STRIP);
+  const across = Math.ceil(distance3(backLeft, backRight) / SOFFIT_PANEL_M);
+  const deep = Math.ceil(distance3(frontLeft, backLeft) / SOFFIT_PANEL_M / PANELS_A_STRIP);
   const lines = range(0, deep + 1);
   parts.of('deck').mesh(
     lines.flatMap((line) => [
-      along(frontLeft, backLeft, line / deep),
-      along(frontRight, backRight, line / deep),
+      between3(frontLeft, backLeft, line / deep),
+      between3(frontRight, backRight, line / deep),
     ]),
     gridIndices(deep + 1, 2),
     { colour: SOFFIT, finish: 'soffit', facing: DOWN },

@@ -1,9 +1,11 @@
-import { forwardOf } from '@/domain/geometry/vector';
+import { at, forwardOf } from '@/domain/geometry/vector';
 import { rowFloorY } from '@/domain/venue/block';
+import { deckFrameOf } from '@/domain/venue/deck-frame';
 import type { Block } from '@/domain/venue/model';
-import { deckFrameOf } from '@/scene/venue/deck-frame';
+import { rgbOf } from '@/scene/venue/colour';
 import { CONCRETE, flightsOf, portalsOf, type Edge, type Flight, type Portal } from '@/scene/venue/flights';
-import { at, gridIndices, rgbOf, UP, type Paint, type Uv } from '@/scene/venue/shapes';
+import type { Uv } from '@/scene/venue/quad';
+import { gridIndices, UP, type Paint } from '@/scene/venue/shapes';
 import { clamp, range } from 'remeda';
 import { addDoorway, addRail } from './fittings';
 import type { Parts } from './parts';

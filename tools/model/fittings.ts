@@ -1,14 +1,13 @@
-import { between, move, subtract, unit, type Vec2, type Vec3 } from '@/domain/geometry/vector';
-import type { Rgb } from '@/scene/venue/moods';
-import { upright, widthOf, type Quad, type Shapes } from '@/scene/venue/shapes';
+import { between, move, raised, subtract, unit, type Vec2, type Vec3 } from '@/domain/geometry/vector';
+import type { Rgb } from '@/scene/venue/colour';
+import { upright, widthOf, type Quad } from '@/scene/venue/quad';
+import type { Shapes } from '@/scene/venue/shapes';
 
 const STEEL: Rgb = [0.72, 0.75, 0.78];
 const EXIT_GREEN: Rgb = [0.15, 0.85, 0.45];
 const POST_SPACING_M = 1.6;
 /** The cells' lines straddle their edges, so the pattern runs this much past the top to show the whole bar. */
 const TOP_BAR = 0.035;
-
-export const raised = ([x, y, z]: Vec3, byM: number): Vec3 => [x, y + byM, z];
 
 export function addRailing(shapes: Shapes, quad: Quad, colour: Rgb = STEEL): void {
   const posts = Math.max(1, Math.round(widthOf(quad) / POST_SPACING_M));

@@ -5,21 +5,22 @@ import {
   rectangle,
   type Polygon,
 } from '@/domain/geometry/polygon';
-import { distance, forwardOf, move, subtract, unit, type Vec2, type Vec3 } from '@/domain/geometry/vector';
-import { fieldMarkingsOf, type FieldMarkings } from '@/domain/venue/ballfield';
-import type { Ballfield, Prism } from '@/domain/venue/model';
-import type { Rgb } from '@/scene/venue/moods';
+import { footprintOf, prismOf, type Prism } from '@/domain/geometry/prism';
 import {
   at,
-  gridIndices,
-  prismOf,
-  rgbOf,
-  outlineOf,
-  tinted,
-  type Paint,
-  type Shapes,
-  type Uv,
-} from '@/scene/venue/shapes';
+  distance,
+  forwardOf,
+  move,
+  subtract,
+  unit,
+  type Vec2,
+  type Vec3,
+} from '@/domain/geometry/vector';
+import { fieldMarkingsOf, type FieldMarkings } from '@/domain/venue/ballfield';
+import type { Ballfield } from '@/domain/venue/model';
+import { rgbOf, tinted, type Rgb } from '@/scene/venue/colour';
+import type { Uv } from '@/scene/venue/quad';
+import { gridIndices, type Paint, type Shapes } from '@/scene/venue/shapes';
 import earcut, { flatten } from 'earcut';
 import { range } from 'remeda';
 import { spellsOf } from './spells';
@@ -181,7 +182,7 @@ export function addGround(works: Works): void {
   painted.forEach(({ colour, prisms }, index) => {
     const under = INFIELD_SHEETS + painted.length - index;
     for (const prism of prisms.filter(isPaintedOn))
-      addSheet(works.parts.of('ground'), [outlineOf(prism)], {
+      addSheet(works.parts.of('ground'), [footprintOf(prism)], {
         colour: rgbOf(colour),
         finish: 'earth',
         under,

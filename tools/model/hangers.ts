@@ -1,8 +1,9 @@
 import { contains } from '@/domain/geometry/polygon';
-import { between, forwardOf, move, onPlan } from '@/domain/geometry/vector';
+import { topOf } from '@/domain/geometry/prism';
+import { at, between, forwardOf, move, onPlan } from '@/domain/geometry/vector';
 import type { SolidKind } from '@/domain/venue/model';
 import { ceilingOf } from '@/domain/venue/roof';
-import { at, gridIndices, topOf, type Paint } from '@/scene/venue/shapes';
+import { gridIndices, type Paint } from '@/scene/venue/shapes';
 import type { Works } from './surroundings';
 
 const HUNG: SolidKind[] = ['lights', 'flag', 'truss', 'screen'];

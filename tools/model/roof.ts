@@ -1,12 +1,22 @@
 import { boundsOf, centroidOf, edgesOf, rayToOutline, type Polygon } from '@/domain/geometry/polygon';
-import { between, facingOf, forwardOf, move, subtract, type Vec2 } from '@/domain/geometry/vector';
+import {
+  at,
+  between,
+  facingOf,
+  forwardOf,
+  move,
+  raised,
+  subtract,
+  type Vec2,
+} from '@/domain/geometry/vector';
 import type { House } from '@/domain/venue/house';
 import type { Roof } from '@/domain/venue/model';
-import { ceilingOf } from '@/domain/venue/roof';
+import { ceilingOf, hasRidge, outwardOfRidge } from '@/domain/venue/roof';
+import { rgbOf, tinted } from '@/scene/venue/colour';
 import { roofFinishOf } from '@/scene/venue/finishes';
-import { at, gridIndices, rgbOf, tinted, type Shapes, type Uv } from '@/scene/venue/shapes';
+import type { Uv } from '@/scene/venue/quad';
+import { gridIndices, type Shapes } from '@/scene/venue/shapes';
 import { range, sortBy, unique } from 'remeda';
-import { raised } from './fittings';
 import type { Parts } from './parts';
 import { addLattice } from './solids';
 
@@ -111,9 +121,7 @@ export function addRoof(parts: Parts, { venue, layout: { rim } }: House): void {
   if (!roof) return;
   const ceilingAt = ceilingOf(roof, rim);
   const middle = centroidOf(rim);
-  const { minX, maxX } = boundsOf(rim);
-  const hasRidge = roof.shape === 'gable' || roof.shape === 'tent';
-  const corners = hasRidge ? rim.map(([x]) => Math.abs(2 * x - minX - maxX) / (maxX - minX)) : [];
+  const corners = hasRidge(roof) ? rim.map((corner) => outwardOfRidge(boundsOf(rim), corner)) : [];
   const crownShare = roof.crown?.share ?? 0;
   const shares = ascending([...range(0, RINGS + 1).map((ring) => ring / RINGS), ...corners, crownShare]);
 
@@ -129,7 +137,7 @@ export function addRoof(parts: Parts, { venue, layout: { rim } }: House): void {
       knots.map((knot) => CELLS[roof.pattern](subtract(knot.point, middle), knot)),
     );
   };
-  for (const slope of hasRidge ? ridgedSlopesOf(rim) : [roundSlopeOf(rim)]) {
+  for (const slope of hasRidge(roof) ? ridgedSlopesOf(rim) : [roundSlopeOf(rim)]) {
     addBand(
       slope,
       shares.filter((share) => share >= crownShare),

@@ -1,21 +1,10 @@
 import { boundsOf, centroidOf, contains, rayToOutline } from '@/domain/geometry/polygon';
-import { forwardOf, move, type Vec2, type Vec3 } from '@/domain/geometry/vector';
-import type { Prism } from '@/domain/venue/model';
+import { footprintOf, type Prism } from '@/domain/geometry/prism';
+import { at, forwardOf, move, type Vec2, type Vec3 } from '@/domain/geometry/vector';
 import { chanceOf } from '@/scene/venue/chance';
-import type { Rgb } from '@/scene/venue/moods';
-import {
-  at,
-  gridIndices,
-  heightOf,
-  partOf,
-  sidesOf,
-  outlineOf,
-  tinted,
-  widthOf,
-  type Quad,
-  type Shapes,
-  type Uv,
-} from '@/scene/venue/shapes';
+import { tinted, type Rgb } from '@/scene/venue/colour';
+import { heightOf, partOf, sidesOf, widthOf, type Quad, type Uv } from '@/scene/venue/quad';
+import { gridIndices, type Shapes } from '@/scene/venue/shapes';
 import { polygonArea } from 'd3-polygon';
 import { range } from 'remeda';
 
@@ -73,7 +62,7 @@ function addLump(
 }
 
 function addTrees(shapes: Shapes, prism: Prism, [bottomY, topY]: Uv, green: Rgb): void {
-  const outline = outlineOf(prism);
+  const outline = footprintOf(prism);
   const { minX, maxX, minZ, maxZ } = boundsOf(outline);
   const areaM2 = Math.abs(polygonArea(prism.map(([x, z]) => [x, z])));
   const spacingM = Math.max(0.6 * (topY - bottomY), Math.sqrt(areaM2 / MOST_TREES));
@@ -142,7 +131,7 @@ export function addScenery(shapes: Shapes, prism: Prism, colour: Rgb): void {
   const sides = sidesOf(prism).sort((one, other) => widthOf(other) - widthOf(one));
   const [broad, narrow] = [sides[0], sides[sides.length - 1]];
   const isGreen = colour[1] > colour[0] && colour[1] > colour[2];
-  const outline = outlineOf(prism);
+  const outline = footprintOf(prism);
   if (isGreen && heights[1] - heights[0] <= TALLEST_TREE_M) {
     addTrees(shapes, prism, heights, colour);
   } else if (isGreen && prism.every((corner) => corner[3] === heights[1])) {

@@ -1,22 +1,12 @@
 import { centroidOf } from '@/domain/geometry/polygon';
-import { cross, onPlan, subtract, type Vec3 } from '@/domain/geometry/vector';
+import { footprintOf, type Prism } from '@/domain/geometry/prism';
+import { between3, cross, distance3, onPlan, subtract, type Vec3 } from '@/domain/geometry/vector';
 import type { House } from '@/domain/venue/house';
-import type { Prism, Solid } from '@/domain/venue/model';
+import type { Solid } from '@/domain/venue/model';
+import { rgbOf, tinted } from '@/scene/venue/colour';
 import { aspectOf, croppedUvsOf, uvsOf, type RegionName } from '@/scene/venue/pictures/regions';
-import {
-  along,
-  heightOf,
-  partOf,
-  rgbOf,
-  sidesOf,
-  spanOf,
-  outlineOf,
-  tinted,
-  widthOf,
-  type Paint,
-  type Quad,
-  type Shapes,
-} from '@/scene/venue/shapes';
+import { heightOf, partOf, sidesOf, widthOf, type Quad } from '@/scene/venue/quad';
+import type { Paint, Shapes } from '@/scene/venue/shapes';
 import { firstBy, sumBy, times } from 'remeda';
 
 export const PICTURE = { colour: [1, 1, 1], finish: 'picture' } satisfies Paint;
@@ -40,7 +30,7 @@ const LINE_UPS: RegionName[][] = [
 /** A prism's front, with left and right as they are for someone who looks at it. */
 export function frontOf(prism: Prism): Quad {
   const [[a, b, c, d]] = sidesOf(prism);
-  const inward = subtract(centroidOf(outlineOf(prism)), onPlan(a));
+  const inward = subtract(centroidOf(footprintOf(prism)), onPlan(a));
   return cross(subtract(onPlan(b), onPlan(a)), inward) < 0 ? [a, b, c, d] : [b, a, d, c];
 }
 
@@ -51,7 +41,7 @@ export const addCasing = (shapes: Shapes, prism: Prism, paint: Paint = CASING) =
 /** Fronts that meet edge to edge, from left to right. Each such run is one display. */
 function runsOf(prisms: Prism[]): Quad[][] {
   const runs: Quad[][] = [];
-  const meet = (left: Quad, right: Quad) => spanOf(left[1], right[0]) < 0.3;
+  const meet = (left: Quad, right: Quad) => distance3(left[1], right[0]) < 0.3;
   for (const front of prisms.map(frontOf)) {
     const run = runs.at(-1);
     if (run && meet(run[run.length - 1], front)) run.push(front);
@@ -84,7 +74,7 @@ function addPanels(shapes: Shapes, run: Quad[], panels: RegionName[], paint: Pai
 const repeatsOf = (panel: RegionName, run: Quad[]) =>
   times(Math.max(1, Math.round(aspectOfRun(run) / aspectOf(panel))), () => panel);
 
-const isAt = (front: Quad, centre: Vec3) => spanOf(centre, along(front[0], front[2], 0.5)) < 1;
+const isAt = (front: Quad, centre: Vec3) => distance3(centre, between3(front[0], front[2], 0.5)) < 1;
 
 export function addScreens(shapes: Shapes, { prisms }: Solid, { layout }: House): void {
   for (const prism of prisms) addCasing(shapes, prism);
@@ -96,7 +86,7 @@ export function addScreens(shapes: Shapes, { prisms }: Solid, { layout }: House)
       ({ centre }) =>
         Math.abs(centre[0]) < offCentreM &&
         run.every((front) => !isAt(front, centre)) &&
-        spanOf(centre, run[0][0]) < FLANK_M,
+        distance3(centre, run[0][0]) < FLANK_M,
     );
     if (!layout.stage && (flanksMain || (aspect < 3 && !run.some(isMain)))) {
       addPanels(

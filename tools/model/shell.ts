@@ -1,7 +1,9 @@
-import { distance, type Vec2, type Vec3 } from '@/domain/geometry/vector';
+import { at, distance, type Vec2, type Vec3 } from '@/domain/geometry/vector';
 import { WALL_BAY_M, wallBaysOf, wallTopOf } from '@/domain/sight/outer-wall';
 import type { House } from '@/domain/venue/house';
-import { at, rgbOf, tinted, type Shapes, type Uv } from '@/scene/venue/shapes';
+import { rgbOf, tinted } from '@/scene/venue/colour';
+import type { Uv } from '@/scene/venue/quad';
+import type { Shapes } from '@/scene/venue/shapes';
 
 const STOREY_M = 4;
 /** A wall that meets the roof runs on this far, to close the chinks between their facets. */

@@ -1,23 +1,13 @@
+import { bottomOf, type Prism } from '@/domain/geometry/prism';
+import { between3, raised } from '@/domain/geometry/vector';
 import type { House } from '@/domain/venue/house';
-import type { Prism, Solid, SolidKind } from '@/domain/venue/model';
+import type { Solid, SolidKind } from '@/domain/venue/model';
+import { rgbOf, tinted, type Rgb } from '@/scene/venue/colour';
 import type { FinishName } from '@/scene/venue/finishes';
-import type { Rgb } from '@/scene/venue/moods';
 import { croppedUvsOf, uvsOf } from '@/scene/venue/pictures/regions';
 import { addPlatform } from '@/scene/venue/platform';
-import {
-  along,
-  bottomOf,
-  heightOf,
-  partOf,
-  rgbOf,
-  sidesOf,
-  tinted,
-  widthOf,
-  type Paint,
-  type Quad,
-  type Shapes,
-  type Uv,
-} from '@/scene/venue/shapes';
+import { heightOf, partOf, sidesOf, widthOf, type Quad, type Uv } from '@/scene/venue/quad';
+import type { Paint, Shapes } from '@/scene/venue/shapes';
 import { showAt } from '@/scene/venue/shows';
 import { addRailing } from './fittings';
 import { isPaintedOn } from './ground';
@@ -48,13 +38,6 @@ function sheetsOf(prism: Prism): Quad[] {
   return isThin ? [sides[widthOf(sides[0]) >= widthOf(sides[1]) ? 0 : 1]] : sides;
 }
 
-/** A face with a band of another paint along its top. */
-function addHemmed(shapes: Shapes, face: Quad, paint: Paint, hem: Paint, hemM: number): void {
-  const share = Math.max(0, 1 - hemM / heightOf(face));
-  shapes.quad(partOf(face, WHOLE, [0, share]), paint);
-  shapes.quad(partOf(face, WHOLE, [share, 1]), hem);
-}
-
 /** Bays about as long as the member is thick. */
 export function addLattice(shapes: Shapes, face: Quad, colour: Rgb, finish: FinishName = 'lattice'): void {
   const bayM = Math.min(4, widthOf(face), heightOf(face));
@@ -64,19 +47,13 @@ export function addLattice(shapes: Shapes, face: Quad, colour: Rgb, finish: Fini
 const addFence: DrawPrism = (shapes, prism, colour, { venue }) => {
   const top: Paint = { colour: venue.field ? FENCE_LINE : colour, finish: 'plain' };
   const padding: Paint = { colour, finish: 'padding', cellM: [1.8, 99] };
-  addHemmed(shapes, frontOf(prism), padding, top, 0.14);
+  shapes.hemmed(frontOf(prism), padding, top, 0.14);
   addCasing(shapes, prism, padding);
 };
 
 const addNet: DrawPrism = (shapes, prism, colour) => {
   for (const sheet of sheetsOf(prism)) {
-    addHemmed(
-      shapes,
-      sheet,
-      { colour, finish: 'net', cellM: [0.05, 0.05] },
-      { colour, finish: 'plain' },
-      0.025,
-    );
+    shapes.hemmed(sheet, { colour, finish: 'net', cellM: [0.05, 0.05] }, { colour, finish: 'plain' }, 0.025);
   }
 };
 
@@ -104,7 +81,7 @@ const addLamps: DrawPrism = (shapes, prism, _colour, { layout }) => {
   addCasing(shapes, prism, { colour: frame, finish: 'plain' });
   if (widthOf(side) > heightOf(front))
     shapes.face(
-      bottomOf(prism).map(([x, y, z]) => [x, y - 0.1, z]),
+      bottomOf(prism).map((corner) => raised(corner, -0.1)),
       lamps,
     );
 };
@@ -118,13 +95,7 @@ const addDugout: DrawPrism = (shapes, prism, colour) => {
     finish: 'chairs',
     cellM: [0.6, 9],
   });
-  addHemmed(
-    shapes,
-    partOf(front, WHOLE, [0.45, 1]),
-    { colour, finish: 'doorway', cellM: [3.5, 9] },
-    shell,
-    0.25,
-  );
+  shapes.hemmed(partOf(front, WHOLE, [0.45, 1]), { colour, finish: 'doorway', cellM: [3.5, 9] }, shell, 0.25);
   addCasing(shapes, prism, shell);
 };
 
@@ -146,10 +117,18 @@ const addBackdrop: DrawPrism = (shapes, prism) => {
 const addWing: DrawPrism = (shapes, prism, colour, { venue }) => {
   const [low, high] = showAt(venue).lights.map(rgbOf);
   const front = frontOf(prism);
-  const lightAt = ([, y]: Quad[0]) => along(low, high, (y - front[0][1]) / heightOf(front));
+  const lightAt = ([, y]: Quad[0]) => between3(low, high, (y - front[0][1]) / heightOf(front));
   shapes.quad(front, { colour: lightAt, finish: 'lightBars', cellM: [1.2, 99] });
   addCasing(shapes, prism, { colour: tinted(colour, 1.6), finish: 'staging', cellM: [2.2, 2.2] });
 };
+
+const addLatticeTower = each((shapes, prism, colour) =>
+  sidesOf(prism).forEach((side) => addLattice(shapes, side, colour, 'scaffold')),
+);
+
+/** A show's towers stand among the seats, so they are clad, and hide all that the figures say they do. */
+const addTower: DrawSolid = (shapes, solid, house) =>
+  (solid.layoutIds ? clad('staging', [2.5, 2.5]) : addLatticeTower)(shapes, solid, house);
 
 const DRAW: Record<SolidKind, DrawSolid> = {
   canopy: each((shapes, prism, colour) =>
@@ -163,9 +142,7 @@ const DRAW: Record<SolidKind, DrawSolid> = {
   net: each(addNet),
   pole: clad('plain'),
   pillar: clad('concrete'),
-  tower: each((shapes, prism, colour) =>
-    sidesOf(prism).forEach((side) => addLattice(shapes, side, colour, 'scaffold')),
-  ),
+  tower: addTower,
   lights: each(addLamps),
   screen: addScreens,
   ribbon: addRibbons,

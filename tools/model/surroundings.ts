@@ -1,15 +1,14 @@
 import { boundsOf, contains } from '@/domain/geometry/polygon';
+import { footprintOf, heightsAt } from '@/domain/geometry/prism';
 import type { Vec2 } from '@/domain/geometry/vector';
-import { deckPrismOf } from '@/domain/venue/block';
-import { isOnFloor, type House } from '@/domain/venue/house';
-import type { Prism, SolidKind } from '@/domain/venue/model';
-import { outlineOf } from '@/scene/venue/shapes';
+import type { House } from '@/domain/venue/house';
+import { massesOf, type MassKind } from '@/domain/venue/masses';
 import type { ClearanceOver } from './clearance';
 import type { Parts } from './parts';
 
 /** A deck or solid, where a plumb line passes through it. */
 export interface Layer {
-  kind: SolidKind | 'deck';
+  kind: MassKind;
   bottomY: number;
   topY: number;
 }
@@ -30,23 +29,9 @@ const CELL_M = 8;
 const keyOf = (column: number, row: number) => column * 4096 + row;
 const cellOf = (metres: number) => Math.floor(metres / CELL_M);
 
-function layerOf(kind: Layer['kind'], [a, b, c]: Prism, point: Vec2): Layer {
-  const areaOf = (one: readonly number[], other: readonly number[]) =>
-    (one[0] - a[0]) * (other[1] - a[1]) - (one[1] - a[1]) * (other[0] - a[0]);
-  const u = areaOf(point, c) / areaOf(b, c) || 0;
-  const v = areaOf(b, point) / areaOf(b, c) || 0;
-  const heightOf = (end: 2 | 3) => a[end] * (1 - u - v) + b[end] * u + c[end] * v;
-  return { kind, bottomY: heightOf(2), topY: heightOf(3) };
-}
-
 /** Tells what stands over any point of the plan, so that walls and rails go only where nothing adjoins. */
 export function surroundingsOf(house: House): LayersAt {
-  const pieces = [
-    ...house.blocks
-      .filter((block) => !isOnFloor(block))
-      .map((block) => ({ kind: 'deck' as const, prism: deckPrismOf(block) })),
-    ...house.solids.flatMap(({ kind, prisms }) => prisms.map((prism) => ({ kind, prism }))),
-  ].map((piece) => ({ ...piece, outline: outlineOf(piece.prism) }));
+  const pieces = massesOf(house).map((piece) => ({ ...piece, outline: footprintOf(piece.prism) }));
   const rim = boundsOf(house.layout.rim);
   const cells = new Map<number, typeof pieces>();
   for (const piece of pieces) {
@@ -64,5 +49,5 @@ export function surroundingsOf(house: House): LayersAt {
   return (point) =>
     (cells.get(keyOf(cellOf(point[0]), cellOf(point[1]))) ?? [])
       .filter(({ outline }) => contains(outline, point))
-      .map(({ kind, prism }) => layerOf(kind, prism, point));
+      .map(({ kind, prism }) => ({ kind, ...heightsAt(prism, point) }));
 }

@@ -68,6 +68,10 @@ export function closestOnPath(path: readonly Vec2[], point: Vec2): Vec2 {
 export const closestOnOutline = (polygon: Polygon, point: Vec2) =>
   closestOnPath([...polygon, polygon[0]], point);
 
+/** 0 from inside. */
+export const distanceToPolygon = (polygon: Polygon, point: Vec2) =>
+  contains(polygon, point) ? 0 : distance(closestOnOutline(polygon, point), point);
+
 /** How many lengths of `along` a ray travels before it crosses the segment; Infinity where it misses. */
 export function rayToSegment(origin: Vec2, along: Vec2, from: Vec2, to: Vec2): number {
   const edge = subtract(to, from);

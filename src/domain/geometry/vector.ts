@@ -40,3 +40,15 @@ export function rightOf(facingDeg: number): Vec2 {
 }
 
 export const facingOf = ([x, z]: Vec2) => toDegrees(Math.atan2(x, z));
+
+/** The point at that height over a point of the plan. */
+export const at = (point: Vec2, y: number): Vec3 => [point[0], y, point[1]];
+export const raised = (point: Vec3, byM: number): Vec3 => [point[0], point[1] + byM, point[2]];
+export const subtract3 = (a: Vec3, b: Vec3): Vec3 => [a[0] - b[0], a[1] - b[1], a[2] - b[2]];
+export const distance3 = (a: Vec3, b: Vec3) => Math.hypot(a[0] - b[0], a[1] - b[1], a[2] - b[2]);
+
+export const between3 = (a: Vec3, b: Vec3, share: number): Vec3 => [
+  a[0] + (b[0] - a[0]) * share,
+  a[1] + (b[1] - a[1]) * share,
+  a[2] + (b[2] - a[2]) * share,
+];

@@ -1,5 +1,5 @@
 import { clamp, firstBy } from 'remeda';
-import { closestOnOutline, contains } from '../geometry/polygon';
+import { distanceToPolygon } from '../geometry/polygon';
 import { distance, dot, move, onPlan, rightOf, subtract, type Vec2 } from '../geometry/vector';
 import { floorAt, stretchesOf, type Place } from '../venue/block';
 import type { House } from '../venue/house';
@@ -37,8 +37,7 @@ export function placeAt(house: House, point: Vec2, topLevel: string | null, reac
     minZ: z - reachM,
     maxZ: z + reachM,
   });
-  const gapM = ({ deck }: Block) =>
-    contains(deck.outline, point) ? 0 : distance(closestOnOutline(deck.outline, point), point);
+  const gapM = ({ deck }: Block) => distanceToPolygon(deck.outline, point);
   const block = firstBy(
     near.filter((each) => gapM(each) <= reachM),
     gapM,

@@ -1,6 +1,7 @@
 import { groupBy, meanBy, sortBy } from 'remeda';
 import { centroidOf, contains, type Bounds } from '../geometry/polygon';
 import { onPlan, type Vec2 } from '../geometry/vector';
+import { numberSpanOf } from '../seats/row-depth';
 import { floorAt, placesOf } from '../venue/block';
 import type { House } from '../venue/house';
 import type { Block, Language } from '../venue/model';
@@ -13,7 +14,7 @@ const NUMBERS_POINTS_PER_M = 44;
 /** The room that a block's name keeps clear. */
 const NAME_POINTS = { perLetter: 6.5, padding: 9, height: 19 };
 
-export interface PlanLabel {
+interface PlanLabel {
   kind: 'block' | 'row' | 'number';
   text: string;
   at: Vec2;
@@ -22,14 +23,15 @@ export interface PlanLabel {
 
 /** A block's label. Without one it is named by its side from afar, and by its numbers from close by. */
 function namesOf(house: House, blocks: Block[], pointsPerM: number, language: Language): PlanLabel[] {
-  const nameOf = ({ label, side, firstNumbers, seatsPerRow, seatWidth }: Block) => {
+  const nameOf = (block: Block) => {
+    const { label, side, seatsPerRow, seatWidth } = block;
     if (label) return label;
     if (Math.max(...seatsPerRow) * seatWidth * pointsPerM < 44) {
       return house.venue.sides.length > 4
         ? (house.venue.sides.find(({ id }) => id === side)?.[language] ?? '')
         : '';
     }
-    return `${Math.min(...firstNumbers)}–${Math.max(...firstNumbers.map((first, row) => first + seatsPerRow[row] - 1))}`;
+    return numberSpanOf(block).join('–');
   };
   const named = blocks.map((block) => ({ block, text: nameOf(block), at: centroidOf(block.deck.outline) }));
   const groups = groupBy(named, ({ block, text }) =>

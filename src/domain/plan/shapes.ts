@@ -18,7 +18,7 @@ export const decksPathOf = (blocks: readonly Block[]) =>
   outlinesPathOf(blocks.map(({ deck }) => deck.outline));
 
 /** The floor that `count` neighbouring seats take up, from a place onward. */
-export function runOutlineOf({ block, rowIndex, column, count }: Place & { count: number }): Polygon {
+function runOutlineOf({ block, rowIndex, column, count }: Place & { count: number }): Polygon {
   const middle = onPlan(floorAt({ block, rowIndex, column: column + (count - 1) / 2 }));
   return rectangle(middle, block.facingDeg, count * block.seatWidth, block.rowDepth);
 }

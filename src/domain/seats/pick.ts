@@ -1,5 +1,5 @@
 import { rightOf, type Vec3 } from '../geometry/vector';
-import { DEFAULT_HEIGHTS, eyeHeightM, postureFor } from '../sight/viewer';
+import { eyeHeightM, postureFor, usualViewer } from '../sight/viewer';
 import { floorAt, type Place } from '../venue/block';
 import type { House } from '../venue/house';
 import type { Seat, SeatPick, SeatQuery, SeatRun, SeatSet } from './types';
@@ -59,7 +59,7 @@ function centreOf(lines: Line[], seatCount: number): Vec3 {
  */
 export function pickSeats({ target, layout }: House, seats: SeatSet): Record<SeatPick, Seat> {
   const lines = seats.runs.map(lineOf);
-  const eyeM = eyeHeightM({ ...DEFAULT_HEIGHTS, posture: postureFor('auto', layout.type), soleCm: 0 });
+  const eyeM = eyeHeightM(usualViewer(postureFor('auto', layout.type)));
   const belowTarget: Vec3 = [target[0], target[1] - eyeM, target[2]];
   return {
     nearest: extremeSeat(lines, belowTarget, 'nearest'),

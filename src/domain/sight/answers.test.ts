@@ -120,6 +120,34 @@ describe('obstacles', () => {
   });
 });
 
+describe('the body in view', () => {
+  const seat = seatAt(0, 0, 50);
+
+  it('is obstructed by a tower that hides little else of the stage', () => {
+    expect(answersIn(seat, { solids: [box('tower', [-0.6, 0, 20], [0.6, 15, 22])] })).toMatchObject({
+      bodyInView: 'obstructed',
+      targetHiddenBy: 'tower',
+      obstacles: [{ kind: 'tower', hiddenPct: 10 }],
+    });
+  });
+
+  it('is whole past a pole that a lean clears, and through a rail', () => {
+    const solids = [box('pole', [-0.05, 0, 45], [0.05, 9, 45.1]), box('rail', [-9, 0, 48], [9, 2, 48.1])];
+    expect(answersIn(seat, { solids })).toMatchObject({
+      bodyInView: 'whole',
+      targetHiddenBy: null,
+      throughNet: false,
+    });
+  });
+
+  it('is cut off by a low wall', () => {
+    // The line over the wall, halfway along, lands 0.6 m above the deck.
+    expect(answersIn(seat, { solids: [box('wall', [-9, 0, 24.9], [9, 1.8, 25])] }).bodyInView).toBe(
+      'waistUp',
+    );
+  });
+});
+
 describe('position', () => {
   it('measures the angle off the axis of an end stage only', () => {
     const angles = [seatAt(0, 0, 30), seatAt(-30, 0, 30), seatAt(30, 0, -30)].map(
@@ -140,11 +168,30 @@ describe('position', () => {
     expect(answersIn({ ...rear, floor: 'upper' }, options, { rowIndex: 2 }).rowFromFront).toBe(3);
   });
 
+  it('counts on past a tunnel’s mouth', () => {
+    const front = tinyBlock({ origin: [-10, 1, 30], rowCount: 10, rowRise: 0.3 });
+    const overTunnel = tinyBlock({ origin: [-10, 6, 45], rowCount: 5, rowRise: 0.3 });
+    expect(answersIn(overTunnel, { blocks: [front] }).rowFromFront).toBe(11);
+  });
+
+  it.each([
+    ['from a front that is cut on a slant', [3, 6, 9, 12], [4, 3, 1]],
+    ['every row at the side of a fan', [9, 10, 11, 12], [4, 4, 4]],
+  ])('counts %s', (_, seatsPerRow, expected) => {
+    const block = tinyBlock({ origin: [0, 1, 30], seats: 12, rowCount: 4, rowRise: 0.3, seatsPerRow });
+    expect([0, 4, 11].map((column) => answersIn(block, {}, { rowIndex: 3, column }).rowFromFront)).toEqual(
+      expected,
+    );
+  });
+
   it('counts floor rows through the bands ahead, but from the stage where it is central', () => {
     const floorPlace = { rowsBefore: 30, seatsBefore: 0, seatsAcross: 41, numberedThrough: false };
     expect(answersIn(tinyBlock({ origin: [0, 0, 50], floorPlace })).rowFromFront).toBe(31);
+    const ringside = tinyBlock({ origin: [-10, 0, 8], rowCount: 6, floorPlace });
     const inTheRound: Options = { layout: { type: 'concertCenter' } };
-    expect(answersIn(tinyBlock({ origin: [0, 0, 8], floorPlace }), inTheRound).rowFromFront).toBe(1);
+    expect(answersIn(ringside, inTheRound).rowFromFront).toBe(1);
+    const corner = tinyBlock({ origin: [12, 0, 15.2], floorPlace });
+    expect(answersIn(corner, { ...inTheRound, blocks: [ringside] }).rowFromFront).toBe(7);
   });
 
   it('counts the seats to the nearer aisle or portal', () => {

@@ -1,8 +1,7 @@
 import { closestOnOutline, closestOnPath } from '../geometry/polygon';
-import { onPlan, type Vec2, type Vec3 } from '../geometry/vector';
+import { distance3, onPlan, type Vec2, type Vec3 } from '../geometry/vector';
 import type { House } from '../venue/house';
 import { stageOutlineOf, TROLLEY_DECK_Y } from '../venue/stage-setup';
-import { sightDistanceM } from './readouts';
 import { atWaist } from './subjects';
 import type { Approach } from './types';
 
@@ -12,7 +11,7 @@ export function approachesOf({ layout: { stage }, platforms, trolleyRoute }: Hou
   const seat = onPlan(eye);
   const approach = (kind: Approach['kind'], closest: Vec2, deckY: number): Approach => {
     const point = atWaist(closest, deckY);
-    return { kind, point, distanceM: sightDistanceM(eye, point) };
+    return { kind, point, distanceM: distance3(eye, point) };
   };
   const approaches = [
     approach('mainStage', closestOnOutline(stageOutlineOf(stage), seat), stage.deckY),

@@ -4,7 +4,8 @@ import { STANDING, tinyBlock, tinyHouse } from '../../../test/fixtures/tiny-hous
 import { cross, distance, dot, move, onPlan, subtract, toRadians, unit, type Vec2 } from '../geometry/vector';
 import { floorAt, placesOf, type Place } from '../venue/block';
 import type { House } from '../venue/house';
-import { bodyInViewOf, hiddenPctOf } from './crowd';
+import { bodyInViewOf } from './body-in-view';
+import { hiddenPctOf } from './crowd';
 import { BODY, eyeAt, headTopM, type Viewer } from './viewer';
 
 const floor = tinyBlock({ origin: [-20, 0, 10], seats: 81, rowCount: 70 });
@@ -39,9 +40,9 @@ describe('behind crowds of 150, 170 and 190 cm', () => {
 });
 
 it('shows less of a performer the deeper the seat is in the crowd', () => {
-  const verdicts = [1, 5, 10, 70].map((row) => bodyInViewOf(floorHouse, inRow(row), STANDING));
+  const verdicts = [1, 5, 10, 70].map((row) => bodyInViewOf(floorHouse, inRow(row), STANDING).bodyInView);
   expect(verdicts).toEqual(['whole', 'waistUp', 'headOnly', 'glimpses']);
-  expect(bodyInViewOf(floorHouse, inRow(70), CROWDS[2])).toBe('none');
+  expect(bodyInViewOf(floorHouse, inRow(70), CROWDS[2]).bodyInView).toBe('none');
 });
 
 /** Within 0.0002 of the normal distribution. */

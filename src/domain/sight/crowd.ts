@@ -2,7 +2,6 @@ import type { Place } from '../venue/block';
 import { isOccupied, type House } from '../venue/house';
 import { PANEL } from './blocks-ahead';
 import { NEAREST_M, rowsInView, type RowInView } from './rows-in-view';
-import type { BodyInView } from './types';
 import { BODY, eyeAt, headTopM, type Viewer } from './viewer';
 
 /** The panel is sampled at the middles of this many strips and levels. */
@@ -150,20 +149,8 @@ export function hiddenPctOf(
   return 100 * (1 - shares.reduce((sum, share) => sum + share) / LEVELS);
 }
 
-/** The lowest part that must show for each verdict, in metres above a performer's feet. */
-const BODY_PARTS: [BodyInView, number][] = [
-  ['whole', 0.3],
-  ['waistUp', 0.9],
-  ['chestUp', 1.2],
-  ['headOnly', 1.6],
-];
-const MOSTLY = 2 / 3;
-const SOMETIMES = 0.1;
-
-/** How much of someone at the target shows over the crowd, across most of the panel's width. */
-export function bodyInViewOf(house: House, place: Place, viewer: Viewer): BodyInView {
+/** Gives the share of the panel's width that shows over the crowd, by the height above the panel's foot. */
+export function shareByHeightOf(house: House, place: Place, viewer: Viewer): (heightM: number) => number {
   const shares = sharesInView(house, place, viewer, BODY.leanM, STRIPS);
-  const lowestPart = (share: number) =>
-    BODY_PARTS.find(([, heightM]) => shares[Math.floor(heightM / LEVEL_M)] >= share)?.[0];
-  return lowestPart(MOSTLY) ?? (lowestPart(SOMETIMES) ? 'glimpses' : 'none');
+  return (heightM) => shares[Math.floor(heightM / LEVEL_M)];
 }

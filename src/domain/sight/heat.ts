@@ -1,11 +1,10 @@
 import type { Polygon } from '../geometry/polygon';
-import { between } from '../geometry/vector';
+import { between, distance3 } from '../geometry/vector';
 import { deckDepthOf, type Place } from '../venue/block';
-import type { House } from '../venue/house';
+import { openBlocksOf, type House } from '../venue/house';
 import type { Block } from '../venue/model';
 import { hiddenPctOf } from './crowd';
 import { recommendedPowerAt, USUAL_POWERS } from './optics';
-import { sightDistanceM } from './readouts';
 import { isCovered, sunDirectionAt, sunStateUnder } from './sun';
 import type { HeatMetric, HeatPatch, SunState } from './types';
 import { BODY, eyeAt, type Viewer } from './viewer';
@@ -38,7 +37,7 @@ function graderOf(house: House, metric: HeatMetric, viewer: Viewer, at: Date): (
         sunBandOf(sun ? sunStateUnder(house, place, sun) : 'shade', isCovered(house, place)),
       );
   }
-  const distanceM = (place: Place) => sightDistanceM(eyeAt(place, viewer), house.target);
+  const distanceM = (place: Place) => distance3(eyeAt(place, viewer), house.target);
   const measure = {
     distance: distanceM,
     power: (place: Place) => recommendedPowerAt(distanceM(place)),
@@ -72,7 +71,7 @@ export function* heatPatchesOf(
   at: Date,
 ): Generator<HeatPatch[]> {
   const bandAt = graderOf(house, metric, viewer, at);
-  const blocks = house.blocks.filter((block) => !house.closedBlocks.has(block));
+  const blocks = openBlocksOf(house);
   const rowsAPatch = Math.max(1, blocks.reduce((rows, block) => rows + block.rowCount, 0) / PATCHES[metric]);
   let batch: HeatPatch[] = [];
   for (const block of blocks) {

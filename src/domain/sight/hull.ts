@@ -1,5 +1,5 @@
+import type { Prism } from '../geometry/prism';
 import type { Vec3 } from '../geometry/vector';
-import type { Prism } from '../venue/model';
 
 /** Inside is where `x·X + y·Y + z·Z ≤ limit`. */
 interface Face {

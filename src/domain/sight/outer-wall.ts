@@ -1,7 +1,9 @@
 import { times } from 'remeda';
 import { closestOnOutline, edgesOf, type Polygon } from '../geometry/polygon';
+import { footprintOf } from '../geometry/prism';
 import { between, distance, type Vec2 } from '../geometry/vector';
 import type { House } from '../venue/house';
+import { prismsOf } from '../venue/masses';
 import { ceilingOf } from '../venue/roof';
 
 /** Glass at least this tall and this near the rim is a window in the wall. */
@@ -12,14 +14,14 @@ export const WALL_BAY_M = 6;
  * How high the wall is at a point of the rim. Where it reaches the eave it follows the roof up into any gable,
  * and at a window it ends at the sill.
  */
-export function wallTopOf({ venue, layout, solids }: House): (point: Vec2) => number {
+export function wallTopOf(house: House): (point: Vec2) => number {
+  const { venue, layout } = house;
   const { wallTopY, roof } = venue.building;
   const topAt = roof && wallTopY >= roof.eaveY ? ceilingOf(roof, layout.rim) : () => wallTopY;
-  const windows = solids
-    .flatMap(({ kind, prisms }) => (kind === 'glass' && venue.site ? prisms : []))
+  const windows = (venue.site ? prismsOf(house, 'glass') : [])
     .filter((prism) => prism.some(([, , bottomY, topY]) => topY - bottomY > WINDOW.heightM))
     .map((prism) => ({
-      outline: prism.map(([x, z]): Vec2 => [x, z]),
+      outline: footprintOf(prism),
       sillY: Math.min(wallTopY, prism[0][2]),
     }));
   return (point) =>

@@ -1,13 +1,10 @@
-import { distance, onPlan, toDegrees, type Vec3 } from '../geometry/vector';
+import { distance, distance3, onPlan, toDegrees } from '../geometry/vector';
 import type { Place } from '../venue/block';
 import type { House } from '../venue/house';
 import { hiddenPctOf } from './crowd';
 import { blockedPctOf, peopleAhead } from './straight-ahead';
 import type { Readouts } from './types';
 import { BODY, eyeAt, type Viewer } from './viewer';
-
-export const sightDistanceM = (eye: Vec3, point: Vec3) =>
-  Math.hypot(point[0] - eye[0], point[1] - eye[1], point[2] - eye[2]);
 
 export function readoutsOf(house: House, place: Place, viewer: Viewer): Readouts {
   const { target } = house;
@@ -16,7 +13,7 @@ export function readoutsOf(house: House, place: Place, viewer: Viewer): Readouts
   const hiddenPct = hiddenPctOf(house, place, viewer, BODY.leanM);
   return {
     eye,
-    distanceM: sightDistanceM(eye, target),
+    distanceM: distance3(eye, target),
     angleDeg: toDegrees(Math.atan2(eye[1] - target[1], distance(onPlan(eye), onPlan(target)))),
     blockedPct: blockedPctOf(eye, target, people, viewer),
     hiddenPct,

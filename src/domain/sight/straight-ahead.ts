@@ -6,7 +6,7 @@ import { isOccupied, type House } from '../venue/house';
 import { blocksAhead, isOverhead, PANEL, type CrowdBlock } from './blocks-ahead';
 import { BODY, headTopM, type Viewer } from './viewer';
 
-export interface PersonAhead {
+interface PersonAhead {
   /** On the plan, along the sightline. */
   distanceM: number;
   floorY: number;

@@ -3,9 +3,10 @@ import { range } from 'remeda';
 import { Ray, Vector3 } from 'three';
 import { tinyHouse } from '../../../test/fixtures/tiny-house';
 import { contains, rectangle } from '../geometry/polygon';
+import type { Prism } from '../geometry/prism';
 import { onPlan, type Vec3 } from '../geometry/vector';
-import type { Prism } from '../venue/model';
-import { firstHit, isOpaque } from './structure';
+import { isOpaque } from '../venue/masses';
+import { firstHit } from './structure';
 
 function trianglesOf(prism: Prism): Vector3[][] {
   const bottom = prism.map(([x, z, y]) => new Vector3(x, y, z));

@@ -1,26 +1,19 @@
 import { boundsOf } from '../geometry/polygon';
 import type { Vec3 } from '../geometry/vector';
-import { deckPrismOf } from '../venue/block';
-import { isOnFloor, type House } from '../venue/house';
-import type { SolidKind } from '../venue/model';
+import type { House } from '../venue/house';
+import { massesOf, type MassKind } from '../venue/masses';
 import { hullOfPrism, rayToHull, type Hull } from './hull';
 import { perLayout } from './per-layout';
 
-export type PartKind = SolidKind | 'deck';
-
-/** One convex piece of the building. */
 interface Part {
-  kind: PartKind;
+  kind: MassKind;
   hull: Hull;
 }
 
-export interface Hit extends Part {
+interface Hit extends Part {
   /** In lengths of the ray's direction. */
   travel: number;
 }
-
-export const isSeeThrough = (kind: PartKind) => kind === 'net' || kind === 'glass';
-export const isOpaque = (kind: PartKind) => !isSeeThrough(kind);
 
 const CELL_M = 10;
 
@@ -29,14 +22,9 @@ const cellOf = (metres: number, count: number) =>
   Math.max(0, Math.min(count - 1, Math.floor(metres / CELL_M)));
 
 /** The decks and solids of a layout, filed in a grid over its plan. */
-const gridOf = perLayout(({ blocks, solids, layout }) => {
-  const parts: Part[] = [
-    ...blocks
-      .filter((block) => !isOnFloor(block))
-      .map((block): Part => ({ kind: 'deck', hull: hullOfPrism(deckPrismOf(block)) })),
-    ...solids.flatMap(({ kind, prisms }) => prisms.map((prism) => ({ kind, hull: hullOfPrism(prism) }))),
-  ];
-  const { minX, maxX, minZ, maxZ } = boundsOf(layout.rim);
+const gridOf = perLayout((house) => {
+  const parts = massesOf(house).map(({ kind, prism }): Part => ({ kind, hull: hullOfPrism(prism) }));
+  const { minX, maxX, minZ, maxZ } = boundsOf(house.layout.rim);
   const countX = Math.ceil((maxX - minX) / CELL_M);
   const countZ = Math.ceil((maxZ - minZ) / CELL_M);
   const cells = Array.from({ length: countX * countZ }, (): Part[] => []);
@@ -67,7 +55,7 @@ export function firstHit(
   from: Vec3,
   along: Vec3,
   limit: number,
-  stops: (kind: PartKind) => boolean,
+  stops: (kind: MassKind) => boolean,
 ): Hit | null {
   const { cells, minX, minZ, countX, countZ, topY } = gridOf(house);
   const fromX = from[0] - minX;

@@ -1,10 +1,22 @@
 import { range } from 'remeda';
 import { boundsOf, contains } from '../geometry/polygon';
-import { dot, forwardOf, move, onPlan, rightOf, subtract, type Vec2, type Vec3 } from '../geometry/vector';
+import {
+  at,
+  dot,
+  forwardOf,
+  move,
+  onPlan,
+  rightOf,
+  subtract,
+  type Vec2,
+  type Vec3,
+} from '../geometry/vector';
+import { fairGroundOf } from '../venue/ballfield';
 import type { House } from '../venue/house';
+import type { MassKind } from '../venue/masses';
 import type { Ballfield, Screen, Stage } from '../venue/model';
 import { perLayout } from './per-layout';
-import { firstHit, type PartKind } from './structure';
+import { firstHit } from './structure';
 import type { Obstacle } from './types';
 
 /** Something that fans come to see, as evenly spread points. */
@@ -19,7 +31,7 @@ const SCREEN_POINTS = 100;
 const FIELD_POINTS = 400;
 
 /** Performers and players are looked at 1 m above their feet, as the target is. */
-export const atWaist = (point: Vec2, floorY: number): Vec3 => [point[0], floorY + 1, point[1]];
+export const atWaist = (point: Vec2, floorY: number) => at(point, floorY + 1);
 
 /** The middles of about `count` near-square cells of a rectangle, measured from its centre. */
 function spreadOver(width: number, height: number, count: number): Vec2[] {
@@ -32,7 +44,7 @@ function spreadOver(width: number, height: number, count: number): Vec2[] {
   return middles(width).flatMap((across) => ups.map((up): Vec2 => [across, up]));
 }
 
-const isSet = (kind: PartKind) => kind === 'wing' || kind === 'backdrop';
+const isSet = (kind: MassKind) => kind === 'wing' || kind === 'backdrop';
 
 /** The playing area: the deck, less whatever the set screens off from straight in front. */
 function stagePointsOf(house: House, { centre, facingDeg, widthM, depthM, deckY }: Stage): Vec3[] {
@@ -44,8 +56,8 @@ function stagePointsOf(house: House, { centre, facingDeg, widthM, depthM, deckY 
     .map((point) => atWaist(point, deckY));
 }
 
-function fieldPointsOf({ fence }: Ballfield): Vec3[] {
-  const fair: Vec2[] = [[0, 0], ...fence];
+function fieldPointsOf(field: Ballfield): Vec3[] {
+  const fair = fairGroundOf(field);
   const { minX, maxX, minZ, maxZ } = boundsOf(fair);
   return spreadOver(maxX - minX, maxZ - minZ, FIELD_POINTS)
     .map(([x, z]): Vec2 => [x + (minX + maxX) / 2, z + (minZ + maxZ) / 2])
@@ -68,10 +80,9 @@ export const screensFacing = (house: House, eye: Vec3) =>
 function screenPointsOf(screens: Screen[]): Vec3[] {
   const area = screens.reduce((sum, { widthM, heightM }) => sum + widthM * heightM, 0);
   return screens.flatMap(({ centre, facingDeg, widthM, heightM }) =>
-    spreadOver(widthM, heightM, (SCREEN_POINTS * widthM * heightM) / area).map(([right, up]): Vec3 => {
-      const [x, z] = move(onPlan(centre), rightOf(facingDeg), right);
-      return [x, centre[1] + up, z];
-    }),
+    spreadOver(widthM, heightM, (SCREEN_POINTS * widthM * heightM) / area).map(([right, up]) =>
+      at(move(onPlan(centre), rightOf(facingDeg), right), centre[1] + up),
+    ),
   );
 }
 

@@ -1,14 +1,16 @@
 import { getPosition } from 'suncalc';
-import { toRadians, type Vec2, type Vec3 } from '../geometry/vector';
+import { prismOf } from '../geometry/prism';
+import { raised, toRadians, type Vec2, type Vec3 } from '../geometry/vector';
 import { floorAt, type Place } from '../venue/block';
 import type { House } from '../venue/house';
+import { isOpaque, type MassKind } from '../venue/masses';
 import type { Site } from '../venue/model';
 import { ceilingOf } from '../venue/roof';
 import { hullOfPrism, rayOutOfWalls } from './hull';
 import { japanInstantOf, MINUTES_A_DAY } from './japan-time';
 import { wallTopOf } from './outer-wall';
 import { perLayout } from './per-layout';
-import { firstHit, isOpaque, type PartKind } from './structure';
+import { firstHit } from './structure';
 import type { SunSpell, SunState } from './types';
 
 /** Sun and rain are judged at a seated adult's face. */
@@ -20,20 +22,22 @@ const GLARE_COSINE = Math.cos(toRadians(50));
 const SPELL_STEP_MINUTES = 10;
 const UP: Vec3 = [0, 1, 0];
 
-/** The unit vector toward the sun. Its y is negative while the sun is down. */
-export function sunDirectionAt(site: Site, at: Date): Vec3 {
-  const { azimuth, altitude } = getPosition(at, site.latitudeDeg, site.longitudeDeg);
-  const turn = toRadians(azimuth - site.bearingDeg);
-  const rise = toRadians(altitude);
+/** The unit vector toward a compass bearing and a height in the sky. */
+export function skyDirectionOf(site: Site, bearingDeg: number, altitudeDeg: number): Vec3 {
+  const turn = toRadians(bearingDeg - site.bearingDeg);
+  const rise = toRadians(altitudeDeg);
   return [Math.sin(turn) * Math.cos(rise), Math.sin(rise), -Math.cos(turn) * Math.cos(rise)];
 }
 
-function faceAt(place: Place): Vec3 {
-  const floor = floorAt(place);
-  return [floor[0], floor[1] + FACE_HEIGHT_M, floor[2]];
+/** Its y is negative while the sun is down. */
+export function sunDirectionAt(site: Site, at: Date): Vec3 {
+  const { azimuth, altitude } = getPosition(at, site.latitudeDeg, site.longitudeDeg);
+  return skyDirectionOf(site, azimuth, altitude);
 }
 
-const keepsRainOff = (kind: PartKind) =>
+const faceAt = (place: Place) => raised(floorAt(place), FACE_HEIGHT_M);
+
+const keepsRainOff = (kind: MassKind) =>
   kind === 'deck' || kind === 'canopy' || kind === 'suites' || kind === 'building';
 
 /** Whether rain that falls straight down misses this seat. */
@@ -44,7 +48,7 @@ const shellOf = perLayout((house) => {
   const { rim } = house.layout;
   const { wallTopY, roof } = house.venue.building;
   return {
-    walls: hullOfPrism(rim.map(([x, z]) => [x, z, 0, wallTopY])),
+    walls: hullOfPrism(prismOf(rim, 0, wallTopY)),
     wallTopAt: wallTopOf(house),
     ceiling: roof && ceilingOf(roof, rim),
   };

@@ -23,8 +23,8 @@ export interface Optics {
 
 export type Detail = 'expression' | 'identity' | 'movement';
 
-/** How much of a person at the target shows over the crowd. */
-export type BodyInView = 'whole' | 'waistUp' | 'chestUp' | 'headOnly' | 'glimpses' | 'none';
+/** How much of a person at the target shows. `none` is hidden by the crowd, and `obstructed` by structure. */
+export type BodyInView = 'whole' | 'waistUp' | 'chestUp' | 'headOnly' | 'glimpses' | 'none' | 'obstructed';
 
 export interface Approach {
   kind: 'mainStage' | 'runway' | 'centreStage' | 'backStage' | 'trolley';
@@ -44,6 +44,8 @@ export interface Answers {
   recommendedPower: number;
   stabilised: boolean;
   bodyInView: BodyInView;
+  /** What hides the face of someone at the target, however the viewer leans. */
+  targetHiddenBy: Obstacle['kind'] | null;
   /** Nearest first; empty at a game. */
   approaches: Approach[];
   /** Largest first. */

@@ -1,4 +1,4 @@
-import type { Vec3 } from '../geometry/vector';
+import { at, facingOf, move, onPlan, raised, rightOf, subtract3, type Vec3 } from '../geometry/vector';
 import { floorAt, type Place } from '../venue/block';
 import type { LayoutType } from '../venue/model';
 
@@ -36,6 +36,8 @@ const CHAIR_HEIGHT_M = 0.45;
 export const postureFor = (setting: PostureSetting, layoutType: LayoutType): Posture =>
   setting !== 'auto' ? setting : layoutType === 'baseball' ? 'seated' : 'standing';
 
+export const usualViewer = (posture: Posture): Viewer => ({ ...DEFAULT_HEIGHTS, posture, soleCm: 0 });
+
 export const eyeHeightM = ({ selfHeightCm, posture, soleCm }: Viewer) =>
   posture === 'seated' ? CHAIR_HEIGHT_M + 0.005 * selfHeightCm : 0.0093 * selfHeightCm + soleCm / 100;
 
@@ -43,7 +45,8 @@ export const eyeHeightM = ({ selfHeightCm, posture, soleCm }: Viewer) =>
 export const headTopM = (heightCm: number, posture: Posture) =>
   posture === 'seated' ? CHAIR_HEIGHT_M + 0.0057 * heightCm : heightCm / 100;
 
-export function eyeAt(place: Place, viewer: Viewer): Vec3 {
-  const floor = floorAt(place);
-  return [floor[0], floor[1] + eyeHeightM(viewer), floor[2]];
-}
+export const eyeAt = (place: Place, viewer: Viewer) => raised(floorAt(place), eyeHeightM(viewer));
+
+/** The eye, moved that far to the right of its line of sight. */
+export const leaned = (eye: Vec3, lookAt: Vec3, leanM: number) =>
+  at(move(onPlan(eye), rightOf(facingOf(onPlan(subtract3(lookAt, eye)))), leanM), eye[1]);

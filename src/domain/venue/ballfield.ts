@@ -26,8 +26,10 @@ export interface FieldMarkings {
   mound: typeof MOUND;
 }
 
+export const fairGroundOf = ({ fence }: Ballfield): Polygon => [[0, 0], ...fence];
+
 /** A point by its distances along the first-base and third-base lines. */
-export const onDiamond = (firstM: number, thirdM: number): Vec2 => [
+const onDiamond = (firstM: number, thirdM: number): Vec2 => [
   (firstM - thirdM) * Math.SQRT1_2,
   -(firstM + thirdM) * Math.SQRT1_2,
 ];

@@ -1,5 +1,6 @@
+import type { Prism } from '../geometry/prism';
 import { dot, forwardOf, subtract, toRadians, type Vec3 } from '../geometry/vector';
-import type { Block, Prism } from './model';
+import type { Block } from './model';
 
 /** One chair, by position. */
 export interface Place {

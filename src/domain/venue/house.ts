@@ -57,6 +57,9 @@ function plainHouseOf(venue: Venue, layout: Layout): House {
   };
 }
 
+export const openBlocksOf = ({ blocks, closedBlocks }: House) =>
+  blocks.filter((block) => !closedBlocks.has(block));
+
 /** Level with the floor: loose chairs, or a hall's fixed flat rows. */
 export const isOnFloor = (block: Block) => block.rowRise === 0 && block.originY === 0;
 

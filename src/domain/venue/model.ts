@@ -1,4 +1,5 @@
 import type { Polygon } from '../geometry/polygon';
+import type { Prism } from '../geometry/prism';
 import type { Vec2, Vec3 } from '../geometry/vector';
 
 export type Language = 'ja' | 'en';
@@ -280,9 +281,6 @@ export const SOLID_KINDS = [
   'speaker',
 ] as const;
 export type SolidKind = (typeof SOLID_KINDS)[number];
-
-/** A convex polygon on the plan, with a flat, possibly sloping, bottom and top. */
-export type Prism = readonly (readonly [x: number, z: number, bottomY: number, topY: number])[];
 
 /** A named piece of structure. The same prisms are drawn in the model and tested by the sightlines. */
 export interface Solid {

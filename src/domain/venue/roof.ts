@@ -1,4 +1,4 @@
-import { boundsOf, centroidOf, rayToOutline, type Polygon } from '../geometry/polygon';
+import { boundsOf, centroidOf, rayToOutline, type Bounds, type Polygon } from '../geometry/polygon';
 import { subtract, type Vec2 } from '../geometry/vector';
 import type { Roof } from './model';
 
@@ -11,14 +11,19 @@ const PROFILES: Record<Roof['shape'], (outward: number) => number> = {
   tent: (outward) => (1 - outward) ** 2,
 };
 
+export const hasRidge = ({ shape }: Roof) => shape === 'gable' || shape === 'tent';
+
+/** The share of the way from a ridge to its eave. */
+export const outwardOfRidge = ({ minX, maxX }: Bounds, point: Vec2) =>
+  Math.abs(2 * point[0] - minX - maxX) / (maxX - minX);
+
 /** The height of the roof's underside over any point within the rim. */
 export function ceilingOf(roof: Roof, rim: Polygon): (point: Vec2) => number {
   const middle = centroidOf(rim);
-  const { minX, maxX } = boundsOf(rim);
-  const hasRidge = roof.shape === 'gable' || roof.shape === 'tent';
+  const bounds = boundsOf(rim);
   return (point) => {
-    const outward = hasRidge
-      ? Math.abs(2 * point[0] - minX - maxX) / (maxX - minX)
+    const outward = hasRidge(roof)
+      ? outwardOfRidge(bounds, point)
       : 1 / rayToOutline(middle, subtract(point, middle), rim);
     return roof.eaveY + (roof.apexY - roof.eaveY) * PROFILES[roof.shape](Math.min(1, outward));
   };

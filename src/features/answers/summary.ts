@@ -6,19 +6,24 @@ import { obstacleTerms } from './answer-rows';
 /** Structure that hides this much of the stage or field matters more than the crowd does. */
 const LEADING_OBSTACLE_PCT = 20;
 
-/** One plain sentence: what most limits the view, then which binoculars to bring. */
-export function summaryOf(t: TFunction<'answers'>, layoutType: LayoutType, answers: Answers): string {
-  const { recommendedPower: power, bodyInView } = answers;
+function sightOf(t: TFunction<'answers'>, isGame: boolean, answers: Answers): string {
+  const { bodyInView, targetHiddenBy } = answers;
   const obstacle = answers.obstacles.find(
     ({ subject, hiddenPct }) => subject !== 'screen' && hiddenPct >= LEADING_OBSTACLE_PCT,
   );
-  const sight =
-    obstacle && bodyInView !== 'none'
-      ? t('summary.obstacle', obstacleTerms(t, obstacle))
-      : t(`summary.${bodyInView}`, {
-          who: t(layoutType === 'baseball' ? 'summary.batter' : 'summary.performers'),
-          net: answers.throughNet ? t('summary.net') : '',
-        });
+  if (obstacle && bodyInView !== 'none') return t('summary.obstacle', obstacleTerms(t, obstacle));
+  return t(`summary.${bodyInView}`, {
+    who: t(isGame ? 'summary.batter' : 'summary.performers'),
+    net: answers.throughNet ? t('summary.net') : '',
+    obstacle: targetHiddenBy ? t(`obstacle.${targetHiddenBy}`) : '',
+    target: t(isGame ? 'summary.batter' : 'summary.midStage'),
+  });
+}
+
+/** One plain sentence: what most limits the view, then which binoculars to bring. */
+export function summaryOf(t: TFunction<'answers'>, layoutType: LayoutType, answers: Answers): string {
+  const power = answers.recommendedPower;
+  const sight = sightOf(t, layoutType === 'baseball', answers);
   if (power === 1) return t('summary.nakedEye', { sight });
   return t(answers.stabilised ? 'summary.stabilised' : 'summary.binoculars', { sight, power });
 }

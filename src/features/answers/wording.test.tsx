@@ -14,7 +14,7 @@ describe('the readouts', () => {
     expect(wordsOf({})).toEqual({
       distance: { caption: 'Distance', figure: '62.4 m' },
       angle: { caption: 'Angle', figure: '12.3°', note: 'looking down' },
-      blocked: { caption: 'Blocked', figure: '67%', note: '100% straight ahead' },
+      blocked: { caption: 'Blocked', figure: '67%', aside: 'between heads', note: '100% straight ahead' },
     });
   });
 
@@ -23,6 +23,10 @@ describe('the readouts', () => {
       angle: { figure: '4.4°', note: 'looking up' },
       blocked: { figure: '0%', note: 'No one in front' },
     });
+  });
+
+  test('of a range mention no minus sign that rounding has removed', () => {
+    expect(wordsOf({ angleDeg: -0.3 }, {}).angle).toMatchObject({ figure: '0–12°', note: 'looking down' });
   });
 
   test('of a range are spans, signed where only some seats look up', () => {
@@ -39,6 +43,7 @@ describe('the summary', () => {
     recommendedPower: 8,
     stabilised: false,
     bodyInView: 'chestUp',
+    targetHiddenBy: null,
     approaches: [],
     obstacles: [],
     throughNet: false,
@@ -71,6 +76,15 @@ describe('the summary', () => {
       },
       'You see the performers from the chest up; bring stabilised 12× binoculars.',
       '出演者の胸から上が見え、双眼鏡は防振の12倍がおすすめです。',
+    ],
+    [
+      {
+        bodyInView: 'obstructed',
+        targetHiddenBy: 'tower',
+        obstacles: [{ kind: 'tower', subject: 'stage', hiddenPct: 9 }],
+      },
+      'A tower hides the middle of the stage; bring 8× binoculars.',
+      'タワーでステージ中央が隠れ、双眼鏡は8倍がおすすめです。',
     ],
   ])('of %j is one sentence', (change, en, ja) => {
     const inLanguage = (language: string) =>

@@ -25,7 +25,15 @@ interface RowRule {
   best?: [word: keyof (typeof compare)['en']['best'], costOf: (facts: Facts) => number];
 }
 
-const MOST_SEEN_FIRST: BodyInView[] = ['whole', 'waistUp', 'chestUp', 'headOnly', 'glimpses', 'none'];
+const MOST_SEEN_FIRST: BodyInView[] = [
+  'whole',
+  'waistUp',
+  'chestUp',
+  'headOnly',
+  'glimpses',
+  'none',
+  'obstructed',
+];
 
 /** In the table's order. */
 const ROWS: Record<RowId, RowRule> = {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { keys } from 'remeda';
 import type { Seat } from '@/domain/seats/types';
-import { bodyInViewOf } from '@/domain/sight/crowd';
+import { bodyInViewOf } from '@/domain/sight/body-in-view';
 import { BODY, SOLE_RANGE_CM, type Viewer } from '@/domain/sight/viewer';
 import { Segmented } from '@/ui/segmented';
 import { Sheet, type PeekProps } from '@/ui/sheet';
@@ -12,9 +12,8 @@ import { SwitchRow } from '@/ui/switch-row';
 import { Text } from '@/ui/text';
 import { useSeatFlow } from '../seat-flow/use-seat-flow';
 import { HeightFields } from '../settings/height-fields';
+import { PostureSwitch } from '../settings/posture-switch';
 import { Verdict } from './verdict';
-
-const POSTURES = ['seated', 'standing'] as const;
 
 /** With none, the viewer leans to the gap between heads, as the leading Blocked figure assumes. */
 const LEANS_M = { auto: null, left: -BODY.leanM, upright: 0, right: BODY.leanM };
@@ -35,20 +34,15 @@ interface Props extends PeekProps {
 }
 
 export function CrowdSheet({ seat, stance, onStance, ...sheet }: Props) {
-  const { t } = useTranslation(['view', 'answers', 'common']);
+  const { t } = useTranslation(['view', 'answers']);
   const { house, viewer, adjust } = useSeatFlow();
-  const bodyInView = useMemo(() => bodyInViewOf(house, seat, viewer), [house, seat, viewer]);
+  const { bodyInView } = useMemo(() => bodyInViewOf(house, seat, viewer), [house, seat, viewer]);
   const change = (part: Partial<Viewer>) => adjust({ viewer: part });
 
   return (
     <Sheet {...sheet} title={t('crowd.title')} pinned={<Verdict words={t(`answers:body.${bodyInView}`)} />}>
       <HeightFields heights={viewer} onChange={change} />
-      <Segmented
-        label={t('common:posture.label')}
-        options={POSTURES.map((value) => ({ value, label: t(`common:posture.${value}`) }))}
-        value={viewer.posture}
-        onChange={(posture) => change({ posture })}
-      />
+      <PostureSwitch value={viewer.posture} onChange={(posture) => change({ posture })} />
       {viewer.posture === 'standing' && (
         <SliderField
           label={t('crowd.sole')}
@@ -78,9 +72,6 @@ export function CrowdSheet({ seat, stance, onStance, ...sheet }: Props) {
           />
         </>
       )}
-      <Text variant="caption" tone="inkSoft">
-        {t('answers:blockedExplained')}
-      </Text>
     </Sheet>
   );
 }

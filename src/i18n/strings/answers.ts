@@ -7,14 +7,20 @@ export const answers = defineStrings({
     blocked: 'Blocked',
     looking: { down: 'looking down', up: 'looking up', both: '− is looking up' },
     straightAhead: '{{percent}} straight ahead',
+    betweenHeads: 'between heads',
     nobodyAhead: 'No one in front',
-    blockedExplained:
-      '“Blocked” is what stays hidden in a typical crowd when you lean a little to see between heads. “Straight ahead” is the worst case, with a head right in your line of sight.',
+    blockedGuide: {
+      title: 'The two Blocked figures',
+      between: '{{percent}} between heads',
+      betweenMeans:
+        'What stays hidden in a typical crowd once you lean a little to find a gap. Compare seats by this one.',
+      aheadMeans: 'What is hidden when a head is right in your line of sight and you keep still.',
+    },
     label: {
       binoculars: 'Binoculars',
       nakedEye: 'Naked eye',
       closest: 'Closest approach',
-      body: 'Over the crowd',
+      body: 'In view',
       obstacles: 'In the way',
       net: 'Net',
       restricted: 'Restricted view',
@@ -38,6 +44,7 @@ export const answers = defineStrings({
       headOnly: 'Only the head is visible',
       glimpses: 'Glimpses between heads',
       none: 'Hidden by the crowd',
+      obstructed: 'Hidden by a structure',
     },
     approach: {
       mainStage: 'Main stage',
@@ -97,6 +104,7 @@ export const answers = defineStrings({
     summary: {
       batter: 'the batter',
       performers: 'the performers',
+      midStage: 'the middle of the stage',
       net: ' through the net',
       whole: 'You see {{who}} from head to toe{{net}}',
       waistUp: 'You see {{who}} from the waist up{{net}}',
@@ -104,6 +112,7 @@ export const answers = defineStrings({
       headOnly: 'You see {{who}} from the neck up{{net}}',
       glimpses: 'You glimpse {{who}} between heads{{net}}',
       none: 'The crowd hides {{who}}',
+      obstructed: '{{obstacle}} hides {{target}}',
       obstacle: '{{obstacle}} hides {{percent}} of {{subject}}',
       nakedEye: '{{sight}}; no binoculars needed.',
       binoculars: '{{sight}}; bring {{power}}× binoculars.',
@@ -115,15 +124,21 @@ export const answers = defineStrings({
     angle: '角度',
     blocked: '隠れる割合',
     looking: { down: '見下ろし', up: '見上げ', both: '−は見上げ' },
-    straightAhead: '真正面は{{percent}}',
+    straightAhead: '頭が重なると{{percent}}',
+    betweenHeads: '隙間から',
     nobodyAhead: '前に人なし',
-    blockedExplained:
-      '「隠れる割合」は、少し体を傾けて頭の間から見たときの目安です。「真正面」は、前の人の頭がちょうど視線に重なった場合の値です。',
+    blockedGuide: {
+      title: '「隠れる割合」の見方',
+      between: '頭の隙間から見ると{{percent}}',
+      betweenMeans:
+        '少し体を傾けて、前の人の頭の間から見たときに隠れる割合です。席を比べるときはこちらが目安です。',
+      aheadMeans: '前の人の頭がちょうど視線に重なり、そのまま動かない場合に隠れる割合です。',
+    },
     label: {
       binoculars: '双眼鏡',
       nakedEye: '肉眼',
       closest: '最接近',
-      body: '前の人越し',
+      body: '見える範囲',
       obstacles: '遮るもの',
       net: 'ネット',
       restricted: '見切れ席',
@@ -143,6 +158,7 @@ export const answers = defineStrings({
       headOnly: '顔だけ見える',
       glimpses: '頭の間からときどき見える',
       none: '埋もれてほぼ見えない',
+      obstructed: '設備に隠れて見えない',
     },
     approach: {
       mainStage: 'メインステージ',
@@ -202,6 +218,7 @@ export const answers = defineStrings({
     summary: {
       batter: 'バッター',
       performers: '出演者',
+      midStage: 'ステージ中央',
       net: 'ネット越しに',
       whole: '{{net}}{{who}}の全身が見え',
       waistUp: '{{net}}{{who}}の腰から上が見え',
@@ -209,6 +226,7 @@ export const answers = defineStrings({
       headOnly: '{{net}}{{who}}の顔だけが見え',
       glimpses: '{{who}}は{{net}}頭の間から見える程度で',
       none: '{{who}}は前の人でほぼ見えず',
+      obstructed: '{{obstacle}}で{{target}}が隠れ',
       obstacle: '{{obstacle}}で{{subject}}の{{percent}}が隠れ',
       nakedEye: '{{sight}}、双眼鏡のいらない近さです。',
       binoculars: '{{sight}}、双眼鏡は{{power}}倍がおすすめです。',

@@ -1,9 +1,11 @@
 import { closestOnSegment } from '../../domain/geometry/polygon';
-import { forwardOf, onPlan, rightOf, type Vec3 } from '../../domain/geometry/vector';
+import { at, distance3, forwardOf, onPlan, rightOf, type Vec3 } from '../../domain/geometry/vector';
 import { floorAt, stretchesOf } from '../../domain/venue/block';
 import { isCleared, type House } from '../../domain/venue/house';
 import type { Block } from '../../domain/venue/model';
-import { at, gridIndices, rgbOf, spanOf, tinted, type Paint, type Shapes, type Uv } from './shapes';
+import { rgbOf, tinted } from './colour';
+import type { Uv } from './quad';
+import { gridIndices, type Paint, type Shapes } from './shapes';
 
 /** Within this, each chair has its own shape. Beyond it, a row's backs are one striped strip. */
 const NEAR_M = { taken: 5, empty: 10 };
@@ -110,7 +112,7 @@ export function addChairs(shapes: Shapes, house: House, block: Block, eye: Vec3)
     const floorOf = (column: number) => floorAt({ block, rowIndex, column });
     for (const [first, last] of runsOf(house, block, rowIndex)) {
       const [from, to] = [floorOf(first - 0.5), floorOf(last + 0.5)];
-      const rangeM = spanOf(at(closestOnSegment(onPlan(from), onPlan(to), seat), from[1]), eye);
+      const rangeM = distance3(at(closestOnSegment(onPlan(from), onPlan(to), seat), from[1]), eye);
       if (rangeM > ROWS_WITHIN_M && !isEmpty) continue;
       if (rangeM < nearM) {
         for (let column = first; column <= last; column++) addChair(shapes, block, floorOf(column));

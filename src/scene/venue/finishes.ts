@@ -1,11 +1,11 @@
 import type { Roof } from '../../domain/venue/model';
-import type { Rgb } from './moods';
+import type { Rgb } from './colour';
 
 /**
  * Every surface is a grid of cells and lines, so one small shader draws them all. Widths are shares of a
  * cell, and tints multiply the surface's paint.
  */
-export interface Finish {
+interface Finish {
   /** Lines across u, across v, and along each diagonal. */
   lines?: readonly [number, number, number?, number?];
   lineTint?: number;

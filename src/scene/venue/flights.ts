@@ -1,6 +1,6 @@
 import { range } from 'remeda';
+import { deckFrameOf } from '../../domain/venue/deck-frame';
 import type { Block } from '../../domain/venue/model';
-import { deckFrameOf } from './deck-frame';
 import type { Paint } from './shapes';
 
 export const CONCRETE = { colour: [0.6, 0.6, 0.59], finish: 'concrete' } satisfies Paint;

@@ -1,12 +1,13 @@
-import { closestOnOutline, contains } from '../../domain/geometry/polygon';
-import { distance, onPlan, type Vec3 } from '../../domain/geometry/vector';
+import { distanceToPolygon } from '../../domain/geometry/polygon';
+import { prismOf } from '../../domain/geometry/prism';
+import { onPlan, type Vec3 } from '../../domain/geometry/vector';
 import { rowFloorY } from '../../domain/venue/block';
 import { isOnFloor, type House } from '../../domain/venue/house';
 import type { Block } from '../../domain/venue/model';
 import { addChairs, ROWS_WITHIN_M } from './chairs';
 import { opennessOf } from './openness';
 import { addPlatform } from './platform';
-import { prismOf, Shapes } from './shapes';
+import { Shapes } from './shapes';
 import { addAisleSteps, addTreads } from './treads';
 
 /** Furniture made for one eye serves any other within this: leaning, standing up, or the next seat. */
@@ -14,9 +15,7 @@ export const SAME_PLACE_M = 1.5;
 const AISLES_WITHIN_M = 8;
 
 function rangeTo(block: Block, eye: Vec3): number {
-  const { outline } = block.deck;
-  const seat = onPlan(eye);
-  const acrossM = contains(outline, seat) ? 0 : distance(closestOnOutline(outline, seat), seat);
+  const acrossM = distanceToPolygon(block.deck.outline, onPlan(eye));
   return Math.hypot(acrossM, Math.max(0, block.originY - eye[1], eye[1] - rowFloorY(block, block.rowCount)));
 }
 

@@ -1,6 +1,6 @@
 import { Vector3 } from 'three';
 import type { Vec3 } from '../../domain/geometry/vector';
-import type { Rgb } from './moods';
+import type { Rgb } from './colour';
 import { uvsOf } from './pictures/regions';
 import type { Shapes } from './shapes';
 

@@ -1,12 +1,11 @@
 import { clamp } from 'remeda';
 import { DataTexture, Matrix4, Vector3, Vector4 } from 'three';
-import { toDegrees, toRadians, type Vec3 } from '../../domain/geometry/vector';
-import { sunDirectionAt } from '../../domain/sight/sun';
+import { between3, toDegrees, type Vec3 } from '../../domain/geometry/vector';
+import { skyDirectionOf, sunDirectionAt } from '../../domain/sight/sun';
 import type { House } from '../../domain/venue/house';
 import type { Site } from '../../domain/venue/model';
 import { blendMoods, HOUSE_LIGHTS, LAMPS_UNDER_ROOF, SHOW, SKIES, type Mood } from './moods';
 import { opennessOf, type Openness } from './openness';
-import { along } from './shapes';
 import { showAt } from './shows';
 import { SUN_MAP_SIZE, SUN_MAP_SLACK_M, SUN_MAP_TOP_Y, sunMapOf, type SunMap } from './sun-map';
 
@@ -29,9 +28,8 @@ const USUAL_GAME = new Date('2026-05-10T13:30+09:00');
 const USUAL_CONCERT_SUN = { bearingDeg: 285, altitudeDeg: -3 };
 
 function usualSunAt(site: Site, isConcert: boolean): Vec3 {
-  if (!isConcert) return sunDirectionAt(site, USUAL_GAME);
-  const turn = toRadians(USUAL_CONCERT_SUN.bearingDeg - site.bearingDeg);
-  return [Math.sin(turn), Math.sin(toRadians(USUAL_CONCERT_SUN.altitudeDeg)), -Math.cos(turn)];
+  const { bearingDeg, altitudeDeg } = USUAL_CONCERT_SUN;
+  return isConcert ? skyDirectionOf(site, bearingDeg, altitudeDeg) : sunDirectionAt(site, USUAL_GAME);
 }
 
 function openAirMoodOf(toSun: Vec3, isConcert: boolean): Mood {
@@ -57,7 +55,7 @@ export function lightingOf(house: House, at: Date | null): Lighting {
   const spillM = stage ? 16 + stage.widthM * 0.6 : 110;
   const lamps = { toKey: TO_LAMPS, sunMap: null, spillFrom, spillM, opennessAt: opennessOf(house) };
   const spillOf = ({ spill, darkness }: Mood) =>
-    stage ? along(spill, showAt(house.venue).spill, darkness) : spill;
+    stage ? between3(spill, showAt(house.venue).spill, darkness) : spill;
   if (!site) return { ...indoors, ...lamps, spill: spillOf(indoors), toSun: null };
 
   const toSun = at ? sunDirectionAt(site, at) : usualSunAt(site, stage !== null);

@@ -1,9 +1,10 @@
 import { CustomBlending, DoubleSide, FrontSide, OneFactor, ShaderMaterial, type Texture } from 'three';
 import type { House } from '../../domain/venue/house';
 import type { Roof } from '../../domain/venue/model';
+import { rgbOf } from './colour';
 import { FINISH_NAMES, FINISHES, roofFinishOf } from './finishes';
 import { LIGHTING_GLSL, type LightingUniforms } from './lighting';
-import { rgbOf, type Pass } from './shapes';
+import type { Pass } from './shapes';
 
 /** Dark paint is lifted this much in a darkened hall, as the eye lifts it, so that the building still reads. */
 const DARK_ADAPTATION = 0.45;

@@ -1,4 +1,6 @@
-export type Rgb = readonly [red: number, green: number, blue: number];
+import { MathUtils } from 'three';
+import { between3 } from '../../domain/geometry/vector';
+import type { Rgb } from './colour';
 
 /** Lights multiply sRGB colours directly: the scene is lit by eye, with no tone mapping to pay for. */
 export interface Mood {
@@ -131,22 +133,17 @@ export const SKIES: Record<'game' | 'concert', [altitudeDeg: number, mood: Mood]
 };
 
 export function blendMoods(from: Mood, to: Mood, share: number): Mood {
-  const mix = (a: number, b: number) => a + (b - a) * share;
-  const colour = (name: Exclude<keyof Mood, 'hazeM' | 'darkness'>): Rgb => [
-    mix(from[name][0], to[name][0]),
-    mix(from[name][1], to[name][1]),
-    mix(from[name][2], to[name][2]),
-  ];
+  const colour = (name: Exclude<keyof Mood, 'hazeM' | 'darkness'>) => between3(from[name], to[name], share);
   return {
     above: colour('above'),
     below: colour('below'),
     key: colour('key'),
     spill: colour('spill'),
     haze: colour('haze'),
-    hazeM: mix(from.hazeM, to.hazeM),
+    hazeM: MathUtils.lerp(from.hazeM, to.hazeM, share),
     zenith: colour('zenith'),
     horizon: colour('horizon'),
     cloud: colour('cloud'),
-    darkness: mix(from.darkness, to.darkness),
+    darkness: MathUtils.lerp(from.darkness, to.darkness, share),
   };
 }

@@ -1,8 +1,7 @@
 import { boundsOf } from '../../domain/geometry/polygon';
 import type { Vec3 } from '../../domain/geometry/vector';
-import type { House } from '../../domain/venue/house';
-import type { Layout } from '../../domain/venue/model';
-import { massesOf } from './masses';
+import { perLayout } from '../../domain/sight/per-layout';
+import { isOpaque, massesOf } from '../../domain/venue/masses';
 import { raiseTo, type GridPoint } from './raster';
 
 /** The share of the ambient light that reaches a point: 1 in the open, less under a deck or a canopy. */
@@ -20,19 +19,12 @@ const PROBES = Array.from({ length: 24 }, (_, index) => {
   return { x: radiusM * Math.cos(angle), z: radiusM * Math.sin(angle), riseM: 1.2 + 0.75 * radiusM };
 });
 
-const cache = new WeakMap<Layout, Openness>();
-
-export function opennessOf(house: House): Openness {
-  const openness = cache.get(house.layout) ?? measure(house);
-  cache.set(house.layout, openness);
-  return openness;
-}
-
-function measure(house: House): Openness {
+export const opennessOf = perLayout((house): Openness => {
   const { minX, maxX, minZ, maxZ } = boundsOf(house.layout.rim);
   const size = Math.ceil(Math.max(maxX - minX, maxZ - minZ) / CELL_M);
   const topYs = new Float32Array(size * size);
-  for (const prism of massesOf(house)) {
+  // A truss is thinner than a cell of the grid, and would blotch what lies under it.
+  for (const { prism } of massesOf(house).filter(({ kind }) => isOpaque(kind) && kind !== 'truss')) {
     const top = prism.map(([x, z, , topY]): GridPoint => [(x - minX) / CELL_M, (z - minZ) / CELL_M, topY]);
     raiseTo(topYs, size, top);
   }
@@ -46,4 +38,4 @@ function measure(house: House): Openness {
     }
     return 1 - ((1 - DEEPEST_SHADE) * hidden) / PROBES.length;
   };
-}
+});

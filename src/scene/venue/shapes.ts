@@ -1,9 +1,10 @@
-import { centroidOf, type Polygon } from '../../domain/geometry/polygon';
-import { onPlan, subtract, type Vec2, type Vec3 } from '../../domain/geometry/vector';
-import type { Colour, Prism } from '../../domain/venue/model';
+import { centroidOf } from '../../domain/geometry/polygon';
+import { bottomOf, footprintOf, topOf, type Prism } from '../../domain/geometry/prism';
+import { at, onPlan, subtract, type Vec3 } from '../../domain/geometry/vector';
+import type { Rgb } from './colour';
 import { FINISH_NAMES, FINISHES, type FinishName } from './finishes';
-import type { Rgb } from './moods';
 import type { Openness } from './openness';
+import { heightOf, partOf, sidesOf, widthOf, type Quad, type Uv } from './quad';
 
 /**
  * Each pass is one material: surfaces seen from one side, from both, surfaces with gaps, lit pictures, and
@@ -13,11 +14,6 @@ export type Pass = 'oneSided' | 'opaque' | 'sheer' | 'picture' | 'glow';
 
 export const UP: Vec3 = [0, 1, 0];
 export const DOWN: Vec3 = [0, -1, 0];
-
-export type Uv = readonly [u: number, v: number];
-
-/** Bottom left, bottom right, top right, top left. */
-export type Quad = readonly [Vec3, Vec3, Vec3, Vec3];
 
 export interface Paint {
   colour: Rgb | ((point: Vec3, index: number) => Rgb);
@@ -39,52 +35,6 @@ export interface Triangles {
   /** u, v, the finish's index (for a part of the atlas, its opacity), and `Paint.under`. */
   patterns: number[];
   indices: number[];
-}
-
-export function rgbOf(colour: Colour): Rgb {
-  const value = parseInt(colour.slice(1), 16);
-  return [(value >> 16) / 255, ((value >> 8) & 255) / 255, (value & 255) / 255];
-}
-
-export const tinted = (colour: Rgb, by: number): Rgb => [colour[0] * by, colour[1] * by, colour[2] * by];
-export const at = (point: Vec2, y: number): Vec3 => [point[0], y, point[1]];
-export const spanOf = (a: Vec3, b: Vec3) => Math.hypot(a[0] - b[0], a[1] - b[1], a[2] - b[2]);
-
-export const along = (a: Vec3, b: Vec3, share: number): Vec3 => [
-  a[0] + (b[0] - a[0]) * share,
-  a[1] + (b[1] - a[1]) * share,
-  a[2] + (b[2] - a[2]) * share,
-];
-
-export const upright = (from: Vec2, to: Vec2, bottomY: number, topY: number): Quad => [
-  at(from, bottomY),
-  at(to, bottomY),
-  at(to, topY),
-  at(from, topY),
-];
-
-/** The part of a quad between two shares of its width and two of its height. */
-export function partOf(quad: Quad, [left, right]: Uv, [bottom, top]: Uv): Quad {
-  const point = (u: number, v: number) => along(along(quad[0], quad[1], u), along(quad[3], quad[2], u), v);
-  return [point(left, bottom), point(right, bottom), point(right, top), point(left, top)];
-}
-
-export const widthOf = (quad: Quad) => Math.max(spanOf(quad[0], quad[1]), spanOf(quad[3], quad[2]));
-export const heightOf = (quad: Quad) => Math.max(spanOf(quad[0], quad[3]), spanOf(quad[1], quad[2]));
-
-export const prismOf = (outline: Polygon, bottomY: number, topY: number): Prism =>
-  outline.map(([x, z]) => [x, z, bottomY, topY]);
-export const outlineOf = (prism: Prism): Polygon => prism.map(([x, z]) => [x, z]);
-export const topOf = (prism: Prism) => prism.map(([x, z, , topY]): Vec3 => [x, topY, z]);
-export const bottomOf = (prism: Prism) => prism.map(([x, z, bottomY]): Vec3 => [x, bottomY, z]);
-
-/** The front comes first. */
-export function sidesOf(prism: Prism): Quad[] {
-  const [bottom, top] = [bottomOf(prism), topOf(prism)];
-  return prism.map((_, index) => {
-    const next = (index + 1) % prism.length;
-    return [bottom[index], bottom[next], top[next], top[index]];
-  });
 }
 
 /** The triangles of a sheet whose points are listed row by row. */
@@ -184,9 +134,16 @@ export class Shapes {
     ]);
   }
 
+  /** A quad with a band of another paint along its top. */
+  hemmed(quad: Quad, paint: Paint, hem: Paint, hemM: number): void {
+    const share = Math.max(0, 1 - hemM / heightOf(quad));
+    this.quad(partOf(quad, [0, 1], [0, share]), paint);
+    this.quad(partOf(quad, [0, 1], [share, 1]), hem);
+  }
+
   /** `firstSide` is 1 to leave the front open for something else. */
   prism(prism: Prism, sides: Paint, ends: Paint = sides, firstSide = 0): void {
-    const middle = centroidOf(outlineOf(prism));
+    const middle = centroidOf(footprintOf(prism));
     for (const side of sidesOf(prism).slice(firstSide)) {
       this.quad(side, { ...sides, facing: at(subtract(onPlan(side[0]), middle), 0) });
     }

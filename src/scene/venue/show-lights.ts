@@ -1,26 +1,28 @@
 import { range } from 'remeda';
 import { centroidOf, contains, rectangle } from '../../domain/geometry/polygon';
-import { dot, forwardOf, move, onPlan, rightOf, subtract, type Vec3 } from '../../domain/geometry/vector';
+import { footprintOf } from '../../domain/geometry/prism';
+import {
+  at,
+  between3,
+  distance3,
+  dot,
+  forwardOf,
+  move,
+  onPlan,
+  rightOf,
+  subtract,
+  type Vec3,
+} from '../../domain/geometry/vector';
 import type { House } from '../../domain/venue/house';
+import { prismsOf } from '../../domain/venue/masses';
 import type { Stage } from '../../domain/venue/model';
 import { ceilingOf } from '../../domain/venue/roof';
+import { rgbOf, tinted, type Rgb } from './colour';
 import { addBeam, addHalo, type Beam } from './glows';
 import type { Lighting } from './lighting';
-import { prismsOf } from './masses';
-import type { Rgb } from './moods';
 import { uvsOf } from './pictures/regions';
-import {
-  along,
-  at,
-  heightOf,
-  rgbOf,
-  sidesOf,
-  spanOf,
-  tinted,
-  outlineOf,
-  widthOf,
-  type Shapes,
-} from './shapes';
+import { heightOf, sidesOf, widthOf } from './quad';
+import type { Shapes } from './shapes';
 import { showAt } from './shows';
 
 const WARM: Rgb = [1, 0.88, 0.7];
@@ -64,7 +66,7 @@ function roundStageBeams({ centre, widthM, depthM, deckY, trussY }: Stage, colou
 
 /** `point`, brought that far toward the eye so that its halo clears the fitting. */
 const before = (point: Vec3, eye: Vec3, byM: number) =>
-  along(point, eye, Math.min(0.5, byM / spanOf(point, eye)));
+  between3(point, eye, Math.min(0.5, byM / distance3(point, eye)));
 
 /** Where a rising beam lands on the roof, it shows the roof's pattern. */
 function addRoofPool(shapes: Shapes, { venue, layout }: House, { from, to, colour }: Beam): void {
@@ -72,10 +74,10 @@ function addRoofPool(shapes: Shapes, { venue, layout }: House, { from, to, colou
   if (!roof) return;
   const ceilingAt = ceilingOf(roof, layout.rim);
   const landing = range(1, 40)
-    .map((step) => along(from, to, step / 20))
+    .map((step) => between3(from, to, step / 20))
     .find((point) => point[1] > ceilingAt(onPlan(point)));
   if (!landing || !contains(layout.rim, onPlan(landing))) return;
-  const sizeM = 8 + 0.4 * spanOf(from, landing);
+  const sizeM = 8 + 0.4 * distance3(from, landing);
   const corners = rectangle(onPlan(landing), 0, sizeM, sizeM).map((corner) =>
     at(corner, ceilingAt(corner) - 0.8),
   );
@@ -98,9 +100,9 @@ function addDeckLights(shapes: Shapes, house: House, stage: Stage, eye: Vec3): v
     );
   }
   for (const [foot, end] of prismsOf(house, 'backdrop').map((prism) => sidesOf(prism)[0])) {
-    const count = 2 * Math.round(spanOf(foot, end) / 4);
+    const count = 2 * Math.round(distance3(foot, end) / 4);
     for (const index of range(0, count)) {
-      const place = move(onPlan(along(foot, end, (index + 0.5) / count)), forwardOf(stage.facingDeg), 0.6);
+      const place = move(onPlan(between3(foot, end, (index + 0.5) / count)), forwardOf(stage.facingDeg), 0.6);
       const from = at(place, stage.deckY + 0.3);
       const to = at(move(place, rightOf(stage.facingDeg), index % 2 ? 1.5 : -1.5), stage.deckY + 6);
       addBeam(shapes, eye, { from, to, colour: tinted(rgbOf(showAt(house.venue).lights[1]), 0.5) });
@@ -119,7 +121,7 @@ function addStageLights(shapes: Shapes, house: House, stage: Stage, eye: Vec3, d
     addHalo(shapes, eye, {
       centre: before(beam.from, eye, 2),
       radiusM: 1.5,
-      colour: along(beam.colour, [1, 1, 1], 0.6),
+      colour: between3(beam.colour, [1, 1, 1], 0.6),
     });
   }
 }
@@ -128,8 +130,8 @@ function addFloodlightGlare(shapes: Shapes, house: House, eye: Vec3, darkness: n
   const colour = tinted([0.9, 0.93, 1], house.venue.building.roof ? 0.3 : 0.9 * darkness);
   for (const prism of prismsOf(house, 'lights')) {
     const [front] = sidesOf(prism);
-    const middle = along(front[0], front[2], 0.5);
-    const outward = subtract(onPlan(middle), centroidOf(outlineOf(prism)));
+    const middle = between3(front[0], front[2], 0.5);
+    const outward = subtract(onPlan(middle), centroidOf(footprintOf(prism)));
     if (dot(outward, subtract(onPlan(eye), onPlan(middle))) <= 0) continue;
     const radiusM = 2 * Math.sqrt(widthOf(front) * heightOf(front));
     addHalo(shapes, eye, { centre: before(middle, eye, radiusM), radiusM, colour });

@@ -1,5 +1,5 @@
 import type { Colour, Venue } from '../../domain/venue/model';
-import type { Rgb } from './moods';
+import type { Rgb } from './colour';
 
 /** The design of an invented show. */
 export interface Show {

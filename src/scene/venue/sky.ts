@@ -1,11 +1,12 @@
 import { range } from 'remeda';
-import { facingOf, onPlan, toRadians, type Vec3 } from '../../domain/geometry/vector';
+import { Vector3 } from 'three';
+import { between3, facingOf, onPlan, toRadians, type Vec3 } from '../../domain/geometry/vector';
 import { chanceOf } from './chance';
+import { tinted, type Rgb } from './colour';
 import { addHalo } from './glows';
 import type { Lighting } from './lighting';
-import type { Rgb } from './moods';
 import { PLAIN_UV, uvsOf } from './pictures/regions';
-import { along, gridIndices, tinted, type Shapes } from './shapes';
+import { gridIndices, type Shapes } from './shapes';
 
 const SKY_M = 3200;
 const CLOUDS_M = 2800;
@@ -14,17 +15,16 @@ const ALTITUDES_DEG = [-3, 0, 2, 5, 9, 15, 24, 38, 60, 90];
 const SECTORS = 24;
 const CLOUDS = 34;
 
-function toward(bearingDeg: number, altitudeDeg: number, distanceM: number): Vec3 {
-  const [bearing, altitude] = [toRadians(bearingDeg), toRadians(altitudeDeg)];
-  const levelM = distanceM * Math.cos(altitude);
-  return [levelM * Math.sin(bearing), distanceM * Math.sin(altitude), levelM * Math.cos(bearing)];
-}
+const toward = (bearingDeg: number, altitudeDeg: number, distanceM: number): Vec3 =>
+  new Vector3()
+    .setFromSphericalCoords(distanceM, toRadians(90 - altitudeDeg), toRadians(bearingDeg))
+    .toArray();
 
 /** The horizon's colour climbs higher, and is truer, on the sun's side. */
 function skyColourOf({ zenith, horizon, darkness }: Lighting, toSun: Vec3, [x, y, z]: Vec3): Rgb {
   const sunward = 0.5 + (x * toSun[0] + z * toSun[2]) / (2 * SKY_M);
   const lowness = (1 - Math.max(0, y) / SKY_M) ** (3.5 + 3 * darkness - sunward);
-  return along(zenith, horizon, lowness * (1 - 0.7 * darkness * (1 - sunward)));
+  return between3(zenith, horizon, lowness * (1 - 0.7 * darkness * (1 - sunward)));
 }
 
 function addClouds(shapes: Shapes, { cloud, horizon, darkness }: Lighting, turnDeg: number): void {
@@ -40,7 +40,7 @@ function addClouds(shapes: Shapes, { cloud, horizon, darkness }: Lighting, turnD
         toward(leftDeg + widthDeg, topDeg, CLOUDS_M),
         toward(leftDeg, topDeg, CLOUDS_M),
       ],
-      { colour: along(horizon, cloud, 0.6 + 0.4 * height), finish: 'mist' },
+      { colour: between3(horizon, cloud, 0.6 + 0.4 * height), finish: 'mist' },
       uvsOf('clouds', index % 2 ? [0, 1] : [1, 0], index % 3 ? [0, 0.5] : [0.5, 1]),
     );
   }

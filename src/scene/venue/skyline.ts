@@ -1,13 +1,15 @@
 import { range } from 'remeda';
 import { contains } from '../../domain/geometry/polygon';
-import { between, forwardOf, move } from '../../domain/geometry/vector';
+import { footprintOf } from '../../domain/geometry/prism';
+import { between, between3, forwardOf, move } from '../../domain/geometry/vector';
 import type { House } from '../../domain/venue/house';
+import { prismsOf } from '../../domain/venue/masses';
 import { chanceOf } from './chance';
+import { tinted, type Rgb } from './colour';
 import type { Lighting } from './lighting';
-import { prismsOf } from './masses';
-import type { Rgb } from './moods';
 import { PLAIN_UV } from './pictures/regions';
-import { along, outlineOf, tinted, upright, type Shapes } from './shapes';
+import { upright } from './quad';
+import type { Shapes } from './shapes';
 
 const WALLS: Rgb = [0.72, 0.72, 0.72];
 const TREES: Rgb = [0.25, 0.4, 0.26];
@@ -25,7 +27,7 @@ const RINGS = [
 export function addSkyline(shapes: Shapes, house: House, { haze, darkness }: Lighting): void {
   if (!house.venue.site) return;
   const [grounds, hills] = [prismsOf(house, 'ground'), prismsOf(house, 'scenery')].map((prisms) =>
-    prisms.map(outlineOf),
+    prisms.map(footprintOf),
   );
   RINGS.forEach(({ radiusM, lowM, highM, haziness }, ring) => {
     for (const index of range(0, FRONTAGES)) {
@@ -48,7 +50,7 @@ export function addSkyline(shapes: Shapes, house: House, { haze, darkness }: Lig
       );
       shapes.face(
         front,
-        { colour: along(paint, tinted(haze, 0.86), haziness), finish: 'picture' },
+        { colour: between3(paint, tinted(haze, 0.86), haziness), finish: 'picture' },
         front.map(() => PLAIN_UV),
       );
     }

@@ -1,13 +1,13 @@
 import { Box3, Matrix4, Vector3 } from 'three';
 import { centroidOf } from '../../domain/geometry/polygon';
-import type { Vec3 } from '../../domain/geometry/vector';
+import { topOf, type Prism } from '../../domain/geometry/prism';
+import { at, type Vec3 } from '../../domain/geometry/vector';
 import { wallBaysOf, wallTopOf } from '../../domain/sight/outer-wall';
 import type { House } from '../../domain/venue/house';
-import type { Prism } from '../../domain/venue/model';
+import { isOpaque, massesOf } from '../../domain/venue/masses';
 import { ceilingOf } from '../../domain/venue/roof';
-import { massesOf } from './masses';
+import { sidesOf } from './quad';
 import { raiseTo, type GridPoint } from './raster';
-import { at, sidesOf, topOf } from './shapes';
 
 export const SUN_MAP_SIZE = 768;
 export const SUN_MAP_TOP_Y = 76;
@@ -48,7 +48,8 @@ export function sunMapOf(house: House, toSun: Vec3): SunMap {
 
   const heights = new Uint8Array(SUN_MAP_SIZE * (SUN_MAP_SIZE + 1) + 1);
   const scratch = new Vector3();
-  for (const face of [...massesOf(house).flatMap(facesOf), ...shellOf(house)]) {
+  const faces = massesOf(house).flatMap(({ kind, prism }) => (isOpaque(kind) ? facesOf(prism) : []));
+  for (const face of [...faces, ...shellOf(house)]) {
     const corners = face.map((corner): GridPoint => {
       scratch.set(...corner).applyMatrix4(matrix);
       return [scratch.x, scratch.y, Math.min(254, (255 * corner[1]) / SUN_MAP_TOP_Y)];

@@ -1,9 +1,9 @@
-import { dot, forwardOf, onPlan, subtract, type Vec3 } from '../../domain/geometry/vector';
+import { at, onPlan, type Vec3 } from '../../domain/geometry/vector';
 import { rowFloorY } from '../../domain/venue/block';
+import { deckFrameOf } from '../../domain/venue/deck-frame';
 import type { Block } from '../../domain/venue/model';
-import { deckFrameOf } from './deck-frame';
 import { CONCRETE, flightsOf } from './flights';
-import { at, gridIndices, type Paint, type Shapes } from './shapes';
+import { gridIndices, type Paint, type Shapes } from './shapes';
 
 const NOSING: Paint = { colour: [0.9, 0.76, 0.3], finish: 'plain' };
 const NOSING_M = 0.045;
@@ -20,8 +20,8 @@ const CHEEKS = [0, 2, 4, 1, 3, 5];
 
 /** The steps that stand on the model's smooth rake. Only the faces turned to the eye are made. */
 export function addTreads(shapes: Shapes, block: Block, eye: Vec3, slackM: number): void {
-  const { point } = deckFrameOf(block);
-  const eyeBackM = dot(subtract(block.deck.outline[0], onPlan(eye)), forwardOf(block.facingDeg));
+  const { point, measuresOf } = deckFrameOf(block);
+  const eyeBackM = measuresOf(onPlan(eye)).backM;
   for (const { firstRow, lastRow, left, right } of flightsOf(block)) {
     const line = (backM: number, y: number) => [
       at(point(left(backM), backM), y),

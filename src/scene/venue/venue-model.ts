@@ -1,5 +1,5 @@
 import { Group, Mesh, type Object3D, type ShaderMaterial } from 'three';
-import type { Vec3 } from '../../domain/geometry/vector';
+import { distance3, type Vec3 } from '../../domain/geometry/vector';
 import type { House } from '../../domain/venue/house';
 import { addDownlights } from './downlights';
 import { furnitureOf, SAME_PLACE_M } from './furniture';
@@ -8,7 +8,7 @@ import { createGrain } from './grain';
 import { createLightingUniforms, type Lighting } from './lighting';
 import { materialsOf } from './materials';
 import { createAtlas } from './pictures/atlas';
-import { Shapes, spanOf, type Pass } from './shapes';
+import { Shapes, type Pass } from './shapes';
 import { addShowLights } from './show-lights';
 import { addSky } from './sky';
 import { addSkyline } from './skyline';
@@ -61,7 +61,7 @@ export async function loadVenueModel(bytes: ArrayBuffer, house: House): Promise<
   return {
     object: new Group().add(...layers.map(({ group }) => group)),
     update(house, eye, lighting) {
-      const here = shown && spanOf(shown.eye, eye) < SAME_PLACE_M ? shown : null;
+      const here = shown && distance3(shown.eye, eye) < SAME_PLACE_M ? shown : null;
       if (here?.house !== house) furniture.draw(furnitureOf(house, eye));
       if (here?.lighting !== lighting) air.draw(airOf(house, eye, lighting));
       lights.set(lighting);

@@ -18,7 +18,7 @@ function count(from: number, to: number, step: number): number[] {
 }
 
 /** Every label from one to the other, up or down: `A09` to `A01`, `1L` to `7L`, `A` to `H`. */
-export function labelsBetween(from: string, to: string, step = 1): string[] {
+function labelsBetween(from: string, to: string, step = 1): string[] {
   const [a, b] = [from, to].map((label) => /^(.*?)(\d+)(\D*)$/.exec(label));
   if (a && b && a[1] === b[1] && a[3] === b[3]) {
     const digits = Math.min(a[2].length, b[2].length);

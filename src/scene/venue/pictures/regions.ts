@@ -1,4 +1,4 @@
-import type { Uv } from '../shapes';
+import type { Uv } from '../quad';
 
 export const ATLAS = { width: 1024, height: 1024 };
 
