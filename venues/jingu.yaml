@@ -42,20 +42,20 @@ zones:
   ss: 指定席SS | Reserved SS
   s: 指定席S | Reserved S | 指定席S1
   s2: 指定席S2 | Reserved S2
-  a: 指定席A | Reserved A | 指定席A1
+  a: 内野指定席A | Reserved A | 内野A, 内野A指定席, 指定席A, 指定席A1
   a2: 指定席A2 | Reserved A2
-  b: 指定席B | Reserved B | 指定席B1, 指定席B2
+  b: 内野指定席B | Reserved B | 内野B, 内野B指定席, 指定席B, 指定席B1, 指定席B2
   bullpen: ブルペンシート | Bullpen Seat
   pair: ペアシート | Pair Seat
   pair-a: ペアA | Pair A | ペアB, ペアC, ペアD
   pair-e: ペアE | Pair E | ペアF, ペアG, ペアH
   # These letters are prices, not blocks.
-  home-a: ホーム外野指定席A | Home Outfield Class A | 外野指定席A
-  home-b: ホーム外野指定席B | Home Outfield Class B | 外野指定席B
-  home-c: ホーム外野指定席C | Home Outfield Class C | ホーム外野指定席C2, ホーム外野指定席C3, 外野指定席C, 外野指定席C2, 外野指定席C3
-  visitor-a: ビジター外野指定席A | Visitors' Outfield Class A | 外野指定席A
-  visitor-b: ビジター外野指定席B | Visitors' Outfield Class B | 外野指定席B
-  visitor-c: ビジター外野指定席C | Visitors' Outfield Class C | ビジター外野指定席C2, ビジター外野指定席C3, 外野指定席C, 外野指定席C2, 外野指定席C3
+  home-a: ホーム外野指定席A | Home Outfield Class A | 外野指定席A, ホーム指定席A, 指定席A
+  home-b: ホーム外野指定席B | Home Outfield Class B | 外野指定席B, ホーム指定席B, 指定席B
+  home-c: ホーム外野指定席C | Home Outfield Class C | ホーム指定席C, ホーム外野指定席C2, ホーム外野指定席C3, 外野指定席C, 外野指定席C2, 外野指定席C3
+  visitor-a: ビジター外野指定席A | Visitors' Outfield Class A | 外野指定席A, ビジター指定席A, 指定席A
+  visitor-b: ビジター外野指定席B | Visitors' Outfield Class B | 外野指定席B, ビジター指定席B, 指定席B
+  visitor-c: ビジター外野指定席C | Visitors' Outfield Class C | ビジター指定席C, ビジター外野指定席C2, ビジター外野指定席C3, 外野指定席C, 外野指定席C2, 外野指定席C3
   home: ホーム応援席 | Home supporters | ホーム外野, スワローズ応援席
   visitor: ビジター応援席 | Visiting supporters | ビジター外野
 

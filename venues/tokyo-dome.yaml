@@ -20,11 +20,12 @@ middle: 0,45
 
 levels:
   arena: アリーナ | Arena
-  1f: 1階 | Level 1 | 内野, 下段, スタンド
+  1f: 1階 | Level 1 | 内野, スタンド
   outfield: 外野 | Outfield | 1階, スタンド
   excite: エキサイトシート | Excite Seats | エキサイト
   balcony: バルコニー | Balcony | プレミアムラウンジ
-  2f: 2階 | Level 2 | 内野, 上段, スタンド, 天空席, 天井席
+  # Not 上段 alone: sellers also call the back of 1階 and of the outfield that.
+  2f: 2階 | Level 2 | 内野, 上段内野, 上段中央, スタンド, 天空席, 天井席
 sides:
   first: 1塁側 | 1B side
   third: 3塁側 | 3B side

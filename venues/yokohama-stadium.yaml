@@ -27,8 +27,8 @@ levels:
   wing: ウィング | Wing | ウィング席, ライトウィング, レフトウィング
   excite: エキサイティング・シート | Exciting Seats | エキサイティング, エキサイトシート
 sides:
-  first: BAY SIDE | Bay Side | 1塁側, ベイサイド, ライトウィング
-  third: STAR SIDE | Star Side | 3塁側, スターサイド, レフトウィング
+  first: BAY SIDE | Bay Side | 1塁側, ベイサイド, BAY側, (BAY), ライトウィング
+  third: STAR SIDE | Star Side | 3塁側, スターサイド, STAR☆SIDE, STAR側, (STAR), レフトウィング
   right: ライト | Right field | 1塁側, BAY SIDE, ベイサイド
   left: レフト | Left field | 3塁側, STAR SIDE, スターサイド
 zones:
@@ -39,7 +39,7 @@ zones:
   front: 内野フロント席 | Infield front | フロント, 内野フロント席G, 内野フロント席H, 内野指定席FA, 内野指定席FB
   backnet: バックネット裏 | Behind home
   wing-front: ウィングフロント席 | Wing front | フロント
-  box: ボックスシート | Box seats | BOXシート
+  box: ボックスシート | Box seats | BOXシート, ボックス
   restricted: わけあり | Restricted view | 訳あり, ワケあり
   home: ホーム外野指定席 | Home outfield | ホーム外野, ホーム外野応援席, ホーム応援席
   visitor: ビジター外野指定席 | Visitors' outfield | ビジター外野, ビジター外野応援席, ビジター応援席

@@ -5,7 +5,7 @@ import { constrains, type Clue } from './clue';
 import { lexiconOf } from './lexicon';
 import { MAX_CLUES, MAX_LIST_LENGTH } from './limits';
 import { isAddress, isBareCode, tagsIn, topicOf } from './listings';
-import type { Mention, Values, ValuesMention } from './mentions';
+import { isOneValue, type Mention, type Values, type ValuesMention } from './mentions';
 import { clueOf } from './values';
 import { levelsOf } from './venue-words';
 
@@ -68,7 +68,11 @@ const hasUnchartedBlocks = ({ blocks }: Venue) =>
 
 function valuesClues(venue: Venue, values: ValuesMention, all: ValuesMention[], onFloor: boolean): Clue[] {
   const { quantity, doubtful, ranges, shapes } = values;
-  if (quantity === null || (quantity === 'level' && !lexiconOf(venue).hasNumberedLevels)) return [];
+  const { numberedLevels } = lexiconOf(venue);
+  if (quantity === null || (quantity === 'level' && numberedLevels.size === 0)) return [];
+  // A level whose number stands apart from its heading: 階:2.
+  const level = quantity === 'level' && isOneValue(values) && numberedLevels.get(ranges[0][0] + values.unit);
+  if (level) return level;
   if (quantity === 'row' && doubtful) return ordinalClues(venue, values, all);
   // The printed row wins over a count from the front.
   if (
@@ -120,20 +124,31 @@ function abridged(listing: Mention[]): Mention[] {
 
 /**
  * A site's tag is exact where the seller's words are loose. Beside it, a block or level that the venue lacks
- * is only another name for the place; and our estimate of what its gate serves must not cut its numbers.
+ * is only another name for the place. One with a side and numbers needs no level from the seller, and our
+ * estimate of what its gate serves must not cut those numbers.
  */
 function trustingTag(clues: Clue[]): Clue[] {
   const told = clues
     .filter(({ tagged, meanings }) => tagged && meanings.length > 0)
     .map(({ field }) => field);
   if (!told.includes('block') && !told.includes('row')) return clues;
+  const isWhole = told.includes('side') && told.includes('number');
   return clues.flatMap((clue): Clue[] => {
-    const { field, meanings } = clue;
-    if (field === 'gate' && told.includes('side') && told.includes('number')) return [];
-    return [
-      (field === 'block' || field === 'level') && meanings.length === 0 ? { ...clue, force: 'hint' } : clue,
-    ];
+    const { field, meanings, tagged } = clue;
+    if (field === 'gate' && isWhole) return [];
+    const isOtherName = (field === 'block' || field === 'level') && meanings.length === 0;
+    return [isOtherName || (field === 'level' && isWhole && !tagged) ? { ...clue, force: 'hint' } : clue];
   });
+}
+
+/** Stands that need no block may still print a sector, such as S118. No floor block has three digits. */
+function allowingSector({ blocks }: Venue, clues: Clue[]): Clue[] {
+  const sector = clues.find(
+    ({ field, text, meanings }) => field === 'block' && meanings.length === 0 && /\d{3}/.test(text),
+  );
+  if (!sector || !clues.some(({ field }) => field === 'side')) return clues;
+  if (blocks.some(({ floorPlace, label }) => label && !floorPlace)) return clues;
+  return clues.map((clue) => (clue === sector ? { ...clue, force: 'hint' } : clue));
 }
 
 /** What one listing says of its seat; null where it says too much to be one. */
@@ -155,5 +170,5 @@ export function cluesOf(venue: Venue, listing: Mention[]): Clue[] | null {
     const own = mention.kind === 'word' ? mention.clues : valuesClues(venue, mention, values, onFloor);
     return tags.has(mention.bracket) ? own.map((clue) => ({ ...clue, tagged: true })) : own;
   });
-  return [...trustingTag([...new Set(clues)]), ...bareClues(venue, values)];
+  return [...allowingSector(venue, trustingTag([...new Set(clues)])), ...bareClues(venue, values)];
 }

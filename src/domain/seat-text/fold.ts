@@ -11,9 +11,9 @@ function kanjiValueOf(numeral: string): number {
   return total + digits;
 }
 
-/** Only before a unit, and not where 一番 or 一段 is an adverb: 一番安い, 一段高い. */
+/** Only before a unit, and not in an adverb or a place's name: 一番安い, 一段高い, 九段下. */
 const KANJI_NUMERAL =
-  /(?!一[番段](?!から|です|目|[一二三四五六七八九十百])[ぁ-ヶ一-龥])[一二三四五六七八九十百][〇一二三四五六七八九十百]{0,4}(?= ?(?:[塁階列段番桁枚連号扉]|ゲート|通路|入口|ブロック|[~-][一二三四五六七八九十百]))/g;
+  /(?!九段[下南北]|一[番段](?!から|です|目|[一二三四五六七八九十百])[ぁ-ヶ一-龥])[一二三四五六七八九十百][〇一二三四五六七八九十百]{0,4}(?= ?(?:[塁垒壘階层層楼樓列段番桁枚連号扉]|ゲート|通路|入口|ブロック|[~-][一二三四五六七八九十百]))/g;
 
 /** One spelling for text that differs only in width, case, dashes, spacing or numerals. */
 export const fold = (text: string) =>
@@ -27,7 +27,7 @@ export const fold = (text: string) =>
     .replace(/[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufe00-\ufe0f\ufeff]/g, '')
     .replace(/\r\n?|[\u0085\u2028\u2029]/g, '\n')
     .replace(/[^\S\n]{2,}|[^\S\n ]/g, ' ')
-    .replace(/[〜∼⁓〰]/g, '~')
+    .replace(/[〜∼⁓〰~]+/g, '~')
     .replace(/[‐-―−─]|(?<![ぁ-ヶー])ー/g, '-')
     // Text read from a photograph confuses ー with 一 and ロ with 口.
     .replace(/(?<=[ァ-ヶ])一(?=[ァ-ヶ])|(?<=[ゲリシ])-(?=[トナ])/g, 'ー')

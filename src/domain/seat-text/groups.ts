@@ -1,4 +1,5 @@
 import { codeOf } from '../seats/codes';
+import type { Quantity } from './keywords';
 import type { Lexicon } from './lexicon';
 import type { Token } from './tokenise';
 
@@ -28,8 +29,11 @@ function continuesRange(lexicon: Lexicon, tokens: Token[], index: number): boole
   const [first, last] = [tokens[index - 1].text, tokens[index + 1].text];
   if (first.includes('-') && !last.includes('-')) return false;
   const [a, b] = [codeOf(first), codeOf(last)];
-  const unit = tokens[index + 2]?.sense;
-  const isBlockRange = unit?.kind === 'unit' && unit.quantity === 'block';
+  const isUnit = (at: number, quantity: Quantity) => {
+    const sense = tokens[at]?.sense;
+    return sense?.kind === 'unit' && sense.quantity === quantity;
+  };
+  const isBlockRange = isUnit(index + 2, 'block') || isUnit(index + 3, 'row') || isUnit(index + 5, 'row');
   if (a.prefix && !b.prefix && !isBlockRange && lexicon.blockCodes.has(a.prefix + a.number)) return false;
   return (a.number === null) === (b.number === null) && (b.prefix !== '' || a.number! <= b.number!);
 }

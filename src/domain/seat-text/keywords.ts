@@ -55,8 +55,8 @@ export const KEYWORDS: [spellings: string, sense: Sense][] = [
   ['BLOCKS|SEC|SEC.|SECTION|SECTIONS|ブロック番号|ブロック名', unit('block', 'before')],
   ['エリア|AREA', unit('block', 'either', true)],
   ['列|段', unit('row', 'either')],
-  ['れつ', unit('row', 'after')],
-  ['列目|段目', unit('row', 'after', true)],
+  ['れつ|例', unit('row', 'after')],
+  ['列目|段目|行目', unit('row', 'after', true)],
   ['ROW|ROWS|列番号', unit('row', 'before')],
   ['番', unit('number', 'either')],
   ['番席|号席|ばん', unit('number', 'after')],
@@ -72,13 +72,13 @@ export const KEYWORDS: [spellings: string, sense: Sense][] = [
   ['通路', unit('aisle', 'either')],
   ['番通路', unit('aisle', 'after')],
   ['AISLE|AISLES|通路番号', unit('aisle', 'before')],
-  ['階', unit('level', 'after')],
+  ['階|レベル|LEVEL', unit('level', 'either')],
   ['枚|名|人|組|つ|個|桁|席目|番目|番手|部|次|回|歳|才|年|月|日|時|分|%|°|割', unit('other', 'after')],
 
   ['台|代', shape('decade')],
   ['以内|まで|迄|以下|以前|より前', shape('upTo')],
   ['以降|以上|以後|より後', shape('onward')],
-  ['前後|あたり|辺り|くらい|ぐらい|程度|付近|近辺|周辺', shape('about')],
+  ['前後|あたり|辺り|くらい|ぐらい|ほど|弱|程度|付近|近辺|周辺', shape('about')],
   ['前半', shape('firstHalf')],
   ['後半', shape('secondHalf')],
   [
@@ -97,7 +97,7 @@ export const KEYWORDS: [spellings: string, sense: Sense][] = [
   ['】', { kind: 'close' }],
 
   ['指定席|指定|自由席|シート|席種|ランク|ホール|ボックス|パターン|CLASS|HALL', { kind: 'class' }],
-  ['寄り|より|近く|方面|方向|向き|隣|横', { kind: 'near' }],
+  ['寄り|より|近く|に近|の近|方面|方向|向き|隣|横|ベース|守備|の選手|コンコース', { kind: 'near' }],
   [
     'ではありません|ではございません|ではない|ではなく|では無|じゃない|じゃありません|でない|以外',
     { kind: 'denial' },
@@ -109,7 +109,7 @@ export const KEYWORDS: [spellings: string, sense: Sense][] = [
   ['側|SIDE', { kind: 'suffix' }],
   ['座席|ホーム|ホーム側|ビジター|ビジター側|推定|EST.|NO.', { kind: 'mark' }],
   [
-    '通路側|通路席|通路横|通路沿|通路近|通路寄|通路隣|通路から|前通路|大通路|前列|後列|階段|横浜|横並|横連|隣同士|隣り合|×|…',
+    '通路側|通路席|通路横|通路沿|通路近|通路寄|通路隣|通路から|前通路|大通路|前列|後列|上段|中段|下段|階段|各階|段階|横浜|横並|横連|隣同士|隣り合|×|…',
     { kind: 'text' },
   ],
   [`駐車券付|駐車場付|駐車場券付|入場券付|${DIRECTIONS}`, { kind: 'text' }],

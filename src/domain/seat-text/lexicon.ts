@@ -1,6 +1,7 @@
 import { cached } from '../seats/cached';
 import { codesOf } from '../seats/codes';
 import type { Venue } from '../venue/model';
+import type { Clue } from './clue';
 import { KEYWORDS, type Sense } from './keywords';
 import { INFIELD, isCode, isNumberedLevel, OUTFIELD, spellingKeyOf } from './spellings';
 import { venueWordsOf } from './venue-words';
@@ -19,7 +20,8 @@ export interface Lexicon {
   letterCodes: Set<string>;
   /** Codes, less their leading zeros, that name a block and no row. */
   blockCodes: Set<string>;
-  hasNumberedLevels: boolean;
+  /** By spelling: 2階, 7LEVEL. */
+  numberedLevels: Map<string, Clue[]>;
   /** Letters that make a code a seat number: the R of R239. */
   numberPrefixes: string[];
 }
@@ -59,11 +61,11 @@ export const lexiconOf = cached((venue: Venue): Lexicon => {
     if (!isCode(label)) add(root, spellingKeyOf(label), { kind: 'value', label }, true);
   }
 
-  let hasNumberedLevels = false;
+  const numberedLevels = new Map<string, Clue[]>();
   for (const [key, clues] of venueWordsOf(venue)) {
     const takesClass = clues[0].field === 'zone' || [INFIELD, OUTFIELD].some(([word]) => key.includes(word));
     add(root, key, { kind: 'word', clues, takesClass }, !/^\d+[A-Z]$|^[A-Z]{2}$/.test(key));
-    hasNumberedLevels ||= clues[0].field === 'level' && isNumberedLevel(key);
+    if (clues[0].field === 'level' && isNumberedLevel(key)) numberedLevels.set(key, clues);
   }
   const codes = Object.values(codesOf(venue)).flat();
   const letterCodes = new Set(codes.filter(({ number }) => number === null).map(({ prefix }) => prefix));
@@ -72,5 +74,5 @@ export const lexiconOf = cached((venue: Venue): Lexicon => {
   );
   const blockCodes = new Set(blocks.filter((code) => !rows.includes(code)));
   const numberPrefixes = venue.sides.flatMap(({ numberPrefix }) => numberPrefix ?? []);
-  return { root, letterCodes, blockCodes, hasNumberedLevels, numberPrefixes };
+  return { root, letterCodes, blockCodes, numberedLevels, numberPrefixes };
 });

@@ -157,10 +157,18 @@ function valuesAt(pieces: Piece[], index: number, units: Map<number, number>): [
   return [{ kind: 'values', quantity, ranges, shapes, doubtful, unit: unitPiece?.text ?? '' }, end];
 }
 
-/** What comes straight after a row is its number: 14列369, and the 列 of 12段125列. */
-const isNumberAfter = (row: Values, values: Values) =>
-  row.quantity === 'row' &&
-  (values.quantity === null ? isDigits(values.ranges[0][0]) : row.unit === '段' && values.unit === '列');
+export const isOneValue = ({ ranges }: Values) => ranges.length === 1 && ranges[0][0] === ranges[0][1];
+
+/**
+ * What comes straight after a row is its number: 14列369, and the 列 of 12段125列. But a seller who hides
+ * the row does not give the seat, so the 2 of 5~12列 (2) is a count.
+ */
+function isNumberAfter(row: Values, values: Values): boolean {
+  const [first] = values.ranges[0];
+  if (row.quantity !== 'row') return false;
+  if (!isOneValue(row) && isOneValue(values) && Number(first) <= MAX_PARTY) return false;
+  return values.quantity === null ? isDigits(first) : row.unit === '段' && values.unit === '列';
+}
 
 export function mentionsOf(lexicon: Lexicon, tokens: Token[]): Mention[] {
   const pieces = groupValues(lexicon, tokens);

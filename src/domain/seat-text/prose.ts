@@ -1,3 +1,4 @@
+import { countBy, partition } from 'remeda';
 import { isAddress, topicOf } from './listings';
 import type { Mention } from './mentions';
 import type { Token } from './tokenise';
@@ -12,16 +13,34 @@ function linesOf(tokens: Token[]) {
     if (sense.kind === 'text') words[line] = (words[line] ?? 0) + 1;
     else if (sense.kind === 'notice') notices.add(line);
   }
-  return { notices, isProse: (line: number) => notices.has(line) || words[line] >= SENTENCE_WORDS };
+  return {
+    notices,
+    hasWords: (line: number) => words[line] > 0,
+    isProse: (line: number) => notices.has(line) || words[line] >= SENTENCE_WORDS,
+  };
+}
+
+/** 交響曲5番 or 渋谷ビル5階 on a line of its own is not part of a seat, where every seat has its own number or level. */
+function withoutStrays(mentions: Mention[], hasWords: (line: number) => boolean): Mention[] {
+  const [alone, others] = partition(
+    mentions,
+    ({ line }, index) =>
+      hasWords(line) && mentions[index - 1]?.line !== line && mentions[index + 1]?.line !== line,
+  );
+  const counts = countBy(others, topicOf);
+  const complete = ['level', 'side', 'number'].filter((topic) => (counts[topic] ?? 0) >= (counts.row ?? 1));
+  const strays = new Set(alone.filter((mention) => complete.includes(topicOf(mention))));
+  return mentions.filter((mention) => !strays.has(mention));
 }
 
 /**
  * Drops what a mail says round its seat, such as アリーナ席のお客様は25ゲートへ. A notice to all customers
  * counts only if it gives a row and number. Another sentence may still supply a level or side that is missing.
  */
-export function withoutProse(mentions: Mention[], tokens: Token[]): Mention[] {
-  if (mentions[0]?.line === mentions[mentions.length - 1]?.line) return mentions;
-  const { notices, isProse } = linesOf(tokens);
+export function withoutProse(all: Mention[], tokens: Token[]): Mention[] {
+  if (all[0]?.line === all[all.length - 1]?.line) return all;
+  const { notices, hasWords, isProse } = linesOf(tokens);
+  const mentions = withoutStrays(all, hasWords);
   const linesWith = (test: (mention: Mention) => boolean) =>
     new Set(mentions.filter(test).map(({ line }) => line));
   const [rows, numbers] = ['row', 'number'].map((topic) =>

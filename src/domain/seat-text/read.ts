@@ -13,6 +13,7 @@ import { withoutProse } from './prose';
 import { refusal, resolve } from './resolve';
 import { rewrite } from './rewrites';
 import { tokenise } from './tokenise';
+import { translate } from './translate';
 import type { Found, Listing, Reading } from './types';
 
 export { MAX_PASTE_CHARS };
@@ -52,7 +53,7 @@ export function readPaste(venue: Venue, text: string, layout?: Layout): Listing[
   if (folded.trim() === '') return refusePaste(ERRORS.empty);
 
   const lexicon = lexiconOf(venue);
-  const { tokens, isWhole } = tokenise(lexicon, rewrite(folded));
+  const { tokens, isWhole } = tokenise(lexicon, rewrite(translate(folded)));
   const listings: Listing[] = [];
   let count = 0;
   for (const mentions of listingsOf(withoutProse(mentionsOf(lexicon, tokens), tokens))) {

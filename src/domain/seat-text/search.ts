@@ -113,6 +113,17 @@ function matchSurely(venue: Venue, clues: Clue[]): Match | DeadEnd {
   return ('candidates' in found && matchKnown(venue, clues, found)) || found;
 }
 
+/** 5列目 counts from the front where the text's seat class has no row 5. */
+function matchCounted(venue: Venue, clues: Clue[], printed: Match): Match | null {
+  const row = clues.find(({ force, meanings }) => force === 'firm' && meanings[1]?.[0].fromFront);
+  if (!row || printed.setAside.length === 0) return null;
+  const found = matchSurely(
+    venue,
+    clues.map((clue) => (clue === row ? { ...row, meanings: row.meanings.slice(1) } : clue)),
+  );
+  return 'candidates' in found && found.setAside.length < printed.setAside.length ? found : null;
+}
+
 /** The levels of a ballpark, less the small stands that are put out on the field for games only. */
 const mainLevelsOf = cached(({ levels, blocks, layouts }: Venue) => {
   const isForGames = ({ layoutIds }: Block) =>
@@ -146,7 +157,9 @@ export function search(
 ): { places: Found[]; setAside: Clue[] } | DeadEnd {
   const first = matchSurely(venue, clues);
   const found =
-    'clue' in first ? (matchOnFloor(venue, clues) ?? matchFurtherOut(venue, clues) ?? first) : first;
+    'clue' in first
+      ? (matchOnFloor(venue, clues) ?? matchFurtherOut(venue, clues) ?? first)
+      : (matchCounted(venue, clues, first) ?? first);
   if ('clue' in found) return found;
   const placed = found.candidates.filter(({ query }) => Object.keys(query).length > 0);
   return { places: placesFor(venue, inMainStands(venue, placed), preferred), setAside: found.setAside };

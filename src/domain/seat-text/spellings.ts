@@ -14,8 +14,8 @@ export const FIRST_BASE = group(
 export const THIRD_BASE = group(
   '3塁側|3塁|3B|3B side|3rd base|3rd base side|third base|third-base|third-base side|third base side',
 );
-export const RIGHT_FIELD = group('ライト|ライト側|右翼|right field|right-field');
-export const LEFT_FIELD = group('レフト|レフト側|左翼|left field|left-field');
+export const RIGHT_FIELD = group('ライト|ライト側|右翼|right field|right-field|right outfield|right stand');
+export const LEFT_FIELD = group('レフト|レフト側|左翼|left field|left-field|left outfield|left stand');
 export const INFIELD = group('内野|内野席|infield');
 export const OUTFIELD = group('外野|外野席|outfield');
 export const ARENA = group('アリーナ|アリーナ席|ありーな|arena|arena floor');

@@ -57,7 +57,7 @@ function standsAlone(
   if (sense.kind === 'value') return true;
   const endsInCode = isDigit(last) || (isLetter(last) && !(end - start > 2 && isLetter(text[end - 3])));
   if (endsInCode && (isDigit(next) || matchAt(UNIT_AHEAD, text, end))) return false;
-  const awaited = awaitedIn(before);
+  const awaited = sense.kind !== 'unit' && awaitedIn(before);
   if (
     awaited &&
     (text[start + 1] === ' ' ? isDigit(text[start]) : awaited !== 'number' && isCode(text.slice(start, end)))
