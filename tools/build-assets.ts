@@ -1,61 +1,70 @@
-import { readFileSync } from 'node:fs';
-import { ensure, hashOf, hashOfFolder, hashOfModule } from './build-cache';
+import { once } from 'node:events';
+import { readdirSync, readFileSync, rmSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
+import { Worker } from 'node:worker_threads';
+import { build } from 'esbuild';
+import { ensure, hashOf, hashOfFolder, isFresh } from './build-cache';
+import type { VenueJob } from './build-venues-worker';
 import { compiledPathOf, compiledVenue, sourcePathOf, venueIds } from './compiled-venues';
-import { exitWith } from './compiler/fault';
+import { exitWith, fault } from './compiler/fault';
 
-// Each builder is imported only when it has work: loading them all takes longer than a run with nothing to do.
+// Each builder is loaded only when it has work: loading them all takes longer than a run with nothing to do.
 
-async function buildVenues() {
-  const [compiler, modeller, writer] = await Promise.all(
-    ['compiler/source-file', 'model/build-model', 'compiler/database'].map((name) =>
-      hashOfModule(`tools/${name}.ts`),
-    ),
-  );
-  const hashes: string[] = [];
-  for (const id of venueIds()) {
-    await ensure(compiledPathOf(id), hashOf(compiler, readFileSync(sourcePathOf(id))), async () => {
-      const { compileVenueFile } = await import('./compiler/source-file');
-      return JSON.stringify(compileVenueFile(sourcePathOf(id)));
-    });
-    const venue = compiledVenue(id);
-    const hash = hashOf(readFileSync(compiledPathOf(id)));
-    hashes.push(hash);
-    for (const layout of venue.layouts) {
-      await ensure(`generated/models/${layout.modelAsset}`, hashOf(modeller, hash), async () => {
-        const { openHouse } = await import('@/domain/venue/house');
-        const { buildModel } = await import('./model/build-model');
-        return buildModel(openHouse(venue, layout));
-      });
-    }
-  }
-  await ensure('generated/venues.db', hashOf(writer, ...hashes), async () => {
-    const { venueDatabaseOf } = await import('./compiler/database');
-    return venueDatabaseOf(venueIds().map(compiledVenue));
-  });
+/** A module together with the project's code that it imports. */
+async function codeOf(path: string): Promise<string> {
+  const options = { bundle: true, packages: 'external', platform: 'node', write: false } as const;
+  return (await build({ entryPoints: [path], ...options })).outputFiles[0].text;
 }
 
-/** Metro bundles only the assets that some module requires by name. */
-function listAssets() {
+async function buildInThreads(code: string, jobs: VenueJob[]) {
+  const length = Math.min(availableParallelism(), jobs.length);
+  const threads = Array.from({ length }, (_, thread) => {
+    const workerData = jobs.filter((_job, index) => index % length === thread);
+    return once(new Worker(code, { eval: true, workerData, execArgv: [] }), 'exit');
+  });
+  if ((await Promise.all(threads)).some(([status]) => status !== 0)) fault('The venues did not build.');
+}
+
+/** Metro bundles only the assets that some module requires by name. Models that no layout names are removed. */
+function listAssets(): string {
   const models = venueIds().flatMap((id) => compiledVenue(id).layouts.map(({ modelAsset }) => modelAsset));
-  const code = [
+  for (const file of readdirSync('generated/models')) {
+    if (!models.includes(file)) rmSync(`generated/models/${file}`);
+  }
+  return [
     `export const VENUE_DATABASE: number = require('./venues.db');`,
     'export const MODELS: Record<string, number> = {',
     ...models.map((file) => `  '${file}': require('./models/${file}'),`),
     '};\n',
   ].join('\n');
-  return ensure('generated/assets.ts', hashOf(code), () => code);
 }
 
-async function buildScene() {
-  const hash = hashOf(
-    await hashOfModule('tools/scene-page.ts'),
-    hashOfFolder('src/scene'),
-    hashOfFolder('src/domain'),
+async function main() {
+  const libraries = hashOf(readFileSync('package-lock.json'));
+  const [venueCode, databaseCode, sceneCode] = await Promise.all(
+    ['build-venues-worker', 'compiler/database', 'scene-page'].map((name) => codeOf(`tools/${name}.ts`)),
   );
-  await ensure('generated/scene-page.ts', hash, async () => {
+  const jobs = venueIds().map((id) => ({
+    id,
+    hash: hashOf(libraries, venueCode, id, readFileSync(sourcePathOf(id))),
+  }));
+  await buildInThreads(
+    venueCode,
+    jobs.filter(({ id, hash }) => !isFresh(compiledPathOf(id), hash)),
+  );
+
+  const venues = hashOf(...jobs.map(({ hash }) => hash));
+  await ensure('generated/venues.db', hashOf(databaseCode, venues), async () => {
+    const { venueDatabaseOf } = await import('./compiler/database');
+    return venueDatabaseOf(venueIds().map(compiledVenue));
+  });
+  await ensure('generated/assets.ts', venues, listAssets);
+
+  const scene = hashOf(libraries, sceneCode, hashOfFolder('src/scene'), hashOfFolder('src/domain'));
+  await ensure('generated/scene-page.ts', scene, async () => {
     const { buildScenePage } = await import('./scene-page');
     return `export const SCENE_PAGE: string = ${JSON.stringify(await buildScenePage())};\n`;
   });
 }
 
-buildVenues().then(listAssets).then(buildScene).catch(exitWith);
+main().catch(exitWith);
