@@ -1,28 +1,12 @@
 import { firstBy, sumBy } from 'remeda';
 import { MathUtils } from 'three';
-import {
-  distance,
-  facingOf,
-  forwardOf,
-  move,
-  onPlan,
-  rightOf,
-  subtract,
-  type Vec3,
-} from '../domain/geometry/vector';
+import { distance, facingFrom, forwardOf, onPlan, rightOf, type Vec3 } from '../domain/geometry/vector';
 import { PANEL } from '../domain/sight/blocks-ahead';
-import { BODY, DEFAULT_HEIGHTS, eyeAt, headTopM, type Posture } from '../domain/sight/viewer';
+import { BODY, DEFAULT_HEIGHTS, eyeAt, headTopM, usualViewer, type Posture } from '../domain/sight/viewer';
 import type { Place } from '../domain/venue/block';
 import type { Spectator } from './people/crowd';
 
 const { smoothstep } = MathUtils;
-
-const facingFrom = (eye: Vec3, lookAt: Vec3) => facingOf(subtract(onPlan(lookAt), onPlan(eye)));
-
-export function leaned(upright: Vec3, lookAt: Vec3, leanM: number): Vec3 {
-  const [x, z] = move(onPlan(upright), rightOf(facingFrom(upright, lookAt)), leanM);
-  return [x, upright[1], z];
-}
 
 /** Shares of a full lean, the least effort first. */
 const LEANS = [0, 0.35, -0.35, 0.7, -0.7, 0.85, -0.85, 1, -1] as const;
@@ -60,8 +44,9 @@ const crowdingBy = (head: Head, lean: number) =>
  * by the default heights, so that the eye does not jump sideways while a height slider moves.
  */
 export function naturalLeanM(others: Spectator[], place: Place, posture: Posture, lookAt: Vec3): number {
-  const eye = eyeAt(place, { ...DEFAULT_HEIGHTS, posture, soleCm: 0 });
-  const [ahead, right] = [forwardOf, rightOf].map((axisOf) => axisOf(facingFrom(eye, lookAt)));
+  const eye = eyeAt(place, usualViewer(posture));
+  const facingDeg = facingFrom(onPlan(eye), onPlan(lookAt));
+  const [ahead, right] = [forwardOf(facingDeg), rightOf(facingDeg)];
   const rangeM = distance(onPlan(eye), onPlan(lookAt));
   const heads: Head[] = [];
   for (const { floor, tallerCm } of others) {

@@ -1,6 +1,6 @@
 import { clamp } from 'remeda';
 import { Frustum, Matrix4, PerspectiveCamera } from 'three';
-import { toDegrees, toRadians, type Vec3 } from '../domain/geometry/vector';
+import { subtract3, toDegrees, toRadians, type Vec3 } from '../domain/geometry/vector';
 import { fovDegOf } from '../domain/sight/optics';
 import type { Optics } from '../domain/sight/types';
 import type { PictureSize } from './messages';
@@ -62,7 +62,7 @@ export function aimedCamera(
   lens: Lens,
   gaze: Gaze,
 ): PerspectiveCamera {
-  const [x, y, z] = lookAt.map((value, axis) => value - eye[axis]);
+  const [x, y, z] = subtract3(lookAt, eye);
   const pitchRad = Math.atan2(y, Math.hypot(x, z)) + toRadians(gaze.pitchDeg);
   const camera = cameraAt(eye, lens, lens.focalPx);
   camera.rotation.set(

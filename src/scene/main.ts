@@ -1,5 +1,5 @@
 import { NAKED_EYE } from '../domain/sight/optics';
-import { DEFAULT_HEIGHTS, postureFor } from '../domain/sight/viewer';
+import { postureFor, usualViewer } from '../domain/sight/viewer';
 import type { House } from '../domain/venue/house';
 import { STRAIGHT_AHEAD } from './lens';
 import { joinParts, shotOf, type FromPage, type ToPage } from './messages';
@@ -35,7 +35,7 @@ function bytesOf(base64: string): ArrayBuffer {
 const anyShotOf = (house: House) =>
   shotOf(house, {
     place: { block: house.blocks[0], rowIndex: house.blocks[0].rowCount - 1, column: 0 },
-    viewer: { ...DEFAULT_HEIGHTS, posture: postureFor('auto', house.layout.type), soleCm: 0 },
+    viewer: usualViewer(postureFor('auto', house.layout.type)),
     optics: NAKED_EYE,
   });
 

@@ -1,11 +1,11 @@
 import { isDeepEqual, partition } from 'remeda';
 import type { Object3D } from 'three';
 import { distance, dot, onPlan, subtract, unit, type Vec3 } from '../domain/geometry/vector';
-import { eyeAt } from '../domain/sight/viewer';
+import { eyeAt, leaned } from '../domain/sight/viewer';
 import { floorAt } from '../domain/venue/block';
 import { openHouse } from '../domain/venue/house';
 import type { Venue } from '../domain/venue/model';
-import { leaned, naturalLeanM } from './lean';
+import { naturalLeanM } from './lean';
 import type { Shot } from './messages';
 import { castOf } from './people/cast';
 import { crowdOf, othersFrom, poseCrowd, rangeTo, type Spectator } from './people/crowd';

@@ -1,4 +1,4 @@
-export interface GlMeter {
+interface GlMeter {
   calls: number;
   triangles: number;
   /** Counts draws without passing them on, which spares software GL the work. */

@@ -1,5 +1,5 @@
 import { contains, rectangle, type Polygon } from '@/domain/geometry/polygon';
-import { facingOf, forwardOf, move, rightOf, subtract, type Vec2 } from '@/domain/geometry/vector';
+import { facingFrom, forwardOf, move, rightOf, type Vec2 } from '@/domain/geometry/vector';
 import type { Block, FloorPlace, Layout, Stage } from '@/domain/venue/model';
 import { range, sum } from 'remeda';
 import { withId } from './block-id';
@@ -49,7 +49,7 @@ function gridOf(source: FloorSource, front: Vec2, facingDeg: number): Cell[] {
 
 /** Turns a cell's chairs by quarters to face a point, and refills the same rectangle. */
 function turnedToward(point: Vec2, cell: Cell, { seatWidth, depth }: FloorSource): Cell {
-  const quarters = Math.round((facingOf(subtract(point, cell.centre)) - cell.facingDeg) / 90);
+  const quarters = Math.round((facingFrom(cell.centre, point) - cell.facingDeg) / 90);
   const facingDeg = cell.facingDeg + 90 * quarters;
   if (quarters % 2 === 0) return { ...cell, facingDeg };
   const rows = Math.floor((cell.seats * seatWidth) / depth);

@@ -1,6 +1,6 @@
 import { hullOf } from '@/domain/geometry/polygon';
 import { prismOf, type Prism } from '@/domain/geometry/prism';
-import { between, distance, facingOf, subtract, type Vec2 } from '@/domain/geometry/vector';
+import { between, distance, facingFrom, facingOf, type Vec2 } from '@/domain/geometry/vector';
 import type { Screen, Solid } from '@/domain/venue/model';
 import { baysOf, stripOf } from './bays';
 import { fault, within } from './fault';
@@ -52,7 +52,7 @@ function prismsOf(source: SolidSource, frame: Frame, placement: Placement): Pris
   return points.flatMap((at, nth) =>
     POST_SHAPES[source.shape]({
       at,
-      facingDeg: facingOf(subtract(faces, at)),
+      facingDeg: facingFrom(at, faces),
       widthM: source.width,
       depthM: source.depth,
       bottomY: bottoms[nth],

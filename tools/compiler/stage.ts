@@ -1,5 +1,5 @@
 import { rayToOutline, type Polygon } from '@/domain/geometry/polygon';
-import { dot, facingOf, forwardOf, move, subtract, type Vec2 } from '@/domain/geometry/vector';
+import { dot, facingFrom, forwardOf, move, subtract, type Vec2 } from '@/domain/geometry/vector';
 import type { LayoutType, Stage, StageExtras } from '@/domain/venue/model';
 import { clamp, range } from 'remeda';
 import type { Frame } from './frame';
@@ -50,7 +50,7 @@ export function stageOf(
   middle: Vec2,
 ): Stage {
   const front = frame.point(source.front);
-  const facingDeg = source.faces ? facingOf(subtract(frame.point(source.faces), front)) : 0;
+  const facingDeg = source.faces ? facingFrom(front, frame.point(source.faces)) : 0;
   return {
     centre: move(front, forwardOf(facingDeg), -source.depth / 2),
     facingDeg,

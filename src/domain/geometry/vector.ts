@@ -40,6 +40,7 @@ export function rightOf(facingDeg: number): Vec2 {
 }
 
 export const facingOf = ([x, z]: Vec2) => toDegrees(Math.atan2(x, z));
+export const facingFrom = (from: Vec2, to: Vec2) => facingOf(subtract(to, from));
 
 /** The point at that height over a point of the plan. */
 export const at = (point: Vec2, y: number): Vec3 => [point[0], y, point[1]];

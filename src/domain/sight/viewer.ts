@@ -1,4 +1,4 @@
-import { at, facingOf, move, onPlan, raised, rightOf, subtract3, type Vec3 } from '../geometry/vector';
+import { at, facingFrom, move, onPlan, raised, rightOf, type Vec3 } from '../geometry/vector';
 import { floorAt, type Place } from '../venue/block';
 import type { LayoutType } from '../venue/model';
 
@@ -49,4 +49,4 @@ export const eyeAt = (place: Place, viewer: Viewer) => raised(floorAt(place), ey
 
 /** The eye, moved that far to the right of its line of sight. */
 export const leaned = (eye: Vec3, lookAt: Vec3, leanM: number) =>
-  at(move(onPlan(eye), rightOf(facingOf(onPlan(subtract3(lookAt, eye)))), leanM), eye[1]);
+  at(move(onPlan(eye), rightOf(facingFrom(onPlan(eye), onPlan(lookAt))), leanM), eye[1]);

@@ -1,5 +1,5 @@
 import { closestOnOutline, contains, rectangle, type Polygon } from '../geometry/polygon';
-import { between, distance, facingOf, subtract, type Vec2 } from '../geometry/vector';
+import { between, distance, facingFrom, type Vec2 } from '../geometry/vector';
 import type { Layout, Stage } from './model';
 
 /** What a show adds to the layout's main stage. A small stage is on where it has a place. */
@@ -42,7 +42,7 @@ export function platformsOf(stage: Stage | null, setup: StageSetup): Platform[] 
   if (setup.runway) {
     const tip = setup.centreStage ?? extras.centreStage;
     const root = closestOnOutline(stageOutlineOf(stage), tip);
-    const facingDeg = facingOf(subtract(tip, root));
+    const facingDeg = facingFrom(root, tip);
     const outline = rectangle(between(root, tip), facingDeg, extras.runwayWidthM, distance(root, tip));
     platforms.push({ kind: 'runway', outline, deckY });
   }

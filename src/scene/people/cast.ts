@@ -1,11 +1,11 @@
 import { centroidOf, closestOnPath } from '../../domain/geometry/polygon';
 import {
-  facingOf,
+  at,
+  facingFrom,
   forwardOf,
   move,
   onPlan,
   rightOf,
-  subtract,
   toRadians,
   type Vec2,
   type Vec3,
@@ -13,13 +13,14 @@ import {
 import type { House } from '../../domain/venue/house';
 import type { Stage } from '../../domain/venue/model';
 import { TROLLEY_DECK_Y } from '../../domain/venue/stage-setup';
+import type { Hex } from '../venue/colour';
 import { STANCES, type GestureName, type StanceName } from './body';
-import type { Hex, Look, Person } from './figure';
+import type { Look, Person } from './figure';
 import type { Hairstyle } from './head';
 import { coloursOf, SKINS, teamColourOf, WHITE } from './wardrobe';
 
 function actor(
-  [x, z]: Vec2,
+  spot: Vec2,
   floorY: number,
   facingDeg: number,
   stance: StanceName,
@@ -28,7 +29,7 @@ function actor(
 ): Person {
   const crownM = STANCES[stance].crownY;
   return {
-    floor: [x, floorY, z],
+    floor: at(spot, floorY),
     facingRad: toRadians(facingDeg),
     crownM,
     stance,
@@ -72,7 +73,7 @@ const MEMBER_GAP_M = 1.7;
 /** The centre of the group stands at the target. Those away from the main stage turn to the viewer. */
 function performersOf(house: House, stage: Stage, eye: Vec2): Person[] {
   const centre = onPlan(house.target);
-  const facingEye = (spot: Vec2) => facingOf(subtract(eye, spot));
+  const facingEye = (spot: Vec2) => facingFrom(spot, eye);
   const facingDeg = stage.inTheRound ? facingEye(centre) : stage.facingDeg;
   const group = MEMBERS.map((look, index) => {
     const rank = Math.ceil(index / 2);
@@ -137,7 +138,7 @@ function playersOf(house: House): Person[] {
   const batter = uniform(teamColourOf(house, 'visitor'), 0x1c2238, 0xc4c8d0, 'batting', 'jersey');
   const umpire = uniform(0x8fb4dc, 0x1c2030, 0x5c606c, 'resting', 'plain');
   const facingHome = (spot: Vec2, stance: StanceName, look: Look, floorY = 0) =>
-    actor(spot, floorY, facingOf(subtract([0, 0], spot)), stance, look, false);
+    actor(spot, floorY, facingFrom(spot, [0, 0]), stance, look, false);
   return [
     facingHome(PITCHER, 'astride', fielder, MOUND_Y),
     facingHome([0, 1.2], 'crouching', fielder),

@@ -1,5 +1,5 @@
 import { randomLcg, randomNormal } from 'd3-random';
-import { toRadians, type Vec3 } from '../../domain/geometry/vector';
+import { raised, toRadians, type Vec3 } from '../../domain/geometry/vector';
 import { BODY, headTopM, type Viewer } from '../../domain/sight/viewer';
 import { floorAt } from '../../domain/venue/block';
 import { isOccupied, type House } from '../../domain/venue/house';
@@ -43,7 +43,7 @@ export function crowdOf(house: House, { opennessAt }: Lighting, seed: number): S
           crownM: NaN,
           stance: 'seated',
           look: looks[Math.floor(random() * looks.length)],
-          openness: opennessAt([floor[0], floor[1] + 1, floor[2]]),
+          openness: opennessAt(raised(floor, 1)),
           spotlit: false,
           tallerCm: BODY.statureSpreadCm * normal(),
         });

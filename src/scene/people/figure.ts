@@ -1,12 +1,10 @@
 import type { Vec3 } from '../../domain/geometry/vector';
+import type { Hex } from '../venue/colour';
 import { armsOf, STANCES, trunkOf, type GestureName, type StanceName } from './body';
 import { headOf, type Hairstyle } from './head';
 import { SKETCHY, type Fineness, type Material, type Piece } from './piece';
 import type { Print } from './prints';
 import { shadowUnder, trolleyUnder } from './underfoot';
-
-/** `0xrrggbb`, in sRGB. */
-export type Hex = number;
 
 export interface Look {
   hairstyle: Hairstyle;

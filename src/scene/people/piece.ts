@@ -70,7 +70,7 @@ export const ellipsoid = (finish: Finish, centre: Vec3, radii: Vec3, fineness: F
   });
 
 /** A smooth curve that passes each point at even steps of its argument. */
-export function curveThrough(points: readonly Vec3[]): CatmullRomCurve3 {
+function curveThrough(points: readonly Vec3[]): CatmullRomCurve3 {
   return new CatmullRomCurve3(
     points.map((point) => new Vector3(...point)),
     false,

@@ -1,7 +1,8 @@
 import type { House } from '../../domain/venue/house';
-import type { Block, Colour } from '../../domain/venue/model';
+import type { Block } from '../../domain/venue/model';
+import { hexOf, type Hex } from '../venue/colour';
 import { showAt } from '../venue/shows';
-import type { Hex, Look } from './figure';
+import type { Look } from './figure';
 import type { Hairstyle } from './head';
 import type { Print } from './prints';
 
@@ -27,8 +28,6 @@ const MENS_HAIR: Hairstyle[] = ['short', 'short', 'mop'];
 const WOMENS_HAIR: Hairstyle[] = ['bob', 'bob', 'long', 'long', 'ponytail', 'bun'];
 const SHIRTS: Print[] = ['plain', 'plain', 'plain', 'plain', 'striped', 'hooded'];
 const JERSEYS: Print[] = ['jersey', 'jerseyTens', 'pinstripes', 'plain'];
-
-const hexOf = (colour: Colour): Hex => parseInt(colour.slice(1), 16);
 
 export const teamColourOf = ({ venue }: House, team: 'home' | 'visitor'): Hex =>
   team === 'home' && venue.field ? hexOf(venue.field.teamColour) : VISITOR_COLOUR;

@@ -3,7 +3,9 @@ import type { Colour } from '../../domain/venue/model';
 export type Rgb = readonly [red: number, green: number, blue: number];
 
 /** `0xrrggbb`, in sRGB. */
-export const hexOf = (colour: Colour) => parseInt(colour.slice(1), 16);
+export type Hex = number;
+
+export const hexOf = (colour: Colour): Hex => parseInt(colour.slice(1), 16);
 
 export function rgbOf(colour: Colour): Rgb {
   const value = hexOf(colour);

@@ -25,7 +25,7 @@ function alongArc(from: Vec2, to: Vec2, bendDeg: number, share: number): Vec2 {
   return move(from, turned(subtract(to, from), (bendDeg * (share - 1)) / 2), chordShare);
 }
 
-/** The points of a path, in the source's own axes. docs/venues.md gives the notation. */
+/** The points of a path, in the source's own axes. docs/venue-format.md gives the notation. */
 export function pathIn(text: string): Vec2[] {
   const words = wordsIn(text);
   const pole: Vec2 = words[0] === 'about' ? pointIn(words.splice(0, 2)[1]) : [0, 0];
