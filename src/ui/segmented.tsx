@@ -36,7 +36,12 @@ export function Segmented<Value extends string | number>(props: Props<Value>) {
             label={label}
             aria-checked={selected}
             onPress={() => props.onChange(value)}
-            style={[styles.option, index > 0 && styles.joined, selected && styles.selected]}
+            style={[
+              styles.option,
+              props.options.length === 2 && styles.half,
+              index > 0 && styles.joined,
+              selected && styles.selected,
+            ]}
           >
             <Text
               variant={props.figures ? 'figureSmall' : selected ? 'label' : 'body'}
@@ -70,6 +75,7 @@ const useStyles = themedStyles((colours) => ({
     borderWidth: 1,
     borderColor: colours.hairline,
   },
+  half: { minWidth: '50%' },
   joined: { marginLeft: -1 },
   selected: { zIndex: 1, backgroundColor: colours.tint, borderColor: colours.cobalt },
   underline: {

@@ -26,6 +26,8 @@ export function Text({ variant = 'body', tone = 'ink', level, style, ...rest }: 
     <NativeText
       maxFontSizeMultiplier={2}
       {...(level && { role: 'heading', 'aria-level': level })}
+      // Unlike a view, a phone's text ignores `aria-live`.
+      accessibilityLiveRegion={rest['aria-live'] && 'polite'}
       {...rest}
       style={[VARIANTS[variant], variant.startsWith('figure') && figureFace, { color: colours[tone] }, style]}
     />

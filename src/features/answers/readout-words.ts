@@ -9,6 +9,8 @@ type Figures = Omit<Readouts, 'eye'>;
 interface ReadoutWords {
   caption: string;
   figure: string;
+  /** Says what the figure assumes, where the note would seem to contradict it. */
+  aside?: string;
   note?: string;
 }
 
@@ -22,8 +24,10 @@ export function useReadoutWords() {
   const { t } = useTranslation('answers');
   return useCallback(
     (seats: Figures[]): Record<'distance' | 'angle' | 'blocked', ReadoutWords> => {
-      const upCount = seats.filter(({ angleDeg }) => isLookingUp(angleDeg)).length;
-      const direction = upCount === 0 ? 'down' : upCount === seats.length ? 'up' : 'both';
+      const signed = formatAngleSpan(spanOf(seats, ({ angleDeg }) => angleDeg));
+      const allLookUp = seats.every(({ angleDeg }) => isLookingUp(angleDeg));
+      const direction = allLookUp ? 'up' : signed.startsWith('-') ? 'both' : 'down';
+      const leaningHelps = seats.some((seat) => Math.round(seat.hiddenPct) < Math.round(seat.blockedPct));
       const sign = direction === 'up' ? -1 : 1;
       const straightAhead = formatPercentSpan(spanOf(seats, ({ blockedPct }) => blockedPct));
       return {
@@ -39,6 +43,7 @@ export function useReadoutWords() {
         blocked: {
           caption: t('blocked'),
           figure: formatPercentSpan(spanOf(seats, ({ hiddenPct }) => hiddenPct)),
+          aside: leaningHelps ? t('betweenHeads') : undefined,
           note: seats.every(({ nobodyAhead }) => nobodyAhead)
             ? t('nobodyAhead')
             : t('straightAhead', { percent: straightAhead }),

@@ -3,7 +3,6 @@ import { useEffect, useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage, venueNameOf } from '@/i18n/language';
 import { Button } from '@/ui/button';
-import { ListRow, RowGroup } from '@/ui/list-row';
 import { Screen } from '@/ui/screen';
 import { listingOf, type Entry } from '../seat-flow/entry';
 import { Flow } from '../seat-flow/flow-provider';
@@ -11,7 +10,6 @@ import { useVenue, useVenues } from '../services/use-venues';
 import { useSettings } from '../settings/use-settings';
 import { DeadEnd } from '../shell/dead-end';
 import { LoadingScreen } from '../shell/loading-screen';
-import { VenuePlan } from '../venues/venue-plan';
 import { Choices } from './choices';
 import { Listings } from './listings';
 import { SeatForm } from './seat-form';
@@ -64,7 +62,11 @@ function EntryForm({ entry }: { entry: Entry }) {
       title={venueNameOf(entry.venue, language)}
       footer={
         <>
-          <Understood venue={entry.venue} listing={listing} isInvalid={isInvalid} />
+          {listing ? (
+            <Understood venue={entry.venue} listing={listing} isInvalid={isInvalid} />
+          ) : (
+            <Button icon="pin" label={t('browse')} onPress={() => send({ type: 'browse.requested' })} />
+          )}
           <Button
             variant="primary"
             icon="map"
@@ -81,14 +83,6 @@ function EntryForm({ entry }: { entry: Entry }) {
       {entry.source === 'text' && choices}
       <SeatForm venue={entry.venue} fields={entry.fields} error={error} />
       {entry.source === 'fields' && choices}
-      <RowGroup>
-        <ListRow
-          label={t('browse')}
-          caption={t('browseHint')}
-          leading={<VenuePlan venue={entry.venue} />}
-          onPress={() => send({ type: 'browse.requested' })}
-        />
-      </RowGroup>
       <VenueConfidence confidence={entry.venue.confidence} />
     </Screen>
   );

@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { guidesFor } from '@/domain/seat-text/fields';
 import type { FieldName, Reading, SeatFields } from '@/domain/seat-text/types';
 import type { Venue } from '@/domain/venue/model';
@@ -12,6 +12,7 @@ import { Flow } from '../seat-flow/flow-provider';
 import { NearestSeat } from './nearest-seat';
 import { OptionSheet } from './option-sheet';
 import { SeatField } from './seat-field';
+import { useFieldLabel } from './use-field-label';
 
 const LINES: FieldName[][] = [
   ['level', 'side'],
@@ -33,8 +34,13 @@ export function SeatForm({ venue, fields, error }: Props) {
   const [pickingName, setPickingName] = useState<FieldName | null>(null);
   const picking = guides.find(({ name }) => name === pickingName);
 
-  const labelFor = (name: FieldName) =>
-    name === 'row' && language === 'ja' ? venue.ticket.rowWord : t(`field.${name}`);
+  const labelFor = useFieldLabel(venue);
+
+  function openPicker(name: FieldName) {
+    // A sheet makes room only for a keyboard that opens after it.
+    Keyboard.dismiss();
+    setPickingName(name);
+  }
 
   return (
     <Section title={t('form')}>
@@ -53,7 +59,7 @@ export function SeatForm({ venue, fields, error }: Props) {
                   value={fields[guide.name]}
                   invalid={guide.name === error?.field}
                   onType={(value) => send({ type: 'field.typed', name: guide.name, value })}
-                  onOpenPicker={() => setPickingName(guide.name)}
+                  onOpenPicker={() => openPicker(guide.name)}
                 />
               ))}
             </View>

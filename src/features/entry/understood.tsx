@@ -8,29 +8,29 @@ import type { Venue } from '@/domain/venue/model';
 import { useLanguage } from '@/i18n/language';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
+import { useFieldLabel } from './use-field-label';
 
 interface Props {
   venue: Venue;
-  listing: Listing | undefined;
+  listing: Listing;
   isInvalid: boolean;
 }
 
 /** Sits over the main button, to say which seats it will show or why it cannot. */
-export function Understood({ venue, listing, isInvalid }: Props) {
+export function Understood({ venue, listing: { reading, priceYen }, isInvalid }: Props) {
   const { t } = useTranslation('entry');
   const language = useLanguage();
-  const seats = listing?.reading.status === 'found' ? listing.reading.seats : null;
+  const labelFor = useFieldLabel(venue);
+  const seats = reading.status === 'found' ? reading.seats : null;
   const label = useMemo(() => seats && labelOf(venue, seats, language), [venue, seats, language]);
-  if (!listing) return null;
 
-  const { reading, priceYen } = listing;
   if (reading.status !== 'found') {
     if (!isInvalid) return null;
     return (
       <Text variant="caption" tone="inkSoft" aria-live="polite" style={styles.reason}>
         {reading.status === 'choose'
           ? t('choosePlace')
-          : t('checkField', { field: t(reading.field === 'text' ? 'text' : `field.${reading.field}`) })}
+          : t('checkField', { field: reading.field === 'text' ? t('text') : labelFor(reading.field) })}
       </Text>
     );
   }

@@ -118,8 +118,8 @@ export function MapCanvas({ size, description, topLevel, heat }: Props) {
           </View>
         </Animated.View>
       </MapGestures>
-      <ScaleBar pointsPerM={drawn.pointsPerM} />
-      <View style={styles.buttons}>
+      <View style={styles.leading}>
+        <ScaleBar pointsPerM={drawn.pointsPerM} />
         {seat && isClose && (
           <SeatStepper
             from={seat}
@@ -129,9 +129,11 @@ export function MapCanvas({ size, description, topLevel, heat }: Props) {
             }}
           />
         )}
-        <View style={styles.gap} />
-        <IconButton framed icon="minus" label={t('zoomOut')} onPress={() => zoomBy(1 / ZOOM_STEP)} />
+      </View>
+      {/* A plan is about as wide as it is long, so it leaves the ends of the frame's longer side free. */}
+      <View style={[styles.zoom, size.height > size.width && styles.row]}>
         <IconButton framed icon="plus" label={t('zoomIn')} onPress={() => zoomBy(ZOOM_STEP)} />
+        <IconButton framed icon="minus" label={t('zoomOut')} onPress={() => zoomBy(1 / ZOOM_STEP)} />
         {seat && !isClose ? (
           <IconButton
             framed
@@ -149,14 +151,7 @@ export function MapCanvas({ size, description, topLevel, heat }: Props) {
 
 const styles = StyleSheet.create({
   sheet: { position: 'absolute', top: -OVERSCAN_POINTS, left: -OVERSCAN_POINTS, pointerEvents: 'none' },
-  buttons: {
-    position: 'absolute',
-    left: 8,
-    right: 8,
-    bottom: 8,
-    flexDirection: 'row',
-    gap: 2,
-    pointerEvents: 'box-none',
-  },
-  gap: { flex: 1, pointerEvents: 'none' },
+  leading: { position: 'absolute', left: 8, bottom: 8, gap: 8, pointerEvents: 'box-none' },
+  zoom: { position: 'absolute', right: 8, bottom: 8, gap: 2 },
+  row: { flexDirection: 'row' },
 });

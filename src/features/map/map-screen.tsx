@@ -5,12 +5,13 @@ import { formatMetres } from '@/domain/format';
 import type { HeatMetric } from '@/domain/sight/types';
 import { useLanguage, venueNameOf } from '@/i18n/language';
 import { Button } from '@/ui/button';
-import { Chip } from '@/ui/chip';
 import { usualEventTime } from '@/ui/day-time-field';
 import { Header } from '@/ui/header';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { SIZE, themedStyles } from '@/ui/theme';
+import { ToolButton } from '@/ui/tool-button';
+import { LayoutSwitch } from '../seat-flow/layout-switch';
 import { PickSwitch } from '../seat-flow/pick-switch';
 import { ReadoutBlock } from '../seat-flow/readout-block';
 import { entryHref } from '../seat-flow/seat-link';
@@ -19,7 +20,6 @@ import { useSeatFlow } from '../seat-flow/use-seat-flow';
 import type { Size } from './camera';
 import { HeatLegend } from './heat-legend';
 import { LayersSheet } from './layers-sheet';
-import { LayoutSwitch } from './layout-switch';
 import { MapCanvas } from './map-canvas';
 import { SetupSheet } from './setup-sheet';
 import { useHeat } from './use-heat';
@@ -30,7 +30,7 @@ export function MapScreen() {
   const { t } = useTranslation('map');
   const styles = useStyles();
   const language = useLanguage();
-  const { venue, house, label, seat, readouts, viewer, at, openView } = useSeatFlow();
+  const { venue, house, ticket, label, seat, readouts, viewer, at, changeLayout, openView } = useSeatFlow();
   const notes = useSeatNotes();
   const [size, setSize] = useState<Size | null>(null);
   const [sheet, setSheet] = useState<'layers' | 'setup' | null>(null);
@@ -57,7 +57,14 @@ export function MapScreen() {
     <Screen
       title={t('title')}
       layout="wide"
-      header={<Header title={label ?? t('title')} caption={name} parent={entryHref(venue.id)} />}
+      header={
+        <Header
+          title={label ?? t('title')}
+          caption={name}
+          parent={entryHref(venue.id)}
+          actions={<UndoPin />}
+        />
+      }
       footer={<Button variant="primary" icon="eye" label={t('view')} disabled={!seat} onPress={openView} />}
     >
       <View
@@ -71,8 +78,10 @@ export function MapScreen() {
           <MapCanvas key={venue.id} size={size} description={description} topLevel={topLevel} heat={heat} />
         )}
         <View style={styles.tools}>
-          <Chip icon="layers" label={t('layers')} onPress={() => setSheet('layers')} />
-          {stage?.extras && <Chip icon="stage" label={t('setup.title')} onPress={() => setSheet('setup')} />}
+          <ToolButton icon="layers" label={t('layers')} onPress={() => setSheet('layers')} />
+          {stage?.extras && (
+            <ToolButton icon="stage" label={t('setup.title')} onPress={() => setSheet('setup')} />
+          )}
         </View>
       </View>
       <ScrollView style={styles.panel} contentContainerStyle={styles.controls}>
@@ -85,7 +94,12 @@ export function MapScreen() {
         {!label && <Text tone="inkSoft">{t('browse')}</Text>}
         <ReadoutBlock />
         <PickSwitch />
-        <LayoutSwitch />
+        <LayoutSwitch
+          venue={venue}
+          layout={house.layout}
+          query={ticket?.seats.query}
+          onChange={changeLayout}
+        />
       </ScrollView>
       {sheet === 'layers' && (
         <LayersSheet
@@ -104,6 +118,21 @@ export function MapScreen() {
   );
 }
 
+/** Stays for as long as the pin is off the entered seats, however many taps took it away. */
+function UndoPin() {
+  const { t } = useTranslation(['map', 'common']);
+  const { replacedLabel, restorePin } = useSeatFlow();
+  if (replacedLabel === null) return null;
+  return (
+    <ToolButton
+      icon="undo"
+      caption={t('common:undo')}
+      label={t('undoPin', { seat: replacedLabel })}
+      onPress={restorePin}
+    />
+  );
+}
+
 const useStyles = themedStyles((colours) => ({
   frame: {
     flex: 1,
@@ -113,7 +142,7 @@ const useStyles = themedStyles((colours) => ({
     borderColor: colours.hairline,
     backgroundColor: colours.wash,
   },
-  tools: { position: 'absolute', top: 8, left: 8, flexDirection: 'row', gap: 4 },
+  tools: { flexDirection: 'row', justifyContent: 'space-between', padding: 8, pointerEvents: 'box-none' },
   panel: { flexGrow: 0 },
   controls: {
     width: '100%',

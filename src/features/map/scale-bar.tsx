@@ -20,6 +20,6 @@ export function ScaleBar({ pointsPerM }: { pointsPerM: number }) {
 }
 
 const useStyles = themedStyles((colours) => ({
-  place: { position: 'absolute', top: 8, right: 12, alignItems: 'flex-end', pointerEvents: 'none' },
+  place: { pointerEvents: 'none' },
   bar: { height: 5, borderWidth: 1, borderTopWidth: 0, borderColor: colours.inkSoft },
 }));

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { neighbourOf } from '@/domain/plan/hit-test';
 import type { Place } from '@/domain/venue/block';
 import { IconButton } from '@/ui/icon-button';
@@ -15,14 +16,20 @@ const STEPS = [
 export function SeatStepper({ from, onStep }: { from: Place; onStep: (place: Place) => void }) {
   const { t } = useTranslation('map');
   const { house } = useSeatFlow();
-  return STEPS.map(({ name, icon, direction }) => (
-    <IconButton
-      key={name}
-      framed
-      icon={icon}
-      tone="marker"
-      label={t(`step.${name}`)}
-      onPress={() => onStep(neighbourOf(house, from, direction) ?? from)}
-    />
-  ));
+  return (
+    <View style={styles.steps}>
+      {STEPS.map(({ name, icon, direction }) => (
+        <IconButton
+          key={name}
+          framed
+          icon={icon}
+          tone="marker"
+          label={t(`step.${name}`)}
+          onPress={() => onStep(neighbourOf(house, from, direction) ?? from)}
+        />
+      ))}
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({ steps: { flexDirection: 'row', gap: 2 } });

@@ -44,8 +44,6 @@ function createRig(start: Camera) {
   };
 }
 
-export type CameraRig = ReturnType<typeof createRig>;
-
 export function useCamera(start: Camera) {
   const [rig] = useState(() => createRig(start));
   return { rig, drawn: useSyncExternalStore(rig.subscribe, rig.drawn) };

@@ -4,7 +4,7 @@ import type { HeatMetric, HeatPatch } from '@/domain/sight/types';
 import type { Viewer } from '@/domain/sight/viewer';
 import type { House } from '@/domain/venue/house';
 
-/** Samples of viridis, best first. Its lightness only falls, so it reads the same with any colour vision. */
+/** Samples of viridis. Its lightness only falls, so it reads the same with any colour vision. */
 const RAMPS: Record<number, string[]> = {
   5: ['#fde725', '#5ec962', '#21918c', '#3b528b', '#440154'],
   7: ['#fde725', '#90d743', '#35b779', '#21918c', '#31688e', '#443983', '#440154'],
@@ -13,7 +13,11 @@ const RAMPS: Record<number, string[]> = {
 /** Colouring gives way to touches this often. */
 const SLICE_MS = 12;
 
-export const heatColoursOf = (metric: HeatMetric) => RAMPS[HEAT_BANDS[metric].length];
+/** The best seats are the brightest, except that shade is dark and sunlight yellow. */
+export function heatColoursOf(metric: HeatMetric) {
+  const ramp = RAMPS[HEAT_BANDS[metric].length];
+  return metric === 'sun' ? [...ramp].reverse() : ramp;
+}
 
 export interface Heat {
   patches: HeatPatch[];

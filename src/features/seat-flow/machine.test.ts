@@ -1,8 +1,9 @@
-import { expect, test } from '@jest/globals';
+import { describe, expect, test } from '@jest/globals';
 import { createActor, SimulatedClock } from 'xstate';
 import { PLAIN_SETUP } from '@/domain/venue/stage-setup';
 import { HALL } from '../../../test/support/test-hall';
 import { compiledVenue, venueIds } from '../../../tools/compiled-venues';
+import type { Entry } from './entry';
 import { seatFlowMachine, TYPING_PAUSE_MS } from './machine';
 import { linkOf, visitOfLink } from './visit';
 
@@ -91,6 +92,49 @@ test('a listing’s price does not follow the pin to another seat', () => {
   expect(visit().ticket?.priceYen).toBe(9800);
   send({ type: 'pin.moved', place: { block: HALL.blocks[0], rowIndex: 1, column: 1 } });
   expect(visit().ticket).toMatchObject({ priceYen: null, label: { ja: expect.stringMatching(/2列 2番$/) } });
+});
+
+test('Undo brings back a pasted range with its price, after any number of taps and a change of layout', () => {
+  const { send, visit } = startAtMap('Aブロック 3〜5列 9,800円');
+  for (const column of [1, 2])
+    send({ type: 'pin.moved', place: { block: HALL.blocks[1], rowIndex: 1, column } });
+  send({ type: 'layout.changed', layout: HALL.layouts[1] });
+  send({ type: 'pin.restored' });
+  expect(visit()).toMatchObject({
+    ticket: { priceYen: 9800 },
+    seats: { count: 30 },
+    house: { layout: { id: 'centre' } },
+  });
+});
+
+describe('at a ballpark that hosts concerts', () => {
+  const STAND = '1階 3塁側 33列 130番';
+  const dome = compiledVenue('tokyo-dome');
+  const layoutsOf = ({ listings }: Entry) =>
+    listings.map(({ reading }) => reading.status === 'found' && reading.layout.id);
+
+  test.each([
+    [STAND, ['baseball']],
+    [`ＬＩＶＥ ＴＯＵＲ\n${STAND}`, ['end']],
+    [`巨人 vs 阪神 開演18:00\n${STAND}`, ['baseball']],
+    [`${STAND} 9,800円\nアリーナ A5ブロック 38,000円`, ['end', 'end']],
+  ])('%j is read for %j', (text, layouts) => {
+    const { send, entry } = startAtEntry(dome);
+    send({ type: 'text.pasted', text });
+    expect(layoutsOf(entry())).toEqual(layouts);
+  });
+
+  test('the layout last chosen holds for an edit and for the next listing, unless that names a game', () => {
+    const { send, entry } = startAtEntry(dome);
+    send({ type: 'text.pasted', text: STAND });
+    send({ type: 'layout.changed', layout: dome.layouts[2] });
+    send({ type: 'field.typed', name: 'row', value: '34' });
+    expect(layoutsOf(entry())).toEqual(['centre']);
+    send({ type: 'text.pasted', text: `開演18:00 ${STAND}` });
+    expect(layoutsOf(entry())).toEqual(['centre']);
+    send({ type: 'text.pasted', text: `試合開始18:00 ${STAND}` });
+    expect(layoutsOf(entry())).toEqual(['baseball']);
+  });
 });
 
 test('each layout keeps its own stage set-up', () => {

@@ -4,12 +4,23 @@ import type { FieldName, Found } from '@/domain/seat-text/types';
 import type { Place } from '@/domain/venue/block';
 import type { Layout, Venue } from '@/domain/venue/model';
 import type { StageSetup } from '@/domain/venue/stage-setup';
-import { entryOf, entryOfPaste, listingOf, withChoice, withField, withListing, type Entry } from './entry';
+import {
+  entryAt,
+  listingOf,
+  withChoice,
+  withEvent,
+  withField,
+  withListing,
+  withPaste,
+  withText,
+  type Entry,
+} from './entry';
 import { entryHref, linkKeyOf, paramsOf, seatHref } from './seat-link';
 import {
   linkOf,
   visitOf,
   withLayout,
+  withoutPin,
   withPin,
   withSeats,
   withSetup,
@@ -46,6 +57,7 @@ type FlowEvent =
   | { type: 'map.requested' }
   | { type: 'browse.requested' }
   | { type: 'pin.moved'; place: Place }
+  | { type: 'pin.restored' }
   | { type: 'layout.changed'; layout: Layout }
   | { type: 'setup.changed'; setup: StageSetup }
   | { type: 'outlook.changed'; change: Partial<Outlook> }
@@ -65,6 +77,8 @@ function present<Value>(value: Value | null): Value {
   if (value === null) throw new Error('The seat flow has no entry or visit in this state');
   return value;
 }
+
+const entryFor = (venue: Venue, entry: Entry | null) => (entry?.venue === venue ? entry : entryAt(venue));
 
 function starting(visit: Visit) {
   return { visit, links: [linkKeyOf(paramsOf(linkOf(visit)))] };
@@ -101,14 +115,14 @@ export const seatFlowMachine = setup({
   on: {
     'entry.shown': {
       target: '.form',
-      actions: assign(({ context: { entry }, event: { venue } }) => ({
-        entry: entry?.venue === venue ? entry : entryOf(venue),
-      })),
+      actions: assign(({ context, event }) => ({ entry: entryFor(event.venue, context.entry) })),
     },
     'text.brought': {
       target: '.form',
       actions: [
-        assign(({ event }) => ({ entry: entryOfPaste(event.venue, event.text) })),
+        assign(({ context, event }) => ({
+          entry: withPaste(entryFor(event.venue, context.entry), event.text),
+        })),
         emit(({ event }) => ({ type: 'push', href: entryHref(event.venue.id) })),
       ],
     },
@@ -118,8 +132,9 @@ export const seatFlowMachine = setup({
     'link.written': { actions: assign(({ context, event }) => ({ links: [...context.links, event.key] })) },
     'visit.left': { actions: assign({ visit: null, links: [] }) },
     'layout.changed': {
-      actions: assign(({ context: { visit }, event }) => ({
-        visit: visit && withLayout(visit, event.layout),
+      actions: assign(({ context: { entry, visit }, event: { layout } }) => ({
+        entry: entry?.venue.layouts.includes(layout) ? withEvent(entry, layout) : entry,
+        visit: visit && withLayout(visit, layout),
       })),
     },
     'outlook.changed': {
@@ -164,15 +179,12 @@ export const seatFlowMachine = setup({
         'text.typed': {
           target: '.entering',
           actions: assign(({ context, event }) => ({
-            entry: entryOf(present(context.entry).venue, event.text),
+            entry: withText(present(context.entry), event.text),
           })),
         },
         'text.pasted': {
           target: '.checking',
-          actions: assign(({ context, event }) => {
-            const { venue, text } = present(context.entry);
-            return { entry: entryOfPaste(venue, event.text, text) };
-          }),
+          actions: assign(({ context, event }) => ({ entry: withPaste(present(context.entry), event.text) })),
         },
         'field.typed': {
           target: '.entering',
@@ -202,8 +214,8 @@ export const seatFlowMachine = setup({
           target: 'mapped',
           actions: [
             assign(({ context }) => {
-              const { venue } = present(context.entry);
-              return starting(visitOf(venue, venue.layouts[0]));
+              const { venue, layout } = present(context.entry);
+              return starting(visitOf(venue, layout ?? venue.layouts[0]));
             }),
             { type: 'go', params: { type: 'push', to: '/map' } },
           ],
@@ -216,6 +228,9 @@ export const seatFlowMachine = setup({
           actions: assign(({ context: { visit }, event }) => ({
             visit: visit && withPin(visit, event.place),
           })),
+        },
+        'pin.restored': {
+          actions: assign(({ context: { visit } }) => ({ visit: visit && withoutPin(visit) })),
         },
         'setup.changed': {
           actions: assign(({ context: { visit }, event }) => ({

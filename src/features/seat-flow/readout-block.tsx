@@ -1,7 +1,9 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { formatMetres } from '@/domain/format';
 import { FigureCell } from '@/ui/figure-cell';
+import { BlockedGuide } from '../answers/blocked-guide';
 import { useReadoutWords } from '../answers/readout-words';
 import { useSeatFlow } from './use-seat-flow';
 
@@ -14,6 +16,7 @@ export function ReadoutBlock() {
   const { width, fontScale } = useWindowDimensions();
   const { house, readoutsByPick, pick, isRange } = useSeatFlow();
   const wordsOf = useReadoutWords();
+  const [isExplaining, setExplaining] = useState(false);
   if (!readoutsByPick) return null;
 
   const { distance, angle, blocked } = wordsOf(Object.values(readoutsByPick));
@@ -24,7 +27,14 @@ export function ReadoutBlock() {
     <View style={[styles.block, width / fontScale < ONE_LINE_POINTS && styles.wrapped]}>
       <FigureCell testID="readout-distance" compact={isRange} {...distance} note={distanceNote} />
       <FigureCell testID="readout-angle" compact={isRange} {...angle} />
-      <FigureCell testID="readout-blocked" compact={isRange} {...blocked} style={styles.last} />
+      <FigureCell
+        testID="readout-blocked"
+        compact={isRange}
+        {...blocked}
+        onExplain={() => setExplaining(true)}
+        style={styles.last}
+      />
+      {isExplaining && <BlockedGuide {...blocked} onClose={() => setExplaining(false)} />}
     </View>
   );
 }

@@ -4,7 +4,7 @@ import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { Modal } from 'react-native';
 import { press, renderApp } from '../../../test/support/render-app';
 import { scenePage } from '../../../test/support/stand-in-page';
-import { bundleOf, HALL, HALL_VIEW } from '../../../test/support/test-hall';
+import { bundleOf, HALL, HALL_VIEW, launchStore } from '../../../test/support/test-hall';
 import { seatHref } from './seat-link';
 
 const SEAT = 'Aブロック 3列 5番';
@@ -53,6 +53,16 @@ test('an unknown block and a missing row are named, and bar the map until put ri
   await press(/^Use the nearest modelled seat/);
   expect(screen.getByLabelText('Row').props.value).toBe('10');
   expect(screen.getByRole('button', { name: 'Show on map', disabled: false })).toBeTruthy();
+});
+
+test('two listings of the same seats are saved once, at the lower price, and the user is told', async () => {
+  const listings = ['Aブロック 3〜5列 9,000円', 'Bブロック 2列 7,000円', 'Aブロック 3〜5列 12,000円'];
+  const { user } = await openHall(`/entry?venue=${HALL.id}`, listings.join('\n'));
+  await press('Paste seat text');
+  await screen.findByText(/saved once, at the lowest price/);
+  await press('Save 2 of them and compare');
+  await screen.findByTestId('compare-price');
+  expect((await launchStore(user)).seats()).toMatchObject([{ priceYen: 9000 }, { priceYen: 7000 }]);
 });
 
 test('magnification, a pinch and the Crowd sheet all reach the page', async () => {

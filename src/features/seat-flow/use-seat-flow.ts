@@ -12,7 +12,7 @@ import type { Outlook, Visit } from './visit';
 
 /** Works out what a screen shows of the visit. Its route does this once, for all the parts inside. */
 export function useFlowOf(visit: Visit) {
-  const { house, ticket, seats, picks, pick, optics, at } = visit;
+  const { house, ticket, entered, seats, picks, pick, optics, at } = visit;
   const { send } = Flow.useActorRef();
   const { viewerFor } = useSettings();
   const language = useLanguage();
@@ -35,6 +35,7 @@ export function useFlowOf(visit: Visit) {
   const actions = useMemo(
     () => ({
       movePin: (place: Place) => send({ type: 'pin.moved', place }),
+      restorePin: () => send({ type: 'pin.restored' }),
       changeLayout: (layout: Layout) => send({ type: 'layout.changed', layout }),
       changeSetup: (setup: StageSetup) => send({ type: 'setup.changed', setup }),
       /** Changes the pick, the optics, the time, or any part of the viewer. */
@@ -53,6 +54,8 @@ export function useFlowOf(visit: Visit) {
       ticket,
       /** The ticket's seats in words, even in a layout that lacks them. */
       label: ticket?.label[language] ?? null,
+      /** The entered seats in words, while the pin is somewhere else. */
+      replacedLabel: entered && entered !== ticket ? entered.label[language] : null,
       seats,
       isRange,
       pick,
@@ -64,7 +67,21 @@ export function useFlowOf(visit: Visit) {
       optics,
       at,
     }),
-    [actions, house, ticket, language, seats, isRange, pick, picks, readoutsByPick, viewer, optics, at],
+    [
+      actions,
+      house,
+      ticket,
+      entered,
+      language,
+      seats,
+      isRange,
+      pick,
+      picks,
+      readoutsByPick,
+      viewer,
+      optics,
+      at,
+    ],
   );
 }
 

@@ -37,6 +37,8 @@ export interface Visit extends Outlook {
   setups: Record<string, StageSetup | undefined>;
   /** Null when browsing the map. */
   ticket: Ticket | null;
+  /** The ticket that the visit began with, which a tap on the map sets aside. */
+  entered: Ticket | null;
   /** The ticket's seats in this layout; null where it has none of them. */
   seats: SeatSet | null;
   picks: Record<SeatPick, Seat> | null;
@@ -46,6 +48,7 @@ export const visitOf = (venue: Venue, layout: Layout): Visit => ({
   house: openHouse(venue, layout),
   setups: {},
   ticket: null,
+  entered: null,
   seats: null,
   picks: null,
   pick: 'typical',
@@ -54,26 +57,43 @@ export const visitOf = (venue: Venue, layout: Layout): Visit => ({
   at: null,
 });
 
+function ticketOf(venue: Venue, seats: SeatSet): Ticket {
+  const label = { ja: labelOf(venue, seats, 'ja'), en: labelOf(venue, seats, 'en') };
+  return { seats, label, notes: [], priceYen: null };
+}
+
+function withTicket(
+  visit: Visit,
+  ticket: Ticket | null,
+  seats = ticket && selectSeats(visit.house, ticket.seats.query),
+): Visit {
+  return { ...visit, ticket, seats, picks: seats && pickSeats(visit.house, seats) };
+}
+
 export function withSeats(
   visit: Visit,
   seats: SeatSet,
-  notes: Words[] = [],
+  notes: Words[],
   priceYen: number | null = null,
 ): Visit {
-  const { venue } = visit.house;
-  const label = { ja: labelOf(venue, seats, 'ja'), en: labelOf(venue, seats, 'en') };
-  return { ...visit, ticket: { seats, label, notes, priceYen }, seats, picks: pickSeats(visit.house, seats) };
+  const entered = { ...ticketOf(visit.house.venue, seats), notes, priceYen };
+  return withTicket({ ...visit, entered }, entered, seats);
 }
 
+export const withoutPin = (visit: Visit) => withTicket(visit, visit.entered);
+
+/** A pin that comes back to the entered seat finds its price and notes again. */
 export function withPin(visit: Visit, place: Place): Visit {
   const seats = selectSeats(visit.house, queryOfPlace(place));
-  return seats ? withSeats({ ...visit, pick: 'typical' }, seats) : visit;
+  if (!seats) return visit;
+  const ticket = ticketOf(visit.house.venue, seats);
+  if (ticket.label.ja === visit.entered?.label.ja) return withoutPin(visit);
+  return withTicket(visit, ticket, seats);
 }
 
 export function withLayout(visit: Visit, layout: Layout): Visit {
   const house = openHouse(visit.house.venue, layout, visit.setups[layout.id]);
-  const seats = visit.ticket && selectSeats(house, visit.ticket.seats.query);
-  return { ...visit, house, seats, picks: seats && pickSeats(house, seats) };
+  return withTicket({ ...visit, house }, visit.ticket);
 }
 
 export function withSetup(visit: Visit, setup: StageSetup | undefined): Visit {

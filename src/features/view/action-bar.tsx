@@ -1,10 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '@/ui/button';
-import { Icon, type IconName } from '@/ui/icon';
-import { Text } from '@/ui/text';
-import { SIZE, themedStyles } from '@/ui/theme';
-import { Touchable } from '@/ui/touchable';
+import { ToolButton } from '@/ui/tool-button';
 
 interface Props {
   onCrowd: () => void;
@@ -15,37 +12,17 @@ interface Props {
 
 export function ActionBar({ onCrowd, onShare, onSave }: Props) {
   const { t } = useTranslation('view');
-  const styles = useStyles();
   return (
     <View style={styles.bar}>
-      <Tool icon="crowd" label={t('crowd.title')} onPress={onCrowd} />
-      {onShare && <Tool icon="share" label={t('share')} onPress={onShare} />}
+      <ToolButton icon="crowd" label={t('crowd.title')} onPress={onCrowd} style={styles.tool} />
+      {onShare && <ToolButton icon="share" label={t('share')} onPress={onShare} style={styles.tool} />}
       <Button variant="primary" label={t('save')} onPress={onSave} style={styles.save} />
     </View>
   );
 }
 
-function Tool({ icon, label, onPress }: { icon: IconName; label: string; onPress: () => void }) {
-  return (
-    <Touchable label={label} onPress={onPress} style={useStyles().tool}>
-      <Icon name={icon} size={20} />
-      <Text variant="caption">{label}</Text>
-    </Touchable>
-  );
-}
-
-const useStyles = themedStyles((colours) => ({
+const styles = StyleSheet.create({
   bar: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  tool: {
-    flexGrow: 1,
-    minWidth: 56,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: 4,
-    paddingVertical: 4,
-    borderWidth: 1,
-    borderRadius: SIZE.radius,
-    borderColor: colours.hairline,
-  },
+  tool: { flexGrow: 1 },
   save: { flexGrow: 3, flexShrink: 1, paddingHorizontal: 8 },
-}));
+});

@@ -83,9 +83,6 @@ export function DetailsSheet({ seat, distanceM, answers, onFace, ...sheet }: Pro
       )}
       <Section title={t('details.obstacles')} style={styles.section}>
         <FactList facts={facts('body', 'obstacles', 'net')} />
-        <Text variant="caption" tone="inkSoft">
-          {tAnswers('blockedExplained')}
-        </Text>
       </Section>
       <Section title={t('details.position')} style={styles.section}>
         <FactList facts={facts('offAxis', 'row', 'aisle', 'height', 'side')} />

@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { formatPower } from '@/domain/format';
 import type { Approach } from '@/domain/sight/types';
 import { IconButton } from '@/ui/icon-button';
+import { Spinner } from '@/ui/spinner';
 import { Text } from '@/ui/text';
-import { ForceDark, SIZE, themedStyles, useTheme } from '@/ui/theme';
+import { ForceDark, SIZE, themedStyles } from '@/ui/theme';
 import { SceneSurface } from '../scene/scene-surface';
 import { useScene } from '../scene/use-scene';
 import { PickSwitch } from '../seat-flow/pick-switch';
@@ -24,7 +25,6 @@ interface Props {
 export function Picture({ summary, faced, isBare, onRecentre }: Props) {
   const { t } = useTranslation(['view', 'answers']);
   const styles = useStyles();
-  const { colours } = useTheme();
   const flow = useSeatFlow();
   const { status } = useScene();
   const { zoom } = useOptics();
@@ -38,7 +38,7 @@ export function Picture({ summary, faced, isBare, onRecentre }: Props) {
           <ForceDark>
             {status === 'loading' && (
               <View style={styles.loading}>
-                <ActivityIndicator aria-label={t('drawing')} color={colours.cobalt} />
+                <Spinner label={t('drawing')} />
               </View>
             )}
             {!isBare && (

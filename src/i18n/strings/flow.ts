@@ -3,6 +3,9 @@ import { defineStrings } from '../define-strings';
 export const flow = defineStrings({
   en: {
     pick: { label: 'Seat within the range', nearest: 'Nearest', typical: 'Typical', farthest: 'Farthest' },
+    layout: 'Layout',
+    variant: 'Stage layout',
+    variantIs: 'Stage layout: {{name}}',
     to: { plate: 'to home plate', stage: 'to the stage' },
     absent: 'This seat is not there in the “{{layout}}” layout. Switch back to see it.',
     cleared: 'This stage set-up takes this seat’s place.',
@@ -17,6 +20,9 @@ export const flow = defineStrings({
   },
   ja: {
     pick: { label: '範囲内のどの席か', nearest: '最も近い', typical: '真ん中', farthest: '最も遠い' },
+    layout: 'レイアウト',
+    variant: 'ステージ配置',
+    variantIs: 'ステージ配置：{{name}}',
     to: { plate: 'ホームまで', stage: 'ステージまで' },
     absent: 'この席は「{{layout}}」のレイアウトにはありません。元に戻すと表示されます。',
     cleared: 'このステージ構成では、この席はなくなります。',

@@ -52,7 +52,7 @@ export const view = defineStrings({
     lookingAt: '{{target}}の方向',
     map: 'マップを開く',
     save: 'マイシートに保存',
-    share: '画像を共有',
+    share: '画像をシェア',
     noScene: 'この端末では3D表示ができないため、マップを表示しています。数値はそのまま使えます。',
     noSeat: { title: '表示できる座席がありません', message: '先にマップで座席を選んでください。' },
     magnification: '倍率',
