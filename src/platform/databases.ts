@@ -4,6 +4,7 @@ import { Asset } from 'expo-asset';
 import { File } from 'expo-file-system';
 import { deserializeDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 import { Platform } from 'react-native';
+import { once } from 'remeda';
 
 const USER_FILE = 'user.db';
 const TAB_LOCK = 'seat-view-tab';
@@ -40,4 +41,8 @@ async function openInBrowser(): Promise<Databases> {
   }
 }
 
-export const openDatabases = Platform.select({ web: openInBrowser, default: openOnPhone });
+/**
+ * Once for each run of the script, though Android mounts the app again whenever it recreates its activity.
+ * A second open would share the first's connection, which closes when the first handle is garbage-collected.
+ */
+export const openDatabases = once(Platform.select({ web: openInBrowser, default: openOnPhone }));

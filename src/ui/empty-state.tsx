@@ -10,11 +10,13 @@ interface Props {
   title: string;
   /** What to do next. */
   message?: string;
+  /** 1 where no header stands above it. */
+  level?: 1 | 2;
   /** Buttons that do it. */
   children?: ReactNode;
 }
 
-export function EmptyState({ icon, title, message, children }: Props) {
+export function EmptyState({ icon, title, message, level = 2, children }: Props) {
   const { colours } = useTheme();
   return (
     <View style={styles.state}>
@@ -27,7 +29,7 @@ export function EmptyState({ icon, title, message, children }: Props) {
           <Icon name={icon} size={32} />
         </View>
       </View>
-      <Text variant="heading" level={2} style={styles.words}>
+      <Text variant="heading" level={level} style={styles.words}>
         {title}
       </Text>
       {!!message && (

@@ -8,6 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { useTheme } from './theme';
+import { ToastProvider } from './toast';
 
 interface Props {
   label: string;
@@ -30,16 +31,23 @@ export function Overlay({ label, onClose, clear, style, children }: Props) {
       aria-label={label}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" onAccessibilityEscape={onClose} style={[styles.layer, style]}>
-        {children}
-        {/* Last in order, so that a browser's focus trap starts on a real control. */}
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={onClose}
-          style={[StyleSheet.absoluteFill, styles.backdrop, !clear && { backgroundColor: colours.scrim }]}
-        />
-      </KeyboardAvoidingView>
+      {/* A modal covers the app's toasts, so the parts inside it have their own. */}
+      <ToastProvider>
+        <KeyboardAvoidingView
+          behavior="padding"
+          onAccessibilityEscape={onClose}
+          style={[styles.layer, style]}
+        >
+          {children}
+          {/* Last in order, so that a browser's focus trap starts on a real control. */}
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={onClose}
+            style={[StyleSheet.absoluteFill, styles.backdrop, !clear && { backgroundColor: colours.scrim }]}
+          />
+        </KeyboardAvoidingView>
+      </ToastProvider>
     </Modal>
   );
 }

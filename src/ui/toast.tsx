@@ -18,7 +18,7 @@ interface Toast {
 
 const ShowToast = createContext<((toast: Toast) => void) | null>(null);
 
-/** Gives a function that shows a short message, in place of any earlier one. Open sheets cover it. */
+/** Gives a function that shows a short message, in place of any earlier one. */
 export function useToast() {
   const show = useContext(ShowToast);
   if (!show) throw new Error('useToast needs a ToastProvider');

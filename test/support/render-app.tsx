@@ -20,7 +20,16 @@ export async function press(name: string | RegExp, role = 'button') {
   await act(async () => void fireEvent.press(control));
 }
 
-/** Opens the real routes at a link, on real SQLite, and waits until the app has started. */
+/** Opens the real routes at a link, and waits until the app has started. */
+export async function launch(initialUrl: string, adapters = DEVICE_ADAPTERS) {
+  renderRouter('src/app', {
+    initialUrl,
+    wrapper: ({ children }) => <AdaptersContext value={adapters}>{children}</AdaptersContext>,
+  });
+  await waitFor(() => expect(screen.queryByTestId('starting')).toBeNull());
+}
+
+/** Launches the app on real SQLite in memory. */
 export async function renderApp(initialUrl: string, options: Options = {}) {
   const user = options.user ?? (await openMemoryDatabase());
   const venues = options.venues ?? (await openMemoryDatabase(readFileSync('generated/venues.db')));
@@ -30,10 +39,6 @@ export async function renderApp(initialUrl: string, options: Options = {}) {
     newId: randomUUID,
     ...options.adapters,
   };
-  const app = renderRouter('src/app', {
-    initialUrl,
-    wrapper: ({ children }) => <AdaptersContext value={adapters}>{children}</AdaptersContext>,
-  });
-  await waitFor(() => expect(screen.queryByTestId('starting')).toBeNull());
-  return { ...app, user };
+  await launch(initialUrl, adapters);
+  return { user };
 }

@@ -5,7 +5,7 @@ import { Text } from '@/ui/text';
 import { SIZE, themedStyles } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
 import { MiniMap } from '../map/mini-map';
@@ -38,6 +38,7 @@ export function CompareTable({ columns, namesVenues, viewer, onChangeViewer }: P
 
   const seatLabels = columns.map(({ saved }) => saved.names.seat[language]);
   const mapSize = Math.min(LARGEST_MAP, Math.min(width, SIZE.column) / columns.length - 2 * CELL_PADDING);
+  const [labelsAreGone, setLabelsGone] = useState(false);
   const open = ({ saved }: Column) => router.push(viewHrefOf({ ...saved, viewer }, language));
   const across = (contentOf: (column: Column, seat: string) => ReactNode) => (
     <View style={styles.across}>
@@ -51,7 +52,13 @@ export function CompareTable({ columns, namesVenues, viewer, onChangeViewer }: P
 
   return (
     <>
-      <ScrollView stickyHeaderIndices={[1]}>
+      <ScrollView
+        stickyHeaderIndices={[1]}
+        scrollEventThrottle={16}
+        onScroll={({ nativeEvent }) =>
+          setLabelsGone(nativeEvent.contentOffset.y > mapSize + 1.5 * SIZE.touch)
+        }
+      >
         <View style={styles.viewer}>
           <Text variant="caption" tone="inkSoft" style={styles.fill}>
             {t('viewer', { ...viewer, posture: t(`common:posture.${viewer.posture}`) })}
@@ -61,7 +68,7 @@ export function CompareTable({ columns, namesVenues, viewer, onChangeViewer }: P
         </View>
         {/* A sticky header hands its child's style to a wrapper, so the row needs a plain parent. */}
         <View>
-          {across((column) => (
+          {across((column, seat) => (
             // The keyboard and screen readers have the button below instead.
             <Pressable
               aria-hidden
@@ -74,6 +81,11 @@ export function CompareTable({ columns, namesVenues, viewer, onChangeViewer }: P
               ]}
             >
               <ViewPicture column={column} viewer={viewer} />
+              {labelsAreGone && (
+                <Text variant="caption" numberOfLines={3} maxFontSizeMultiplier={1.2} style={styles.tag}>
+                  {seat}
+                </Text>
+              )}
             </Pressable>
           ))}
         </View>
@@ -135,6 +147,17 @@ const useStyles = themedStyles((colours) => ({
     borderBottomWidth: 2,
     borderColor: colours.cobalt,
     backgroundColor: colours.wash,
+  },
+  tag: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingHorizontal: CELL_PADDING,
+    paddingVertical: 2,
+    fontSize: 11,
+    lineHeight: 14,
+    backgroundColor: colours.paper,
   },
   dimmed: { opacity: 0.7 },
   place: { paddingHorizontal: CELL_PADDING, paddingVertical: 8, gap: 4 },

@@ -1,12 +1,12 @@
 import { pickSeats } from '@/domain/seats/pick';
 import { NAKED_EYE } from '@/domain/sight/optics';
 import type { Viewer } from '@/domain/sight/viewer';
+import { Spinner } from '@/ui/spinner';
 import { Text } from '@/ui/text';
-import { useTheme } from '@/ui/theme';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Image, StyleSheet } from 'react-native';
-import { useCapture } from '../share/use-capture';
+import { Image, StyleSheet } from 'react-native';
+import { useCapture } from '../scene/use-capture';
 import type { Column } from './use-columns';
 
 /** Every column crops the same square alike, so things that look the same size are the same size. */
@@ -14,8 +14,7 @@ const SIZE_PX = { widthPx: 480, heightPx: 480 };
 
 /** The naked-eye view from a column's typical seat. It fills its parent. */
 export function ViewPicture({ column: { house, seats }, viewer }: { column: Column; viewer: Viewer }) {
-  const { t } = useTranslation('compare');
-  const { colours } = useTheme();
+  const { t } = useTranslation(['compare', 'common']);
   const request = useMemo(
     () => ({
       house,
@@ -28,7 +27,7 @@ export function ViewPicture({ column: { house, seats }, viewer }: { column: Colu
 
   if (dataUrl)
     return <Image testID="compare-picture" source={{ uri: dataUrl }} style={StyleSheet.absoluteFill} />;
-  if (!failed) return <ActivityIndicator aria-hidden color={colours.cobalt} />;
+  if (!failed) return <Spinner label={t('common:loading')} />;
   return (
     <Text variant="caption" tone="inkSoft">
       {t('noPicture')}

@@ -1,10 +1,10 @@
 import type { Viewer } from '@/domain/sight/viewer';
 import { Button } from '@/ui/button';
-import { Segmented } from '@/ui/segmented';
 import { Sheet } from '@/ui/sheet';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HeightFields } from '../settings/height-fields';
+import { PostureSwitch } from '../settings/posture-switch';
 
 interface Props {
   viewer: Viewer;
@@ -13,7 +13,7 @@ interface Props {
 }
 
 export function ViewerSheet({ viewer, onDone }: Props) {
-  const { t } = useTranslation(['compare', 'common']);
+  const { t } = useTranslation('compare');
   const [draft, setDraft] = useState(viewer);
   const change = (part: Partial<Viewer>) => setDraft({ ...draft, ...part });
   const done = () => onDone(draft);
@@ -23,15 +23,7 @@ export function ViewerSheet({ viewer, onDone }: Props) {
       onClose={done}
       footer={<Button variant="primary" label={t('done')} onPress={done} />}
     >
-      <Segmented
-        label={t('common:posture.label')}
-        options={(['seated', 'standing'] as const).map((value) => ({
-          value,
-          label: t(`common:posture.${value}`),
-        }))}
-        value={draft.posture}
-        onChange={(posture) => change({ posture })}
-      />
+      <PostureSwitch value={draft.posture} onChange={(posture) => change({ posture })} />
       <HeightFields heights={draft} onChange={change} />
     </Sheet>
   );

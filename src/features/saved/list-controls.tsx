@@ -1,6 +1,7 @@
 import { SORT_KEYS, type Order, type SavedVenue } from '@/domain/saved/arrange';
 import { useLanguage } from '@/i18n/language';
 import { Chip } from '@/ui/chip';
+import { ChipGroup } from '@/ui/chip-group';
 import { Segmented } from '@/ui/segmented';
 import { SIZE, themedStyles } from '@/ui/theme';
 import { useTranslation } from 'react-i18next';
@@ -20,8 +21,8 @@ export function ListControls({ order, onOrder, venues, venueId, onVenue }: Props
   const styles = useStyles();
   const ascending = order.direction === 'asc';
   const filters = [
-    { id: null, label: t('allVenues') },
-    ...venues.map(({ id, name, count }) => ({ id, label: `${name[language]} (${count})` })),
+    { value: null, label: t('allVenues') },
+    ...venues.map(({ id, name, count }) => ({ value: id, label: `${name[language]} (${count})` })),
   ];
   return (
     <View style={styles.controls}>
@@ -39,17 +40,13 @@ export function ListControls({ order, onOrder, venues, venueId, onVenue }: Props
           onPress={() => onOrder({ ...order, direction: ascending ? 'desc' : 'asc' })}
         />
         <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.scroller}>
-          <View role="radiogroup" aria-label={t('filter')} style={styles.filters}>
-            {filters.map(({ id, label }) => (
-              <Chip
-                key={id}
-                role="radio"
-                label={label}
-                selected={id === venueId}
-                onPress={() => onVenue(id)}
-              />
-            ))}
-          </View>
+          <ChipGroup
+            label={t('filter')}
+            options={filters}
+            value={venueId}
+            onChange={onVenue}
+            style={styles.filters}
+          />
         </ScrollView>
       </View>
     </View>
@@ -61,5 +58,5 @@ const useStyles = themedStyles((colours) => ({
   sort: { marginHorizontal: SIZE.margin },
   line: { flexDirection: 'row', gap: 8, paddingLeft: SIZE.margin },
   scroller: { flex: 1, borderLeftWidth: 1, borderColor: colours.hairline },
-  filters: { flexDirection: 'row', gap: 8, paddingLeft: 8, paddingRight: SIZE.margin },
+  filters: { flexWrap: 'nowrap', paddingLeft: 8, paddingRight: SIZE.margin },
 }));

@@ -8,10 +8,11 @@ import {
   priceSchema,
 } from '@/domain/saved/notes';
 import type { Notes } from '@/domain/saved/types';
+import { useAnnouncement } from '@/ui/announce';
 import { Button } from '@/ui/button';
-import { Dialog } from '@/ui/dialog';
 import { Notice } from '@/ui/notice';
 import { Sheet } from '@/ui/sheet';
+import { Text } from '@/ui/text';
 import { TextField } from '@/ui/text-field';
 import { useSingleRun } from '@/ui/use-single-run';
 import { useState, type ReactNode } from 'react';
@@ -72,7 +73,11 @@ export function NotesSheet({ title, initial, warning, onSubmit, onDelete, onClos
   );
 
   return (
-    <Sheet title={title} footer={footer} onClose={edited ? () => setAsking(true) : onClose}>
+    <Sheet
+      title={title}
+      footer={asking ? <DiscardQuestion onKeep={() => setAsking(false)} onDiscard={onClose} /> : footer}
+      onClose={edited ? () => setAsking(!asking) : onClose}
+    >
       {children}
       <TextField
         label={t('memo')}
@@ -93,18 +98,24 @@ export function NotesSheet({ title, initial, warning, onSubmit, onDelete, onClos
         onSubmitEditing={submit}
         error={priceError}
       />
-      {/* iOS presents a second modal only from inside the first. */}
-      {asking && (
-        <Dialog
-          title={t('discard.title')}
-          onClose={() => setAsking(false)}
-          actions={[
-            { label: t('discard.keep'), variant: 'primary', onPress: () => setAsking(false) },
-            { label: t('discard.confirm'), variant: 'danger', onPress: onClose },
-          ]}
-        />
-      )}
     </Sheet>
+  );
+}
+
+/** Asked inside the sheet: of two modals that close at once, iOS can leave the lower one over the app for good. */
+function DiscardQuestion({ onKeep, onDiscard }: { onKeep: () => void; onDiscard: () => void }) {
+  const { t } = useTranslation('saved');
+  useAnnouncement(t('discard.title'));
+  return (
+    <>
+      <Text variant="label" role="alert" aria-live="polite">
+        {t('discard.title')}
+      </Text>
+      <View style={styles.actions}>
+        <Button variant="danger" label={t('discard.confirm')} onPress={onDiscard} />
+        <Button variant="primary" label={t('discard.keep')} onPress={onKeep} style={styles.submit} />
+      </View>
+    </>
   );
 }
 

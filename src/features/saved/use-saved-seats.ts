@@ -13,7 +13,7 @@ type Attempt<Result> = { refusal: null; result: Result } | { refusal: string };
 export function useSavedSeats() {
   const stores = useStores();
   const toast = useToast();
-  const { t } = useTranslation(['saved', 'services']);
+  const { t } = useTranslation(['saved', 'services', 'common']);
 
   return useMemo(() => {
     async function attempt<Result>(
@@ -57,7 +57,7 @@ export function useSavedSeats() {
 
       async remove(seat: SavedSeat) {
         const { refusal } = await attempt((store) => store.remove(seat.id));
-        const action = { label: t('undo'), onPress: () => void restore(seat) };
+        const action = { label: t('common:undo'), onPress: () => void restore(seat) };
         toast(refusal ? { message: refusal } : { message: t('deleted'), action });
       },
     };

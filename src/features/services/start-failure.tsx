@@ -1,22 +1,17 @@
-import { Button } from '@/ui/button';
-import { EmptyState } from '@/ui/empty-state';
-import { themedStyles } from '@/ui/theme';
 import { reloadAppAsync } from 'expo';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { FailureScreen } from '@/ui/failure-screen';
 
 export type StartFault = 'anotherTab' | 'noStorage';
 
 /** Retry starts the app afresh, because expo-sqlite's web worker never recovers from a failed start. */
 export function StartFailure({ fault }: { fault: StartFault }) {
-  const { t } = useTranslation(['services', 'common']);
+  const { t } = useTranslation('services');
   return (
-    <View role="main" style={useStyles().screen}>
-      <EmptyState icon="warning" title={t(`${fault}.title`)} message={t(`${fault}.message`)}>
-        <Button variant="primary" label={t('common:retry')} onPress={() => void reloadAppAsync()} />
-      </EmptyState>
-    </View>
+    <FailureScreen
+      title={t(`${fault}.title`)}
+      message={t(`${fault}.message`)}
+      onRetry={() => void reloadAppAsync()}
+    />
   );
 }
-
-const useStyles = themedStyles((colours) => ({ screen: { flex: 1, backgroundColor: colours.paper } }));

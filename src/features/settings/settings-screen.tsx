@@ -1,13 +1,12 @@
 import { LANGUAGE_SETTINGS, POSTURE_SETTINGS } from '@/domain/saved/settings';
+import { FactList } from '@/ui/fact-list';
 import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { Segmented } from '@/ui/segmented';
 import { Text } from '@/ui/text';
-import { themedStyles } from '@/ui/theme';
 import Constants from 'expo-constants';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useStores } from '../services/stores';
 import { useVenues } from '../services/use-venues';
 import { PrivacySwitch } from '../share/privacy-switch';
@@ -61,33 +60,14 @@ export function SettingsScreen() {
         <Text>{t('common:disclaimer')}</Text>
         <Text>{t('common:independence')}</Text>
         <Text>{t('privacy')}</Text>
-        <View>
-          <Fact name={t('units')} value={t('metres')} />
-          <Fact name={t('dataVersion')} value={t('data', { dataVersion, venues: venues.length })} />
-          <Fact name={t('appVersion')} value={Constants.expoConfig?.version} />
-        </View>
+        <FactList
+          facts={[
+            { label: t('units'), value: t('metres') },
+            { label: t('dataVersion'), value: t('data', { dataVersion, venues: venues.length }) },
+            { label: t('appVersion'), value: Constants.expoConfig?.version ?? '' },
+          ]}
+        />
       </Section>
     </Screen>
   );
 }
-
-function Fact({ name, value }: { name: string; value?: string }) {
-  return (
-    <View accessible style={useStyles().fact}>
-      <Text tone="inkSoft">{name}</Text>
-      <Text variant="label">{value}</Text>
-    </View>
-  );
-}
-
-const useStyles = themedStyles((colours) => ({
-  fact: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: 12,
-    paddingVertical: 12,
-    borderTopWidth: 1,
-    borderColor: colours.hairline,
-  },
-}));

@@ -2,16 +2,17 @@ import { CARD_SIZE } from '@/scene/messages';
 import { Button } from '@/ui/button';
 import { Notice } from '@/ui/notice';
 import { Sheet } from '@/ui/sheet';
-import { themedStyles, useTheme } from '@/ui/theme';
+import { Spinner } from '@/ui/spinner';
+import { themedStyles } from '@/ui/theme';
 import { useToast } from '@/ui/toast';
 import { useSingleRun } from '@/ui/use-single-run';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Image, useWindowDimensions, View } from 'react-native';
+import { Image, useWindowDimensions, View } from 'react-native';
 import { clamp } from 'remeda';
+import { useCapture } from '../scene/use-capture';
 import { useServices } from '../services/use-services';
 import { PrivacySwitch } from './privacy-switch';
-import { useCapture } from './use-capture';
 import { useShareCard, type SharedView } from './use-share-card';
 
 /** The height that the sheet's header, switch and button leave to the preview is the window's less this. */
@@ -21,7 +22,6 @@ const PREVIEW_HEIGHT = { min: 200, max: 400 };
 export function ShareSheet({ onClose, ...shared }: SharedView & { onClose: () => void }) {
   const { t } = useTranslation(['share', 'common']);
   const styles = useStyles();
-  const { colours } = useTheme();
   const toast = useToast();
   const { shareImage } = useServices();
   const height = clamp(useWindowDimensions().height - AROUND_PREVIEW, PREVIEW_HEIGHT);
@@ -37,7 +37,9 @@ export function ShareSheet({ onClose, ...shared }: SharedView & { onClose: () =>
     if (!dataUrl) return;
     setUnsent(false);
     try {
-      if ((await shareImage(dataUrl)) === 'downloaded') toast({ message: t('downloaded') });
+      // The system's sheet may have been cancelled, which must change nothing, so this one stays open.
+      if ((await shareImage(dataUrl)) === 'offered') return;
+      toast({ message: t('downloaded') });
       onClose();
     } catch {
       setUnsent(true);
@@ -67,7 +69,7 @@ export function ShareSheet({ onClose, ...shared }: SharedView & { onClose: () =>
               style={styles.image}
             />
           ) : (
-            <ActivityIndicator aria-label={t('common:loading')} color={colours.cobalt} />
+            <Spinner label={t('common:loading')} />
           )}
         </View>
       )}

@@ -19,7 +19,6 @@ export const saved = defineStrings({
     discard: { title: 'Discard what you typed?', confirm: 'Discard', keep: 'Keep editing' },
     delete: 'Delete',
     deleted: 'Seat deleted',
-    undo: 'Undo',
     edit: 'Edit or delete: {{seat}}',
     select: 'Select to compare: {{seat}}',
     empty: {
@@ -57,7 +56,6 @@ export const saved = defineStrings({
     discard: { title: '入力した内容を破棄しますか？', confirm: '破棄する', keep: '編集を続ける' },
     delete: '削除',
     deleted: '座席を削除しました',
-    undo: '元に戻す',
     edit: '編集・削除：{{seat}}',
     select: '比較する座席に選ぶ：{{seat}}',
     empty: {

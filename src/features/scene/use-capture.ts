@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
-import type { CaptureRequest } from '../scene/scene-client';
-import { useScene } from '../scene/use-scene';
+import type { CaptureRequest } from './scene-client';
+import { useScene } from './use-scene';
 
 /** Renders the request, which must keep its identity. It never gives the picture of an earlier request. */
 export function useCapture(request: CaptureRequest) {
