@@ -1,7 +1,7 @@
 import { rightOf, type Vec3 } from '../geometry/vector';
 import { eyeHeightM, postureFor, usualViewer } from '../sight/viewer';
 import { floorAt, type Place } from '../venue/block';
-import type { House } from '../venue/house';
+import { unclearedOf, type House } from '../venue/house';
 import type { Seat, SeatPick, SeatQuery, SeatRun, SeatSet } from './types';
 
 /** A run on the plan: its first seat, and the step to the next. */
@@ -42,28 +42,41 @@ function extremeSeat(lines: Line[], point: Vec3, which: 'nearest' | 'farthest'):
   return seatIn(best.run, best.offset);
 }
 
-function centreOf(lines: Line[], seatCount: number): Vec3 {
-  let [x, y, z] = [0, 0, 0];
+function centreOf(lines: Line[]): Vec3 {
+  let [x, y, z, seatCount] = [0, 0, 0, 0];
   for (const { run, start, stepX, stepZ } of lines) {
     const middle = (run.count - 1) / 2;
     x += (start[0] + middle * stepX) * run.count;
     y += start[1] * run.count;
     z += (start[2] + middle * stepZ) * run.count;
+    seatCount += run.count;
   }
   return [x / seatCount, y / seatCount, z / seatCount];
+}
+
+/** A set's runs without the chairs that the stage set-up takes out, unless it takes them all. */
+function remainingRunsOf(house: House, { runs }: SeatSet): SeatRun[] {
+  if (house.cuts.size === 0) return runs;
+  const remaining = runs.flatMap((run) =>
+    unclearedOf(house, run.block, run.rowIndex, [run.column, run.column + run.count - 1]).map(
+      ([first, last]) => ({ ...seatIn(run, first - run.column), count: last - first + 1 }),
+    ),
+  );
+  return remaining.length > 0 ? remaining : runs;
 }
 
 /**
  * The seats that stand for a set: nearest to and farthest from the target, and closest to the set's centre.
  * They are judged at the default eye height, so that a height slider never moves the pin.
  */
-export function pickSeats({ target, layout }: House, seats: SeatSet): Record<SeatPick, Seat> {
-  const lines = seats.runs.map(lineOf);
+export function pickSeats(house: House, seats: SeatSet): Record<SeatPick, Seat> {
+  const { target, layout } = house;
+  const lines = remainingRunsOf(house, seats).map(lineOf);
   const eyeM = eyeHeightM(usualViewer(postureFor('auto', layout.type)));
   const belowTarget: Vec3 = [target[0], target[1] - eyeM, target[2]];
   return {
     nearest: extremeSeat(lines, belowTarget, 'nearest'),
-    typical: extremeSeat(lines, centreOf(lines, seats.count), 'nearest'),
+    typical: extremeSeat(lines, centreOf(lines), 'nearest'),
     farthest: extremeSeat(lines, belowTarget, 'farthest'),
   };
 }

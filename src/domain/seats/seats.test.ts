@@ -2,7 +2,9 @@ import { randomPlacesIn } from '../../../test/fixtures/random-places';
 import { compiledVenue } from '../../../tools/compiled-venues';
 import { DEFAULT_HEIGHTS, eyeAt } from '../sight/viewer';
 import { placesOf, type Place } from '../venue/block';
-import { openHouse } from '../venue/house';
+import { isCleared, openHouse } from '../venue/house';
+import type { Block } from '../venue/model';
+import { PLAIN_SETUP } from '../venue/stage-setup';
 import { keyOf } from './key';
 import { areaLabelOf, labelOf } from './label';
 import { pickSeats, queryOfPlace } from './pick';
@@ -93,4 +95,19 @@ describe('keyOf', () => {
     const [first, second] = [15, 27].map((number) => keyOf(seatsOf({ ...row, numbers: [[number, number]] })));
     expect(first).not.toBe(second);
   });
+});
+
+it('lets no chair that a stage set-up takes out stand for a range, while any other is left', () => {
+  const { centreStage } = CONCERT.layout.stage!.extras!;
+  const house = openHouse(DOME, CONCERT.layout, { ...PLAIN_SETUP, runway: true, centreStage });
+  const isPartlyCleared = (block: Block) =>
+    new Set(placesOf(block).map((place) => isCleared(house, place))).size === 2;
+  const blocks = [...house.cuts.keys()].filter(isPartlyCleared);
+  expect(blocks.length).toBeGreaterThan(0);
+  for (const block of blocks) {
+    const picks = Object.values(pickSeats(house, seatsOf({ levels: ['arena'], blocks: [block.label] })));
+    expect(picks.map((seat) => isCleared(house, seat))).toEqual([false, false, false]);
+    const lost = placesOf(block).find((place) => isCleared(house, place))!;
+    expect(pickSeats(house, seatsOf(queryOfPlace(lost))).typical).toMatchObject(lost);
+  }
 });

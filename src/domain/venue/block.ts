@@ -34,9 +34,11 @@ export function hasSeat(block: Block, rowIndex: number, column: number): boolean
   return true;
 }
 
+export type Stretch = [firstColumn: number, lastColumn: number];
+
 /** A row's unbroken stretches of seats, in column order. */
-export function stretchesOf(block: Block, rowIndex: number): [firstColumn: number, lastColumn: number][] {
-  const stretches: [number, number][] = [];
+export function stretchesOf(block: Block, rowIndex: number): Stretch[] {
+  const stretches: Stretch[] = [];
   let first = 0;
   for (const gap of block.gaps) {
     if (gap[0] !== rowIndex) continue;

@@ -1,6 +1,6 @@
 import { boundsOf, closestOnSegment, contains, edgesOf, overlaps } from '../geometry/polygon';
 import { distance, onPlan, type Vec2, type Vec3 } from '../geometry/vector';
-import { floorAt, hasSeat, type Place } from './block';
+import { floorAt, hasSeat, type Place, type Stretch } from './block';
 import type { Block, Layout, Solid, Venue } from './model';
 import { PLAIN_SETUP, platformsOf, TROLLEY_WIDTH_M, type Platform, type StageSetup } from './stage-setup';
 
@@ -86,6 +86,19 @@ export function isCleared(house: House, place: Place): boolean {
     house.platforms.some(({ outline }) => contains(outline, point)) ||
     edges.some((edge) => distance(closestOnSegment(edge[0], edge[1], point), point) < CLEARANCE_M)
   );
+}
+
+/** The unbroken parts of a stretch of chairs that the set-up leaves standing. */
+export function unclearedOf(house: House, block: Block, rowIndex: number, [first, last]: Stretch): Stretch[] {
+  if (!house.cuts.has(block)) return [[first, last]];
+  const parts: Stretch[] = [];
+  for (let column = first; column <= last; column++) {
+    if (isCleared(house, { block, rowIndex, column })) continue;
+    const part = parts.at(-1);
+    if (part?.[1] === column - 1) part[1] = column;
+    else parts.push([column, column]);
+  }
+  return parts;
 }
 
 /** Whether a spectator is there at a sold-out event. */

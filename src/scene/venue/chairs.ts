@@ -1,7 +1,7 @@
 import { closestOnSegment } from '../../domain/geometry/polygon';
 import { at, distance3, forwardOf, onPlan, rightOf, type Vec3 } from '../../domain/geometry/vector';
 import { floorAt, stretchesOf } from '../../domain/venue/block';
-import { isCleared, type House } from '../../domain/venue/house';
+import { unclearedOf, type House } from '../../domain/venue/house';
 import type { Block } from '../../domain/venue/model';
 import { rgbOf, tinted } from './colour';
 import type { Uv } from './quad';
@@ -84,22 +84,6 @@ function addChair(shapes: Shapes, block: Block, floor: Vec3): void {
   }
 }
 
-/** A row's unbroken runs of chairs, less those that a runway or small stage has replaced. */
-function runsOf(house: House, block: Block, rowIndex: number): [first: number, last: number][] {
-  const stretches = stretchesOf(block, rowIndex).filter(([first, last]) => first <= last);
-  if (!house.cuts.has(block)) return stretches;
-  const runs: [number, number][] = [];
-  for (const [first, last] of stretches) {
-    for (let column = first; column <= last; column++) {
-      if (isCleared(house, { block, rowIndex, column })) continue;
-      const run = runs.at(-1);
-      if (run?.[1] === column - 1) run[1] = column;
-      else runs.push([column, column]);
-    }
-  }
-  return runs;
-}
-
 export function addChairs(shapes: Shapes, house: House, block: Block, eye: Vec3): void {
   const seat = onPlan(eye);
   const paint: Paint = { colour: rgbOf(block.seatColour), finish: 'chairs' };
@@ -110,7 +94,10 @@ export function addChairs(shapes: Shapes, house: House, block: Block, eye: Vec3)
   const indices = gridIndices(profile.length, 2);
   for (let rowIndex = 0; rowIndex < block.rowCount; rowIndex++) {
     const floorOf = (column: number) => floorAt({ block, rowIndex, column });
-    for (const [first, last] of runsOf(house, block, rowIndex)) {
+    const stretches = stretchesOf(block, rowIndex).flatMap((each) =>
+      unclearedOf(house, block, rowIndex, each),
+    );
+    for (const [first, last] of stretches) {
       const [from, to] = [floorOf(first - 0.5), floorOf(last + 0.5)];
       const rangeM = distance3(at(closestOnSegment(onPlan(from), onPlan(to), seat), from[1]), eye);
       if (rangeM > ROWS_WITHIN_M && !isEmpty) continue;
