@@ -42,5 +42,5 @@ const useStyles = themedStyles((colours) => ({
     backgroundColor: colours.paper,
   },
   selected: { backgroundColor: colours.tint, borderColor: colours.cobalt },
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, minWidth: 0 },
 }));

@@ -31,7 +31,7 @@ export function Header({ title, caption, large, parent = '/', actions }: Props) 
       {!large && <IconButton icon="back" label={t('back')} onPress={goBack} />}
       <View style={styles.words}>
         {!!caption && (
-          <Text variant="caption" tone="inkSoft" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+          <Text variant="caption" tone="inkSoft" numberOfLines={1} confined>
             {caption}
           </Text>
         )}
@@ -39,7 +39,7 @@ export function Header({ title, caption, large, parent = '/', actions }: Props) 
           variant={large ? 'title' : 'heading'}
           level={1}
           numberOfLines={3}
-          maxFontSizeMultiplier={1.4}
+          confined
           style={!large && isLong(title) && styles.long}
         >
           {title}

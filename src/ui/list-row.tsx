@@ -4,6 +4,7 @@ import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { SIZE, themedStyles } from './theme';
 import { Touchable, type TouchableProps } from './touchable';
+import { useIsLargeText } from './use-window';
 
 interface Props extends Omit<TouchableProps, 'children'> {
   caption?: string;
@@ -17,6 +18,12 @@ interface Props extends Omit<TouchableProps, 'children'> {
 /** A ruled row that runs edge to edge. */
 export function ListRow({ label, caption, figure, leading, icon = 'chevronRight', style, ...rest }: Props) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
+  const figureText = !!figure && (
+    <Text variant="figureSmall" tone="cobalt">
+      {figure}
+    </Text>
+  );
   return (
     <Touchable
       {...rest}
@@ -31,12 +38,9 @@ export function ListRow({ label, caption, figure, leading, icon = 'chevronRight'
             {caption}
           </Text>
         )}
+        {isLargeText && figureText}
       </View>
-      {!!figure && (
-        <Text variant="figureSmall" tone="cobalt">
-          {figure}
-        </Text>
-      )}
+      {!isLargeText && figureText}
       {icon && <Icon name={icon} size={20} />}
     </Touchable>
   );

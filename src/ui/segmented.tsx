@@ -1,10 +1,8 @@
-import { useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { Text } from './text';
 import { SIZE, themedStyles } from './theme';
 import { Touchable } from './touchable';
-
-/** With larger text, options move to a second line rather than break within a word. */
-const WRAP_FROM_FONT_SCALE = 1.2;
+import { useIsLargeText } from './use-window';
 
 interface Props<Value> {
   /** Names the group for screen readers; it is not drawn. */
@@ -20,12 +18,12 @@ interface Props<Value> {
 
 export function Segmented<Value extends string | number>(props: Props<Value>) {
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   return (
     <View
       role="radiogroup"
       aria-label={props.label}
-      style={[styles.group, fontScale > WRAP_FROM_FONT_SCALE && styles.wrapped, props.style]}
+      style={[styles.group, isLargeText && styles.wrapped, props.style]}
     >
       {props.options.map(({ value, label }, index) => {
         const selected = value === props.value;

@@ -6,6 +6,7 @@ import { IconButton } from './icon-button';
 import { Overlay } from './overlay';
 import { Text } from './text';
 import { SIZE, themedStyles } from './theme';
+import { useIsWide } from './use-window';
 
 const RISE = { points: 48, ms: 160 };
 
@@ -14,8 +15,7 @@ interface Props {
   onClose: () => void;
   /** Holds the sheet to this height and leaves the rest of the screen undimmed, to be watched as it changes. */
   peekHeight?: number;
-  /** Docks it at the right edge, this wide, over a side panel. */
-  sideWidth?: number;
+
   /** Stays in view above the scrolling content. */
   pinned?: ReactNode;
   /** Stays in view below it, and above the keyboard. */
@@ -24,14 +24,15 @@ interface Props {
 }
 
 /** What a screen tells a sheet that leaves it in view. */
-export type PeekProps = Pick<Props, 'peekHeight' | 'sideWidth' | 'onClose'>;
+export type PeekProps = Pick<Props, 'peekHeight' | 'onClose'>;
 
 /** A bottom sheet, open for as long as it is mounted. */
-export function Sheet({ title, onClose, peekHeight, sideWidth, pinned, footer, children }: Props) {
+export function Sheet({ title, onClose, peekHeight, pinned, footer, children }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const translateY = useRise();
+  const isDocked = useIsWide() && peekHeight !== undefined;
   return (
     <Overlay
       label={title}
@@ -42,12 +43,12 @@ export function Sheet({ title, onClose, peekHeight, sideWidth, pinned, footer, c
       <Animated.View
         style={[
           styles.sheet,
-          sideWidth !== undefined && { width: sideWidth, alignSelf: 'flex-end', marginRight: insets.right },
+          isDocked && [styles.docked, { marginRight: insets.right }],
           { height: peekHeight, paddingBottom: insets.bottom, transform: [{ translateY }] },
         ]}
       >
         <View style={styles.header}>
-          <Text variant="heading" level={2} style={styles.title}>
+          <Text variant="heading" level={2} confined style={styles.title}>
             {title}
           </Text>
           <IconButton icon="close" label={t('close')} onPress={onClose} />
@@ -92,6 +93,7 @@ const useStyles = themedStyles((colours) => ({
     borderColor: colours.cobalt,
     backgroundColor: colours.paper,
   },
+  docked: { width: SIZE.sidePanel, alignSelf: 'flex-end' },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -12,19 +12,24 @@ const VARIANTS = StyleSheet.create({
   figureSmall: { fontSize: 19, lineHeight: 24 },
 });
 
+/** How far the system's text size is followed. */
+const MOST_SCALE = { usual: 2, confined: 1.4 };
+
 interface Props extends TextProps {
   variant?: keyof typeof VARIANTS;
   tone?: Tone;
   /** Makes it a heading for screen readers. */
   level?: 1 | 2 | 3;
+  /** In a bar or a narrow cell, where larger text would crowd out the rest of the screen. */
+  confined?: boolean;
 }
 
-export function Text({ variant = 'body', tone = 'ink', level, style, ...rest }: Props) {
+export function Text({ variant = 'body', tone = 'ink', level, confined, style, ...rest }: Props) {
   const { colours } = useTheme();
   const figureFace = useFigureFace();
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={confined ? MOST_SCALE.confined : MOST_SCALE.usual}
       {...(level && { role: 'heading', 'aria-level': level })}
       // Unlike a view, a phone's text ignores `aria-live`.
       accessibilityLiveRegion={rest['aria-live'] && 'polite'}

@@ -35,7 +35,7 @@ const DARK: Palette = {
 };
 
 /** In points. `touch` is the least that a thumb can hit, and `column` the widest that a list or form grows. */
-export const SIZE = { margin: 16, radius: 2, touch: 44, column: 560 };
+export const SIZE = { margin: 16, radius: 2, touch: 44, column: 560, sidePanel: 360 };
 
 const THEMES = { light: { dark: false, colours: LIGHT }, dark: { dark: true, colours: DARK } };
 

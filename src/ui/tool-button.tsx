@@ -14,7 +14,7 @@ export function ToolButton({ icon, caption, style, ...rest }: Props) {
   return (
     <Touchable {...rest} style={[useStyles().tool, style]}>
       <Icon name={icon} size={20} />
-      <Text variant="caption" maxFontSizeMultiplier={1.4}>
+      <Text variant="caption" confined>
         {caption ?? rest.label}
       </Text>
     </Touchable>

@@ -5,6 +5,7 @@ import { useLanguage } from '@/i18n/language';
 import { Button } from '@/ui/button';
 import { Header } from '@/ui/header';
 import { Screen } from '@/ui/screen';
+import { ToolButton } from '@/ui/tool-button';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -62,8 +63,7 @@ function Comparison({ offered }: { offered: SavedSeat[] }) {
   const events = unique(offered.map(({ names }) => eventNameOf(names, language)));
   const caption = events.length === 1 ? events[0] : undefined;
   const choose = hasMore && (
-    <Button
-      variant="plain"
+    <ToolButton
       icon="details"
       label={t('choose', { shown: shownIds.length, all: offered.length })}
       onPress={() => setSheet('choose')}

@@ -82,7 +82,7 @@ export function CompareTable({ columns, namesVenues, viewer, onChangeViewer }: P
             >
               <ViewPicture column={column} viewer={viewer} />
               {labelsAreGone && (
-                <Text variant="caption" numberOfLines={3} maxFontSizeMultiplier={1.2} style={styles.tag}>
+                <Text variant="caption" numberOfLines={3} confined style={styles.tag}>
                   {seat}
                 </Text>
               )}
@@ -94,7 +94,7 @@ export function CompareTable({ columns, namesVenues, viewer, onChangeViewer }: P
             <View style={styles.map}>
               <MiniMap house={house} seats={seats} size={mapSize} />
             </View>
-            <Text variant="caption" style={styles.seat}>
+            <Text variant="caption" confined style={styles.seat}>
               {seat}
             </Text>
             {namesVenues && (

@@ -48,13 +48,14 @@ export function ComparedRow({ row, seatLabels }: { row: TableRow; seatLabels: st
             <View style={styles.cell}>
               <Text
                 {...(row.figures && SHRINK_TO_FIT)}
+                confined
                 variant={row.figures ? 'figureSmall' : 'caption'}
                 tone={cell ? (row.figures ? 'cobalt' : 'ink') : 'inkSoft'}
               >
                 {cell?.value ?? '–'}
               </Text>
               {cell?.note && (
-                <Text variant="caption" tone="inkSoft">
+                <Text variant="caption" tone="inkSoft" confined>
                   {cell.note}
                 </Text>
               )}

@@ -93,11 +93,11 @@ export function useTableRows(columns: Column[], viewer: Viewer): TableRow[] {
       const readouts = figuresOf({ house, seats, viewer });
       const answers = answersOf(house, pickSeats(house, seats).typical, viewer);
       const lines: { id: RowId; label: string; value: string; note?: string }[] = [
-        ...entries(readoutWordsOf(readouts)).map(([id, { caption, figure, note }]) => ({
+        ...entries(readoutWordsOf(readouts)).map(([id, { caption, figure, aside, note }]) => ({
           id,
           label: caption,
           value: figure,
-          note,
+          note: aside ? `${aside}\n${note}` : note,
         })),
         ...answerRowsOf(answerWords, house, answers, readouts[0].distanceM),
       ];

@@ -42,14 +42,14 @@ export function Understood({ venue, listing: { reading, priceYen }, isInvalid }:
     <View testID="understood" accessible aria-live="polite" style={styles.understood}>
       <Icon name="pin" tone="marker" />
       <View style={styles.words}>
-        <Text variant="label" maxFontSizeMultiplier={1.4}>
+        <Text variant="label" confined>
           {label}
         </Text>
-        <Text variant="caption" tone="inkSoft" maxFontSizeMultiplier={1.4}>
+        <Text variant="caption" tone="inkSoft" confined>
           {facts.join(' · ')}
         </Text>
         {reading.notes.map((note) => (
-          <Text key={note.en} variant="caption" tone="caution" maxFontSizeMultiplier={1.4}>
+          <Text key={note.en} variant="caption" tone="caution" confined>
             {note[language]}
           </Text>
         ))}

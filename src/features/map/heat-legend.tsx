@@ -39,7 +39,7 @@ export function HeatLegend({ metric, at, busy }: Props) {
         {bands.map((name, band) => (
           <View key={name} style={styles.band}>
             <View style={[styles.swatch, { backgroundColor: heatColoursOf(metric)[band] }]} />
-            <Text variant="caption" style={styles.name} maxFontSizeMultiplier={1.4}>
+            <Text variant="caption" style={styles.name} confined>
               {name}
             </Text>
           </View>

@@ -11,6 +11,7 @@ import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { SIZE, themedStyles } from '@/ui/theme';
 import { ToolButton } from '@/ui/tool-button';
+import { useIsWide } from '@/ui/use-window';
 import { LayoutSwitch } from '../seat-flow/layout-switch';
 import { PickSwitch } from '../seat-flow/pick-switch';
 import { ReadoutBlock } from '../seat-flow/readout-block';
@@ -31,6 +32,7 @@ export function MapScreen() {
   const styles = useStyles();
   const language = useLanguage();
   const { venue, house, ticket, label, seat, readouts, viewer, at, changeLayout, openView } = useSeatFlow();
+  const isWide = useIsWide();
   const notes = useSeatNotes();
   const [size, setSize] = useState<Size | null>(null);
   const [sheet, setSheet] = useState<'layers' | 'setup' | null>(null);
@@ -52,6 +54,9 @@ export function MapScreen() {
       })
     : t('description.empty', { name });
   const closeSheet = () => setSheet(null);
+  const viewButton = (
+    <Button variant="primary" icon="eye" label={t('view')} disabled={!seat} onPress={openView} />
+  );
 
   return (
     <Screen
@@ -65,42 +70,48 @@ export function MapScreen() {
           actions={<UndoPin />}
         />
       }
-      footer={<Button variant="primary" icon="eye" label={t('view')} disabled={!seat} onPress={openView} />}
+      footer={!isWide && viewButton}
     >
-      <View
-        testID="map-frame"
-        style={styles.frame}
-        onLayout={({ nativeEvent: { layout } }) =>
-          layout.height > 0 && setSize({ width: layout.width, height: layout.height })
-        }
-      >
-        {size && (
-          <MapCanvas key={venue.id} size={size} description={description} topLevel={topLevel} heat={heat} />
-        )}
-        <View style={styles.tools}>
-          <ToolButton icon="layers" label={t('layers')} onPress={() => setSheet('layers')} />
-          {stage?.extras && (
-            <ToolButton icon="stage" label={t('setup.title')} onPress={() => setSheet('setup')} />
+      <View style={[styles.fill, isWide && styles.sideBySide]}>
+        <View
+          testID="map-frame"
+          style={styles.frame}
+          onLayout={({ nativeEvent: { layout } }) =>
+            layout.height > 0 && setSize({ width: layout.width, height: layout.height })
+          }
+        >
+          {size && (
+            <MapCanvas key={venue.id} size={size} description={description} topLevel={topLevel} heat={heat} />
           )}
+          <View style={styles.tools}>
+            <ToolButton icon="layers" label={t('layers')} onPress={() => setSheet('layers')} />
+            {stage?.extras && (
+              <ToolButton icon="stage" label={t('setup.title')} onPress={() => setSheet('setup')} />
+            )}
+          </View>
         </View>
+        <ScrollView
+          style={[styles.panel, isWide ? styles.beside : styles.below]}
+          contentContainerStyle={styles.controls}
+        >
+          {metric && <HeatLegend metric={metric} at={time} busy={!heat} />}
+          {notes.map((note) => (
+            <Text key={note} variant="caption" tone="caution" aria-live="polite">
+              {note}
+            </Text>
+          ))}
+          {!label && <Text tone="inkSoft">{t('browse')}</Text>}
+          <ReadoutBlock />
+          <PickSwitch />
+          <LayoutSwitch
+            venue={venue}
+            layout={house.layout}
+            query={ticket?.seats.query}
+            onChange={changeLayout}
+          />
+          {isWide && viewButton}
+        </ScrollView>
       </View>
-      <ScrollView style={styles.panel} contentContainerStyle={styles.controls}>
-        {metric && <HeatLegend metric={metric} at={time} busy={!heat} />}
-        {notes.map((note) => (
-          <Text key={note} variant="caption" tone="caution" aria-live="polite">
-            {note}
-          </Text>
-        ))}
-        {!label && <Text tone="inkSoft">{t('browse')}</Text>}
-        <ReadoutBlock />
-        <PickSwitch />
-        <LayoutSwitch
-          venue={venue}
-          layout={house.layout}
-          query={ticket?.seats.query}
-          onChange={changeLayout}
-        />
-      </ScrollView>
       {sheet === 'layers' && (
         <LayersSheet
           metric={metric}
@@ -134,16 +145,13 @@ function UndoPin() {
 }
 
 const useStyles = themedStyles((colours) => ({
-  frame: {
-    flex: 1,
-    minHeight: '50%',
-    overflow: 'hidden',
-    borderBottomWidth: 1,
-    borderColor: colours.hairline,
-    backgroundColor: colours.wash,
-  },
+  fill: { flex: 1 },
+  sideBySide: { flexDirection: 'row' },
+  frame: { flex: 1, minHeight: '50%', overflow: 'hidden', backgroundColor: colours.wash },
   tools: { flexDirection: 'row', justifyContent: 'space-between', padding: 8, pointerEvents: 'box-none' },
-  panel: { flexGrow: 0 },
+  panel: { flexGrow: 0, borderColor: colours.hairline },
+  below: { borderTopWidth: 1 },
+  beside: { width: SIZE.sidePanel, borderLeftWidth: 1 },
   controls: {
     width: '100%',
     maxWidth: SIZE.column,

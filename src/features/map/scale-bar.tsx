@@ -11,7 +11,7 @@ export function ScaleBar({ pointsPerM }: { pointsPerM: number }) {
   const [, lengthM] = scaleLinear([0, (10 * ABOUT_POINTS) / pointsPerM], []).ticks(10);
   return (
     <View aria-hidden style={styles.place}>
-      <Text variant="caption" tone="inkSoft">
+      <Text variant="caption" tone="inkSoft" confined style={styles.figure}>
         {formatMetres(lengthM, lengthM < 1 ? 1 : 0)}
       </Text>
       <View style={[styles.bar, { width: lengthM * pointsPerM }]} />
@@ -21,5 +21,6 @@ export function ScaleBar({ pointsPerM }: { pointsPerM: number }) {
 
 const useStyles = themedStyles((colours) => ({
   place: { pointerEvents: 'none' },
+  figure: { alignSelf: 'flex-start', paddingHorizontal: 2, backgroundColor: colours.wash },
   bar: { height: 5, borderWidth: 1, borderTopWidth: 0, borderColor: colours.inkSoft },
 }));

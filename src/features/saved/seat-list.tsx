@@ -35,7 +35,7 @@ export function SeatList({ seats }: { seats: SavedSeat[] }) {
 
   const title = t('common:tabs.my-seats');
   const count = (
-    <Text variant="figureSmall" tone="inkSoft" style={styles.count}>
+    <Text variant="figureSmall" tone="inkSoft" confined style={styles.count}>
       {seats.length} / {MAX_SAVED_SEATS}
     </Text>
   );

@@ -53,7 +53,7 @@ export const SeatRow = memo(function SeatRow({
     names.layout[language],
     label,
     missing && t('changed'),
-    ...readouts.flatMap(([, { caption, figure, note }]) => [caption, figure, note]),
+    ...readouts.flatMap(([, { caption, figure, aside, note }]) => [caption, figure, aside, note]),
     price,
     memo,
   ];
@@ -95,7 +95,7 @@ export const SeatRow = memo(function SeatRow({
             </View>
           ) : (
             <View style={styles.figures}>
-              {readouts.map(([name, { caption, figure, note }]) => (
+              {readouts.map(([name, { caption, figure, aside, note }]) => (
                 <View key={name} style={styles[name]}>
                   <Text variant="caption" tone="inkSoft">
                     {caption}
@@ -109,6 +109,7 @@ export const SeatRow = memo(function SeatRow({
                     {figure}
                   </Text>
                   <Text variant="caption" tone="inkSoft">
+                    {aside && `${aside}\n`}
                     {note ?? (seat.seatCount > 1 && t('range', { seats: seat.seatCount }))}
                   </Text>
                 </View>

@@ -55,7 +55,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             >
               {selected && <View style={styles.mark} />}
               <Icon name={icon} tone={tone} />
-              <Text variant="caption" tone={tone} maxFontSizeMultiplier={1.4}>
+              <Text variant="caption" tone={tone} confined>
                 {t(`tabs.${name}`)}
               </Text>
             </Touchable>

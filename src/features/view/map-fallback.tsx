@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import type { SeatSet } from '@/domain/seats/types';
 import { Notice } from '@/ui/notice';
 import { MiniMap } from '../map/mini-map';
-import { PickSwitch } from '../seat-flow/pick-switch';
 import { useSeatFlow } from '../seat-flow/use-seat-flow';
 
 /** Takes the picture's place where WebGL is missing or the 3D page keeps stopping. */
@@ -21,7 +20,6 @@ export function MapFallback({ seats, isBare }: { seats: SeatSet; isBare: boolean
       >
         {size > 0 && <MiniMap house={house} seats={seats} size={size} />}
       </View>
-      {!isBare && <PickSwitch />}
     </View>
   );
 }

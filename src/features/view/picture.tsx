@@ -6,6 +6,7 @@ import { IconButton } from '@/ui/icon-button';
 import { Spinner } from '@/ui/spinner';
 import { Text } from '@/ui/text';
 import { ForceDark, SIZE, themedStyles } from '@/ui/theme';
+import { useIsLargeText } from '@/ui/use-window';
 import { SceneSurface } from '../scene/scene-surface';
 import { useScene } from '../scene/use-scene';
 import { PickSwitch } from '../seat-flow/pick-switch';
@@ -25,6 +26,7 @@ interface Props {
 export function Picture({ summary, faced, isBare, onRecentre }: Props) {
   const { t } = useTranslation(['view', 'answers']);
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const flow = useSeatFlow();
   const { status } = useScene();
   const { zoom } = useOptics();
@@ -44,7 +46,7 @@ export function Picture({ summary, faced, isBare, onRecentre }: Props) {
             {!isBare && (
               <View style={styles.controls}>
                 <View style={styles.leading}>
-                  <PickSwitch />
+                  {!isLargeText && <PickSwitch />}
                   {faced && (
                     <Text variant="caption" aria-live="polite" style={styles.faced}>
                       {t('lookingAt', { target: t(`answers:approach.${faced.kind}`) })}

@@ -10,11 +10,13 @@ import { IconButton } from '@/ui/icon-button';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { SIZE, themedStyles } from '@/ui/theme';
+import { useIsLargeText } from '@/ui/use-window';
 import { summaryOf } from '../answers/summary';
 import { MiniMap } from '../map/mini-map';
 import { SaveSheet } from '../saved/save-sheet';
 import { useScene } from '../scene/use-scene';
 import { Flow } from '../seat-flow/flow-provider';
+import { PickSwitch } from '../seat-flow/pick-switch';
 import { ReadoutBlock } from '../seat-flow/readout-block';
 import { useSeatFlow } from '../seat-flow/use-seat-flow';
 import { ShareSheet } from '../share/share-sheet';
@@ -26,7 +28,7 @@ import { MagnificationBar } from './magnification-bar';
 import { MapFallback } from './map-fallback';
 import { Picture } from './picture';
 import { SummaryRow } from './summary-row';
-import { SIDE_PANEL_WIDTH, useViewLayout, type PeekSheet } from './use-view-layout';
+import { useViewLayout, type PeekSheet } from './use-view-layout';
 
 interface Props {
   seats: SeatSet;
@@ -67,9 +69,10 @@ export function SeatView({ seats, seat, label, distanceM }: Props) {
     recentre();
   }
 
-  const { isWide, mapSize, coveredHeight, ...layout } = useViewLayout(sheet);
+  const { isWide, mapSize, coveredHeight, peekHeight } = useViewLayout(sheet);
+  const isLargeText = useIsLargeText();
   const isCovered = coveredHeight !== null;
-  const peek = { ...layout.peek, onClose: () => setSheet(null) };
+  const peek = { peekHeight, onClose: () => setSheet(null) };
   const closeStep = () => send({ type: 'sheet.closed' });
   const hasScene = status !== 'failed';
 
@@ -88,7 +91,7 @@ export function SeatView({ seats, seat, label, distanceM }: Props) {
       }
     >
       <View style={[styles.fill, isWide && styles.sideBySide]}>
-        <View style={styles.hero}>
+        <View style={[styles.hero, isCovered && styles.peeking]}>
           <View style={styles.picture}>
             {hasScene ? (
               <Picture summary={summary} faced={faced} onRecentre={() => face(null)} isBare={isCovered} />
@@ -96,7 +99,7 @@ export function SeatView({ seats, seat, label, distanceM }: Props) {
               <MapFallback seats={seats} isBare={isCovered} />
             )}
           </View>
-          <Text variant="caption" tone="inkSoft" maxFontSizeMultiplier={1.4} style={styles.estimate}>
+          <Text variant="caption" tone="inkSoft" confined style={styles.estimate}>
             {t('common:estimate')}
           </Text>
         </View>
@@ -104,6 +107,7 @@ export function SeatView({ seats, seat, label, distanceM }: Props) {
           <ReadoutBlock />
           <View style={[styles.controls, { height: coveredHeight }]}>
             <SummaryRow summary={summary} onPress={() => setSheet('details')} />
+            {(isLargeText || !hasScene) && <PickSwitch />}
             {hasScene && <MagnificationBar onEditBinoculars={() => setSheet('binoculars')} />}
             <ActionBar
               onCrowd={() => setSheet('crowd')}
@@ -144,12 +148,13 @@ const useStyles = themedStyles((colours) => ({
   hidden: { display: 'none' },
   fill: { flex: 1 },
   sideBySide: { flexDirection: 'row' },
-  hero: { flexGrow: 1, flexBasis: '33%' },
+  hero: { flexGrow: 1, flexBasis: '48%' },
+  peeking: { flexBasis: '33%' },
   picture: { flex: 1, backgroundColor: colours.wash },
   estimate: { paddingHorizontal: 8, paddingVertical: 4, fontSize: 11, textAlign: 'center' },
   panel: { flexGrow: 0, paddingHorizontal: 8 },
   below: { width: '100%', maxWidth: SIZE.column, alignSelf: 'center' },
-  beside: { width: SIDE_PANEL_WIDTH, paddingTop: 8 },
+  beside: { width: SIZE.sidePanel, paddingTop: 8 },
   map: { alignItems: 'center', paddingVertical: 8 },
   controls: { gap: 8, paddingBottom: 8, overflow: 'hidden' },
 }));

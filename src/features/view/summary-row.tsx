@@ -33,7 +33,7 @@ export function SummaryRow({ summary, onPress }: { summary: string; onPress: () 
       </View>
       <View style={styles.more}>
         <Icon name="details" size={20} />
-        <Text variant="caption" tone="cobalt" maxFontSizeMultiplier={1.4}>
+        <Text variant="caption" tone="cobalt" confined>
           {t('details.title')}
         </Text>
       </View>

@@ -11,13 +11,7 @@ export function Verdict({ words }: { words: string }) {
   return (
     <View style={styles.verdict}>
       <Icon name="eye" size={20} />
-      <Text
-        testID="verdict"
-        variant="label"
-        aria-live="polite"
-        maxFontSizeMultiplier={1.4}
-        style={styles.words}
-      >
+      <Text testID="verdict" variant="label" aria-live="polite" confined style={styles.words}>
         {words}
       </Text>
     </View>
