@@ -29,7 +29,6 @@ export async function openMemoryDatabase(bytes?: Uint8Array): Promise<MemoryData
         throw error;
       }
     },
-    closeAsync: async () => sqlite.close(),
     toBytes: () => sqlite.export(),
   };
 }

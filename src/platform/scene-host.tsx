@@ -2,7 +2,7 @@ import { useImperativeHandle, useLayoutEffect, useMemo, useRef, type Ref } from 
 import { Platform, StyleSheet } from 'react-native';
 import { WebView } from 'react-native-webview';
 
-export interface SceneHostHandle {
+interface SceneHostHandle {
   post(text: string): void;
 }
 
@@ -40,6 +40,8 @@ function WebViewHost({ ref, html, label, reachable, onMessage, onDied }: SceneHo
       bounces={false}
       overScrollMode="never"
       setBuiltInZoomControls={false}
+      // Left alone, it follows Android's text size, and the shared image's lettering has fixed boxes.
+      textZoom={100}
       automaticallyAdjustContentInsets={false}
       textInteractionEnabled={false}
     />

@@ -6,5 +6,4 @@ export interface Database {
   runAsync(sql: string, values: SqlValue[]): Promise<unknown>;
   getAllAsync<Row>(sql: string, values: SqlValue[]): Promise<Row[]>;
   withTransactionAsync(task: () => Promise<void>): Promise<void>;
-  closeAsync(): Promise<void>;
 }

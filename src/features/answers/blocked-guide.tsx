@@ -35,6 +35,9 @@ export function BlockedGuide({ figure, note, onClose }: Props) {
           </View>
         </View>
       ))}
+      <Text variant="caption" tone="inkSoft">
+        {t('blockedGuide.peopleOnly')}
+      </Text>
     </Sheet>
   );
 }

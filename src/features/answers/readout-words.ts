@@ -1,10 +1,8 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatAngleSpan, formatMetresSpan, formatPercentSpan, isLookingUp } from '@/domain/format';
-import type { Span } from '@/domain/seats/types';
-import type { Readouts } from '@/domain/sight/types';
-
-type Figures = Omit<Readouts, 'eye'>;
+import { spanOf } from '@/domain/saved/arrange';
+import type { FigureName, Figures } from '@/domain/saved/types';
 
 interface ReadoutWords {
   caption: string;
@@ -14,42 +12,34 @@ interface ReadoutWords {
   note?: string;
 }
 
-function spanOf(seats: Figures[], figureOf: (seat: Figures) => number): Span {
-  const values = seats.map(figureOf);
-  return [Math.min(...values), Math.max(...values)];
-}
-
 /** Gives a function that words the three readouts: of one seat, or as spans over several. */
 export function useReadoutWords() {
   const { t } = useTranslation('answers');
   return useCallback(
-    (seats: Figures[]): Record<'distance' | 'angle' | 'blocked', ReadoutWords> => {
-      const signed = formatAngleSpan(spanOf(seats, ({ angleDeg }) => angleDeg));
-      const allLookUp = seats.every(({ angleDeg }) => isLookingUp(angleDeg));
-      const direction = allLookUp ? 'up' : signed.startsWith('-') ? 'both' : 'down';
-      const leaningHelps = seats.some((seat) => Math.round(seat.hiddenPct) < Math.round(seat.blockedPct));
-      const sign = direction === 'up' ? -1 : 1;
-      const straightAhead = formatPercentSpan(spanOf(seats, ({ blockedPct }) => blockedPct));
+    (readouts: Figures[]): Record<'distance' | 'angle' | 'blocked', ReadoutWords> => {
+      const span = (name: FigureName) => spanOf({ readouts }, name);
+      const [minDeg, maxDeg] = span('angleDeg');
+      const signed = formatAngleSpan([minDeg, maxDeg]);
+      const angle = isLookingUp(maxDeg)
+        ? { figure: formatAngleSpan([-maxDeg, -minDeg]), note: t('looking.up') }
+        : { figure: signed, note: t(signed.startsWith('-') ? 'looking.both' : 'looking.down') };
+      const leaningHelps = readouts.some((seat) => Math.round(seat.hiddenPct) < Math.round(seat.blockedPct));
       return {
-        distance: {
-          caption: t('distance'),
-          figure: formatMetresSpan(spanOf(seats, ({ distanceM }) => distanceM)),
-        },
-        angle: {
-          caption: t('angle'),
-          figure: formatAngleSpan(spanOf(seats, ({ angleDeg }) => sign * angleDeg)),
-          note: t(`looking.${direction}`),
-        },
+        distance: { caption: t('distance'), figure: formatMetresSpan(span('distanceM')) },
+        angle: { caption: t('angle'), ...angle },
         blocked: {
           caption: t('blocked'),
-          figure: formatPercentSpan(spanOf(seats, ({ hiddenPct }) => hiddenPct)),
+          figure: formatPercentSpan(span('hiddenPct')),
           aside: leaningHelps ? t('betweenHeads') : undefined,
-          note: seats.every(({ nobodyAhead }) => nobodyAhead)
+          note: readouts.every(({ nobodyAhead }) => nobodyAhead)
             ? t('nobodyAhead')
-            : t('straightAhead', { percent: straightAhead }),
+            : t('straightAhead', { percent: formatPercentSpan(span('blockedPct')) }),
         },
       };
     },
     [t],
   );
 }
+
+/** For a cell with no room beside its figure. */
+export const notesUnder = ({ aside, note }: ReadoutWords) => (aside ? `(${aside})\n${note}` : note);

@@ -11,7 +11,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { entries, sumBy } from 'remeda';
 import { answerRowsOf, type AnswerRow } from '../answers/answer-rows';
-import { useReadoutWords } from '../answers/readout-words';
+import { notesUnder, useReadoutWords } from '../answers/readout-words';
 import type { Column } from './use-columns';
 
 type RowId = AnswerRow['id'] | 'distance' | 'angle' | 'blocked' | 'price' | 'memo';
@@ -93,11 +93,11 @@ export function useTableRows(columns: Column[], viewer: Viewer): TableRow[] {
       const readouts = figuresOf({ house, seats, viewer });
       const answers = answersOf(house, pickSeats(house, seats).typical, viewer);
       const lines: { id: RowId; label: string; value: string; note?: string }[] = [
-        ...entries(readoutWordsOf(readouts)).map(([id, { caption, figure, aside, note }]) => ({
+        ...entries(readoutWordsOf(readouts)).map(([id, words]) => ({
           id,
-          label: caption,
-          value: figure,
-          note: aside ? `${aside}\n${note}` : note,
+          label: words.caption,
+          value: words.figure,
+          note: notesUnder(words),
         })),
         ...answerRowsOf(answerWords, house, answers, readouts[0].distanceM),
       ];

@@ -16,12 +16,12 @@ import { LayoutSwitch } from '../seat-flow/layout-switch';
 import { PickSwitch } from '../seat-flow/pick-switch';
 import { ReadoutBlock } from '../seat-flow/readout-block';
 import { entryHref } from '../seat-flow/seat-link';
-import { useSeatNotes } from '../seat-flow/seat-notes';
 import { useSeatFlow } from '../seat-flow/use-seat-flow';
 import type { Size } from './camera';
 import { HeatLegend } from './heat-legend';
 import { LayersSheet } from './layers-sheet';
 import { MapCanvas } from './map-canvas';
+import { MapNotes } from './map-notes';
 import { SetupSheet } from './setup-sheet';
 import { useHeat } from './use-heat';
 
@@ -33,7 +33,6 @@ export function MapScreen() {
   const language = useLanguage();
   const { venue, house, ticket, label, seat, readouts, viewer, at, changeLayout, openView } = useSeatFlow();
   const isWide = useIsWide();
-  const notes = useSeatNotes();
   const [size, setSize] = useState<Size | null>(null);
   const [sheet, setSheet] = useState<'layers' | 'setup' | null>(null);
   const [metric, setMetric] = useState<HeatMetric | null>(null);
@@ -95,11 +94,7 @@ export function MapScreen() {
           contentContainerStyle={styles.controls}
         >
           {metric && <HeatLegend metric={metric} at={time} busy={!heat} />}
-          {notes.map((note) => (
-            <Text key={note} variant="caption" tone="caution" aria-live="polite">
-              {note}
-            </Text>
-          ))}
+          <MapNotes />
           {!label && <Text tone="inkSoft">{t('browse')}</Text>}
           <ReadoutBlock />
           <PickSwitch />

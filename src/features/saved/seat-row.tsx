@@ -9,12 +9,13 @@ import { Text } from '@/ui/text';
 import { SIZE, themedStyles } from '@/ui/theme';
 import { TickBox } from '@/ui/tick-box';
 import { Touchable } from '@/ui/touchable';
+import { useIsLargeText } from '@/ui/use-window';
 import { router } from 'expo-router';
 import { memo, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { entries } from 'remeda';
-import { useReadoutWords } from '../answers/readout-words';
+import { notesUnder, useReadoutWords } from '../answers/readout-words';
 import { SeatHeading } from './seat-heading';
 import { SwipeToDelete } from './swipe-to-delete';
 import { viewHrefOf } from './view-href';
@@ -41,6 +42,7 @@ export const SeatRow = memo(function SeatRow({
   const { t } = useTranslation('saved');
   const language = useLanguage();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const wordsOf = useReadoutWords();
   const remove = useCallback(() => onDelete(seat), [onDelete, seat]);
 
@@ -53,7 +55,7 @@ export const SeatRow = memo(function SeatRow({
     names.layout[language],
     label,
     missing && t('changed'),
-    ...readouts.flatMap(([, { caption, figure, aside, note }]) => [caption, figure, aside, note]),
+    ...readouts.flatMap(([, words]) => [words.caption, words.figure, notesUnder(words)]),
     price,
     memo,
   ];
@@ -94,11 +96,11 @@ export const SeatRow = memo(function SeatRow({
               </View>
             </View>
           ) : (
-            <View style={styles.figures}>
-              {readouts.map(([name, { caption, figure, aside, note }]) => (
-                <View key={name} style={styles[name]}>
+            <View style={[styles.figures, isLargeText && styles.wrapped]}>
+              {readouts.map(([name, words]) => (
+                <View key={name} style={!isLargeText && styles[name]}>
                   <Text variant="caption" tone="inkSoft">
-                    {caption}
+                    {words.caption}
                   </Text>
                   <Text
                     {...SHRINK_TO_FIT}
@@ -106,11 +108,10 @@ export const SeatRow = memo(function SeatRow({
                     variant="figureSmall"
                     tone={name === sortKey ? 'cobalt' : 'ink'}
                   >
-                    {figure}
+                    {words.figure}
                   </Text>
                   <Text variant="caption" tone="inkSoft">
-                    {aside && `${aside}\n`}
-                    {note ?? (seat.seatCount > 1 && t('range', { seats: seat.seatCount }))}
+                    {notesUnder(words) ?? (seat.seatCount > 1 && t('range', { seats: seat.seatCount }))}
                   </Text>
                 </View>
               ))}
@@ -147,6 +148,7 @@ const useStyles = themedStyles((colours) => ({
   heading: { paddingRight: SIZE.touch },
   edit: { position: 'absolute', top: 8, right: 4 },
   figures: { flexDirection: 'row', gap: 4 },
+  wrapped: { flexWrap: 'wrap', columnGap: 16 },
   distance: { flex: 3 },
   angle: { flex: 3 },
   blocked: { flex: 4.5 },

@@ -14,7 +14,7 @@ import {
 import { isDeepEqual } from 'remeda';
 
 /** `ready` once the first frame from the seat last shown is drawn. */
-export type SceneStatus = 'loading' | 'ready' | 'failed';
+type SceneStatus = 'loading' | 'ready' | 'failed';
 
 export type CaptureRequest = { house: House; view: SceneView } & (
   { card: ShareCard } | { size: PictureSize }
@@ -25,7 +25,7 @@ export interface ScenePorts {
   readFont(): Promise<string>;
 }
 
-export interface SceneState {
+interface SceneState {
   status: SceneStatus;
   /** Counts the pages started; a new one replaces a dead one. */
   generation: number;

@@ -85,7 +85,7 @@ export function useFlowOf(visit: Visit) {
   );
 }
 
-export type SeatFlow = ReturnType<typeof useFlowOf>;
+type SeatFlow = ReturnType<typeof useFlowOf>;
 
 export const SeatFlowContext = createContext<SeatFlow | null>(null);
 

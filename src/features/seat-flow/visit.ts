@@ -118,7 +118,7 @@ export const linkOf = ({ house, ticket, pick, viewer, optics, at }: Visit): Seat
   at,
 });
 
-export type LinkFault = { fault: 'layout' } | { fault: 'seat'; message: Words };
+type LinkFault = { fault: 'layout' } | { fault: 'seat'; message: Words };
 
 export function visitOfLink(venue: Venue, link: SeatLink): Visit | LinkFault {
   const named = venue.layouts.find(({ id }) => id === link.layoutId);

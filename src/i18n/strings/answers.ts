@@ -15,6 +15,7 @@ export const answers = defineStrings({
       betweenMeans:
         'What stays hidden in a typical crowd once you lean a little to find a gap. Compare seats by this one.',
       aheadMeans: 'What is hidden when a head is right in your line of sight and you keep still.',
+      peopleOnly: 'Both count only people. Poles, towers and rails are under Details, in the view.',
     },
     label: {
       binoculars: 'Binoculars',
@@ -125,7 +126,7 @@ export const answers = defineStrings({
     blocked: '隠れる割合',
     looking: { down: '見下ろし', up: '見上げ', both: '−は見上げ' },
     straightAhead: '頭が重なると{{percent}}',
-    betweenHeads: '隙間から',
+    betweenHeads: '隙間越し',
     nobodyAhead: '前に人なし',
     blockedGuide: {
       title: '「隠れる割合」の見方',
@@ -133,6 +134,8 @@ export const answers = defineStrings({
       betweenMeans:
         '少し体を傾けて、前の人の頭の間から見たときに隠れる割合です。席を比べるときはこちらが目安です。',
       aheadMeans: '前の人の頭がちょうど視線に重なり、そのまま動かない場合に隠れる割合です。',
+      peopleOnly:
+        'どちらも前の人による分だけです。柱や機材、手すりは、見え方の画面の「詳細」で確認できます。',
     },
     label: {
       binoculars: '双眼鏡',

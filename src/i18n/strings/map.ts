@@ -10,6 +10,10 @@ export const map = defineStrings({
       baseball: 'Plan of {{name}}. The pin is on {{label}}, {{distance}} from home plate.',
       concert: 'Plan of {{name}}. The pin is on {{label}}, {{distance}} from the stage.',
     },
+    obstructed: {
+      baseball: '{{obstacle}} hides the batter from the pinned seat.',
+      concert: '{{obstacle}} hides the middle of the stage from the pinned seat. Equipment differs by show.',
+    },
     zoomIn: 'Zoom in',
     zoomOut: 'Zoom out',
     zoomToSeat: 'Zoom to the seat',
@@ -46,7 +50,7 @@ export const map = defineStrings({
     },
     setup: {
       title: 'Stage set-up',
-      hint: 'Every show differs. Drag a small stage on the map to move it. Floor seats under it close.',
+      hint: 'Every show differs. With this sheet closed, a small stage can be dragged on the map. Floor seats under it close.',
       fromStage: '{{stage}}: from the main stage',
       toRight: '{{stage}}: to the right',
     },
@@ -59,6 +63,10 @@ export const map = defineStrings({
       empty: '{{name}}の平面図。席は選ばれていません。',
       baseball: '{{name}}の平面図。ピンは{{label}}、ホームベースまで{{distance}}です。',
       concert: '{{name}}の平面図。ピンは{{label}}、ステージまで{{distance}}です。',
+    },
+    obstructed: {
+      baseball: 'ピンの席は{{obstacle}}でバッターが隠れます。',
+      concert: 'ピンの席は{{obstacle}}でステージ中央が隠れます。機材の位置は公演ごとに変わります。',
     },
     zoomIn: '拡大',
     zoomOut: '縮小',
@@ -91,7 +99,7 @@ export const map = defineStrings({
     },
     setup: {
       title: 'ステージ構成',
-      hint: '構成は公演ごとに変わります。小さいステージはマップ上でドラッグして動かせます。重なるアリーナ席はなくなります。',
+      hint: '構成は公演ごとに変わります。この画面を閉じると、サブステージをマップ上でドラッグできます。重なるアリーナ席はなくなります。',
       fromStage: '{{stage}}：メインからの距離',
       toRight: '{{stage}}：右への距離',
     },
