@@ -2,10 +2,19 @@ import { codesOf } from '../seats/codes';
 import type { SeatQuery } from '../seats/types';
 import type { Venue } from '../venue/model';
 import { constrains, type Clue } from './clue';
-import type { Values, ValuesMention } from './mentions';
+import { isOneValue, type Values, type ValuesMention } from './mentions';
 import { clueOf } from './values';
 
-/** A block, an entrance such as W25, or a lettered row. */
+const only = (values: Values, value: string): Values => ({ ...values, ranges: [[value, value]] });
+
+/** The seat that a row and a number give, if the venue has such a row. */
+const seatOf = (venue: Venue, values: Values, [row, number]: string[]) =>
+  (clueOf(venue, only(values, row), 'row').meanings[0] ?? []).map((query): SeatQuery => ({
+    ...query,
+    ...clueOf(venue, only(values, number), 'number').meanings[0]?.[0],
+  }));
+
+/** A block, an entrance such as W25, or a lettered row with or without its seat: C-20. */
 function codeClue(venue: Venue, values: Values, lacksRow: boolean, leadsRow: boolean): Clue | null {
   const [first] = values.ranges[0];
   const block = clueOf(venue, values, 'block');
@@ -21,6 +30,11 @@ function codeClue(venue: Venue, values: Values, lacksRow: boolean, leadsRow: boo
     if (block.meanings.length === 0) return gate;
     return { ...block, meanings: [[...block.meanings[0], ...gate.meanings[0]], gate.meanings[1]] };
   }
+  const seat =
+    lacksRow && values.adjoins && isOneValue(values) && /^[A-Z]-\d+$/.test(first)
+      ? seatOf(venue, values, first.split('-'))
+      : [];
+  if (seat.length > 0) return { ...block, meanings: [...block.meanings, seat] };
   // Straight before a row it is meant as a block even if there is none such, and the user must hear that.
   const looksLikeBlock = leadsRow && /^[A-Z]-?\d\d?$/.test(first) && codesOf(venue).blocks.length > 0;
   return block.meanings.length > 0 || looksLikeBlock ? block : null;
@@ -30,14 +44,10 @@ function codeClue(venue: Venue, values: Values, lacksRow: boolean, leadsRow: boo
 function rangeClue(venue: Venue, values: Values, lacksRow: boolean): Clue {
   const numbers = clueOf(venue, values, 'number');
   if (!lacksRow) return numbers;
-  const [row, number] = values.ranges[0].map((value): Values => ({ ...values, ranges: [[value, value]] }));
-  const [rows = [], oneRow = [], lastRow] = [values, row, number].map(
+  const [rows = [], lastRow] = [values, only(values, values.ranges[0][1])].map(
     (some) => clueOf(venue, some, 'row').meanings[0],
   );
-  const seat = oneRow.map((query): SeatQuery => ({
-    ...query,
-    ...clueOf(venue, number, 'number').meanings[0]?.[0],
-  }));
+  const seat = seatOf(venue, values, values.ranges[0]);
   return {
     ...numbers,
     meanings: [[...numbers.meanings.flat(), ...(lastRow ? rows : []), ...seat]].filter(

@@ -36,7 +36,7 @@ export type Sense =
   | { kind: 'value'; label?: string }
   | { kind: 'price' | 'to' | 'dash' | 'and' | 'comma' | 'colon' | 'line' | 'open' | 'close' }
   /** `text` is a word that means nothing here; a `mark` (symbols, particles) does not even part its neighbours. */
-  | { kind: 'class' | 'near' | 'denial' | 'seatless' | 'notice' | 'suffix' | 'text' | 'mark' };
+  | { kind: 'class' | 'near' | 'denial' | 'seatless' | 'notice' | 'footnote' | 'suffix' | 'text' | 'mark' };
 
 const unit = (quantity: Quantity, stands: Unit['stands'], doubtful = false): Unit => ({
   kind: 'unit',
@@ -106,6 +106,7 @@ export const KEYWORDS: [spellings: string, sense: Sense][] = [
   ['定価|合計|総額|TOTAL|FACE VALUE', { kind: 'priceLabel', role: 'reference' }],
   ['手数料|送料|利用料|ドリンク代|FEE|FEES', { kind: 'priceLabel', role: 'fee' }],
   ['お客様|ください|下さい|場合|いただ|頂き|PLEASE', { kind: 'notice' }],
+  ['※', { kind: 'footnote' }],
   ['側|SIDE', { kind: 'suffix' }],
   ['座席|ホーム|ホーム側|ビジター|ビジター側|推定|EST.|NO.', { kind: 'mark' }],
   [

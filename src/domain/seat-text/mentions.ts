@@ -37,7 +37,17 @@ export type ValuesMention = Values & Position;
 /** Nobody sells more seats together than this, so 620~640連番 gives seat numbers. */
 const MAX_PARTY = 10;
 
-const PASSED_OVER: Sense['kind'][] = ['mark', 'suffix', 'comma', 'and', 'dash', 'colon', 'open', 'close'];
+const PASSED_OVER: Sense['kind'][] = [
+  'mark',
+  'footnote',
+  'suffix',
+  'comma',
+  'and',
+  'dash',
+  'colon',
+  'open',
+  'close',
+];
 
 const isDigits = (text: string) => /^\d+$/.test(text);
 
@@ -187,7 +197,8 @@ export function mentionsOf(lexicon: Lexicon, tokens: Token[]): Mention[] {
     else if (sense.kind === 'value') {
       [content, end] = valuesAt(pieces, index, units);
       const previous = mentions[mentions.length - 1];
-      const isIntroduced = behind !== 'text' || units.has(index);
+      const leadsAsBlock = lexicon.blockCodes.has(pieces[index].text) && units.has(end);
+      const isIntroduced = behind !== 'text' || units.has(index) || leadsAsBlock;
       if (content?.quantity === null && !mayBeSeat(pieces, index, isIntroduced)) content = null;
       const prefix = /^[A-Z](?=\d)/.exec(pieces[index].text)?.[0];
       if (content && prefix && lexicon.numberPrefixes.includes(prefix)) content.quantity ??= 'number';

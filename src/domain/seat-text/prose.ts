@@ -9,12 +9,15 @@ const SENTENCE_WORDS = 3;
 function linesOf(tokens: Token[]) {
   const words: number[] = [];
   const notices = new Set<number>();
-  for (const { sense, line } of tokens) {
+  const footnotes = new Set<number>();
+  for (const [index, { sense, line }] of tokens.entries()) {
     if (sense.kind === 'text') words[line] = (words[line] ?? 0) + 1;
     else if (sense.kind === 'notice') notices.add(line);
+    else if (sense.kind === 'footnote' && tokens[index - 1]?.line !== line) footnotes.add(line);
   }
   return {
     notices,
+    footnotes,
     hasWords: (line: number) => words[line] > 0,
     isProse: (line: number) => notices.has(line) || words[line] >= SENTENCE_WORDS,
   };
@@ -39,13 +42,16 @@ function withoutStrays(mentions: Mention[], hasWords: (line: number) => boolean)
  */
 export function withoutProse(all: Mention[], tokens: Token[]): Mention[] {
   if (all[0]?.line === all[all.length - 1]?.line) return all;
-  const { notices, hasWords, isProse } = linesOf(tokens);
+  const { notices, footnotes, hasWords, isProse } = linesOf(tokens);
   const mentions = withoutStrays(all, hasWords);
   const linesWith = (test: (mention: Mention) => boolean) =>
     new Set(mentions.filter(test).map(({ line }) => line));
   const [rows, numbers] = ['row', 'number'].map((topic) =>
     linesWith((mention) => topicOf(mention) === topic),
   );
+  // A footnote may add rows to a listing, but beside a whole seat it is about other seats.
+  if ([...rows].some((line) => numbers.has(line)))
+    footnotes.forEach((line) => rows.has(line) && notices.add(line));
   const seatLines = linesWith(
     (mention) =>
       isAddress(mention) &&

@@ -82,9 +82,15 @@ describe('one seat', () => {
     expect(read(noise)).toBe('error: text');
   });
 
-  it.each(['ソナタ8番', '受付 45番', '本町ビル6階', 'クロークは1階', "B'z LIVE"])(
-    'is not changed by a line that says %j',
-    (line) => expect(read(`${line}\n2階 1塁側 D20 4列 125番`)).toBe('2階 1塁側 D20ブロック 4列 125番'),
+  it.each([
+    'ソナタ8番',
+    '受付 45番',
+    '本町ビル6階',
+    'クロークは1階',
+    '※特典はアリーナ5列以内のみ',
+    "B'z LIVE",
+  ])('is not changed by a line that says %j', (line) =>
+    expect(read(`${line}\n2階 1塁側 D20 4列 125番`)).toBe('2階 1塁側 D20ブロック 4列 125番'),
   );
 
   it('takes any side word for the block on the centre line', () => {

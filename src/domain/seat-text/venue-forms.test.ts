@@ -87,6 +87,14 @@ it.each([
     'BAY側 B114ブロック K段 262番',
     '内野 BAY SIDE K段 262番',
   ],
+  ['a lettered row joined to its seat', 'budokan', '2階 北西 K-41', '2階 北西 K列 41番'],
+  ['a numbered block after other words', 'belluna-dome', '良席 334 10段', '内野 3塁側 334ブロック 10段'],
+  [
+    'a wing that is called outfield',
+    'yokohama-stadium',
+    '外野 レフトウィング 55段',
+    'choose: ウィング STAR SIDE 55段',
+  ],
   ['a section in two parts', 'escon-field', 'Sec321', 'STAR LEVEL 1塁側 Sec.321A〜321B'],
   [
     'a side joined to the number',

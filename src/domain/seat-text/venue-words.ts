@@ -107,7 +107,7 @@ export function venueWordsOf(venue: Venue): Map<string, Clue[]> {
   function widerLevelsOf(text: string): string[] {
     if (ARENA.includes(text)) return floor;
     if (text.endsWith('ネット裏')) return names.get(INFIELD[0])?.levels ?? stands;
-    return /[内外]野|ライト|レフト|スタンド/.test(text) ? stands : [];
+    return /[内外]野|(?:ライト|レフト)側?$|スタンド/.test(text) ? stands : [];
   }
 
   function cluesOf(text: string, named: Named): Clue[] {
