@@ -35,6 +35,7 @@ test('one stated viewer serves every column, and goes on to the view', async ({ 
   await button(page, 'Change').click();
   await radio(page, 'Standing').click();
   await field(page, 'Height of people in front').fill('210');
+  await expectAccessible(page);
   await button(page, 'Done').click();
   await expect(page.getByText('Standing You 160 cm, people in front 210 cm')).toBeVisible();
   const after = await blocked();
@@ -50,6 +51,7 @@ test('of five listings saved at once, the user chooses which four to show', asyn
   await saveListings(page, 5);
   const listing = (price: string) => page.getByRole('checkbox', { name: price });
   await expect(listing('¥7,700')).toBeDisabled();
+  await expectAccessible(page);
   await listing('¥15,000').click();
   await listing('¥7,700').click();
   await button(page, 'Done').click();
@@ -79,6 +81,9 @@ test('My Seats compares two to four ticked rows', async ({ page }) => {
 
 test('a link to seats that are no longer saved leads back to My Seats', async ({ page }) => {
   await page.goto('/compare?ids=gone,too');
+  await expect(page.getByText('Nothing to compare')).toBeVisible();
+  await expectAccessible(page);
   await button(page, 'Open My Seats').click();
   await expect(page.getByText('No saved seats yet')).toBeVisible();
+  await expectAccessible(page);
 });

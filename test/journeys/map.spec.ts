@@ -1,4 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
+import { expectAccessible } from '../support/accessibility';
 import { expect, test } from '../support/journey';
 import { button, figureOf, heading, radio, showOnMap } from './seat-steps';
 
@@ -72,6 +73,31 @@ test('the map opens with no ticket, is coloured with a legend, and a tap picks a
   await page.mouse.click(map.middleX, map.y + map.height / 2 + 160);
   await expect(heading(page)).toContainText(/Level 2.*South/);
   await expect(button(page, 'View from this seat')).toBeEnabled();
+});
+
+test('a stray tap that replaces a pasted range can be undone', async ({ page }) => {
+  await showOnMap(page, 'budokan', '2階 南 D〜M列 9,800円');
+  await page.getByTestId('map').click();
+  await expect(heading(page)).toContainText('Arena');
+  await button(page, /^Undo/).click();
+  await expect(heading(page)).toContainText('Rows D–M');
+  await expect(page).toHaveURL(/price=9800/);
+  await expect(button(page, /^Undo/)).toBeHidden();
+});
+
+test('a venue with many stage layouts offers them in a sheet', async ({ page }) => {
+  await page.goto('/entry?venue=saitama-super-arena');
+  await button(page, 'Browse the map').click();
+  await button(page, 'Stage layout').click();
+  await expectAccessible(page);
+  await radio(page, 'Centre stage').click();
+  await expect(page).toHaveURL(/layout=centre/);
+});
+
+test('a seat behind a tower says so, though no one blocks it', async ({ page }) => {
+  await page.goto('/map?venue=tokyo-dome&layout=end&seat=2階 3塁側 2列 188番');
+  await expect(page.getByText(/^A tower hides the middle of the stage/)).toBeVisible();
+  expect(await figureOf(page, 'blocked')).toBe(0);
 });
 
 test('a stage variant moves the target', async ({ page }) => {

@@ -6,6 +6,7 @@ import { compiledVenue, venueIds } from '../../tools/compiled-venues';
 import { WEB_BUILD } from '../../tools/expo-cli';
 import { writeServiceWorker } from '../../tools/service-worker';
 import { serveWeb } from '../../tools/web-server';
+import { expectAccessible } from '../support/accessibility';
 import { test as journey, expect } from '../support/journey';
 import { checkSaveAndSort, rows, saveListings } from './saving-steps';
 import { button } from './seat-steps';
@@ -126,6 +127,7 @@ test('a second tab says why it cannot start, and Retry works once the first is c
   await second.goto('/my-seats');
   await expect(second.getByText('Already open in another tab')).toBeVisible();
 
+  await expectAccessible(second);
   await page.close();
   await button(second, 'Retry').click();
   await expect(rows(second)).toHaveCount(2);

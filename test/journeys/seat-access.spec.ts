@@ -1,6 +1,9 @@
+import type { Locator } from '@playwright/test';
+import { compiledVenue } from '../../tools/compiled-venues';
 import { expectAccessible } from '../support/accessibility';
 import { expect, test } from '../support/journey';
-import { button, DOME_SEAT, field, heading, openView, radio } from './seat-steps';
+import { memoField, rows, tab } from './saving-steps';
+import { button, DOME_SEAT, field, heading, openView, radio, showOnMap } from './seat-steps';
 
 test('axe finds nothing on the venue list or at seat entry', async ({ page }) => {
   await page.goto('/');
@@ -32,6 +35,61 @@ test('axe finds nothing on the view or its sheets, and the view has a spoken des
     await expectAccessible(page);
     await button(page, /^Close$/).click();
   }
+});
+
+test('axe finds nothing on the map or its sheets', async ({ page }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await showOnMap(page, 'zozo-marine', compiledVenue('zozo-marine').ticket.example);
+  await radio(page, 'Concert').click();
+  await button(page, 'Zoom to the seat').click();
+  await button(page, 'Move the pin left').click();
+  for (const [opener, choice] of [
+    ['Stage set-up', page.getByRole('switch', { name: 'Back stage' })],
+    ['Colours', radio(page, 'Sun and cover')],
+    [/^Blocked/, page.getByRole('heading', { name: 'The two Blocked figures' })],
+  ] as const) {
+    await button(page, opener).click();
+    await choice.click();
+    await expectAccessible(page);
+    await button(page, /^Close$/).click();
+  }
+  await expectAccessible(page);
+});
+
+test('the main job can be done by keyboard alone', async ({ page }) => {
+  async function tabTo(control: Locator) {
+    await expect(control).toBeEnabled();
+    const isFocused = () => control.evaluate((element) => element === document.activeElement);
+    for (let presses = 0; presses < 40 && !(await isFocused()); presses++) await page.keyboard.press('Tab');
+    await expect(control).toBeFocused();
+  }
+  async function enter(control: Locator, text?: string) {
+    await tabTo(control);
+    await (text ? page.keyboard.insertText(text) : page.keyboard.press('Enter'));
+  }
+
+  await page.goto('/');
+  await enter(field(page, 'Search venues'), 'budokan');
+  await enter(button(page, /^Nippon Budokan/));
+  await enter(field(page, 'Seat text'), '2階 南 Q列 30番');
+  for (const name of [
+    'Show on map',
+    'Zoom to the seat',
+    'Move the pin up',
+    'View from this seat',
+    'Save to My Seats',
+  ]) {
+    await enter(button(page, name));
+  }
+  await enter(memoField(page), 'by keyboard');
+  await enter(button(page, /^Save$/));
+  await expect(memoField(page)).toBeHidden();
+  for (const title of [/^Map/, /^Nippon Budokan/, /^Venues/]) {
+    await enter(button(page, /^Back$/));
+    await expect(page).toHaveTitle(title);
+  }
+  await enter(tab(page, 'My Seats'));
+  await expect(rows(page)).toHaveText([/Row P.*by keyboard/]);
 });
 
 test('the keyboard works the view: Space chooses, Escape closes a sheet, and the focus comes back', async ({

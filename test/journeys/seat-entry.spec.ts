@@ -1,3 +1,4 @@
+import { expectAccessible } from '../support/accessibility';
 import { expect, test } from '../support/journey';
 import {
   button,
@@ -45,6 +46,7 @@ test('with an empty clipboard the text goes in a box, and waits for its venue', 
   await page.goto('/');
   await pasteWithButton(page, '');
   await field(page, 'Seat text').fill(DOME_SEAT);
+  await expectAccessible(page);
   await button(page, 'Continue').click();
   await expect(page.getByRole('alert')).toContainText('Which venue is this seat at?');
   await button(page, /^Tokyo Dome/).click();
