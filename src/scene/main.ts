@@ -49,6 +49,8 @@ function watchContext(canvas: HTMLCanvasElement) {
 
 function start() {
   const canvas = document.body.appendChild(document.createElement('canvas'));
+  // While it is hidden the browser does not wait for its warm-up, so the venue can load meanwhile.
+  canvas.style.display = 'none';
   const painter = createPainter(canvas);
   const screen = createScreen(painter, post);
   watchContext(canvas);

@@ -79,6 +79,7 @@ export function createScreen(painter: Painter, post: (message: FromPage) => void
       isAdjusting = false;
       window.clearTimeout(sharpening);
       draw(world, shot, finish);
+      canvas.style.display = '';
       if (finish === 'cached') continue;
       await painter.finished();
       if (isStale) continue;

@@ -53,7 +53,7 @@ export function createSceneClient(ports: ScenePorts) {
   let lastId = 0;
   let diedAtMs = -Infinity;
   let starting: ReturnType<typeof setTimeout> | undefined;
-  let turn = Promise.resolve();
+  let turn: Promise<unknown> = Promise.resolve();
   const unsent: { id: number; request: CaptureRequest }[] = [];
   const captures = new Map<
     number,
@@ -122,9 +122,12 @@ export function createSceneClient(ports: ScenePorts) {
     }
   }
 
-  function sync() {
-    turn = turn.then(catchUp).catch((error: unknown) => fail(String(error)));
+  function inTurn(task: () => Promise<unknown>) {
+    turn = turn.then(task).catch((error: unknown) => fail(String(error)));
+    return turn;
   }
+
+  const sync = () => void inTurn(catchUp);
 
   function died() {
     if (Date.now() - diedAtMs < REPEAT_MS) return fail('The 3D page keeps stopping');
@@ -143,6 +146,9 @@ export function createSceneClient(ports: ScenePorts) {
     died,
     prepare,
     getState: () => state,
+
+    /** Resolves once the house's model has been read, and sent if there is a page to take it. */
+    preload: (house: House) => inTurn(() => load(house)),
     recentre: () => send({ type: 'recentre' }),
 
     subscribe(listener: () => void) {

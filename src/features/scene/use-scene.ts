@@ -22,5 +22,5 @@ export function useScene(house: House | null = null) {
     [client, house],
   );
 
-  return { status, show, recentre: client.recentre, capture: client.capture };
+  return { status, show, preload: client.preload, recentre: client.recentre, capture: client.capture };
 }

@@ -2,6 +2,7 @@ import { useLayoutEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '@/i18n/language';
 import { Button } from '@/ui/button';
+import { useScene } from '../scene/use-scene';
 import { useVenue } from '../services/use-venues';
 import { DeadEnd } from '../shell/dead-end';
 import { LoadingScreen } from '../shell/loading-screen';
@@ -23,12 +24,21 @@ function VisitOpener({ link, linkKey }: { link: SeatLink; linkKey: string }) {
   const { t } = useTranslation('flow');
   const language = useLanguage();
   const { send } = Flow.useActorRef();
+  const { preload } = useScene();
   const venue = useVenue(link.venueId);
   const opened = useMemo(() => venue && visitOfLink(venue, link), [venue, link]);
 
   useLayoutEffect(() => {
-    if (opened && !('fault' in opened)) send({ type: 'link.opened', key: linkKey, visit: opened });
-  }, [opened, linkKey, send]);
+    if (!opened || 'fault' in opened) return;
+    let isWanted = true;
+    // Sent first, the model loads in the page while the screen renders.
+    void preload(opened.house).then(
+      () => isWanted && send({ type: 'link.opened', key: linkKey, visit: opened }),
+    );
+    return () => {
+      isWanted = false;
+    };
+  }, [opened, linkKey, preload, send]);
 
   if (venue === null) return <DeadEnd title={t('badLink.title')} message={t('badLink.venue')} />;
   if (!venue || !opened || !('fault' in opened)) return <LoadingScreen />;
