@@ -4,7 +4,7 @@ import { PARKED_PX } from '@/scene/messages';
 import { BarlowSemiCondensed_600SemiBold } from '@expo-google-fonts/barlow-semi-condensed/600SemiBold';
 import { MODELS } from '@generated/assets';
 import { SCENE_PAGE } from '@generated/scene-page';
-import { useMemo, useRef, useState, useSyncExternalStore, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, useRef, useState, useSyncExternalStore, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { createSceneClient, type ScenePorts } from './scene-client';
@@ -44,6 +44,8 @@ export function SceneProvider({ children }: { children: ReactNode }) {
     [client],
   );
 
+  // Creating the page is slow, so the tap that brought the screen is answered first.
+  const isStarted = useDeferredValue(true, false);
   const isShown = overlay !== null;
   return (
     <SceneContext value={dock}>
@@ -56,7 +58,7 @@ export function SceneProvider({ children }: { children: ReactNode }) {
           aria-hidden={!isShown}
           collapsable={false}
         >
-          {status !== 'failed' && (
+          {isStarted && status !== 'failed' && (
             <View style={StyleSheet.absoluteFill} testID={isShown ? 'scene' : undefined} collapsable={false}>
               <SceneHost
                 key={generation}
