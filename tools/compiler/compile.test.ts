@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { parse, stringify } from 'yaml';
 import { contains } from '@/domain/geometry/polygon';
 import { onPlan } from '@/domain/geometry/vector';

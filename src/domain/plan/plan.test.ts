@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { compiledVenue } from '../../../tools/compiled-venues';
 import { boundsOf } from '../geometry/polygon';
 import { onPlan } from '../geometry/vector';

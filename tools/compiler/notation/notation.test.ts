@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { distance } from '@/domain/geometry/vector';
 import { pathIn } from './path';
 import { labelsIn, rampOf, seriesOf } from './series';
