@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from './icon-button';
+import { lettersIn } from './letters';
 import { Text } from './text';
 import { SIZE, themedStyles } from './theme';
 
-/** A wider title, such as a range of seats, is set smaller. A Japanese character counts as two letters. */
+/** A wider title, such as a range of seats, is set smaller. */
 const LINE_LETTERS = 29;
-const isLong = (title: string) => title.replace(/[\u3000-\uffff]/g, '  ').length > LINE_LETTERS;
 
 interface Props {
   title: string;
@@ -40,7 +40,7 @@ export function Header({ title, caption, large, parent = '/', actions }: Props) 
           level={1}
           numberOfLines={3}
           confined
-          style={!large && isLong(title) && styles.long}
+          style={!large && lettersIn(title) > LINE_LETTERS && styles.long}
         >
           {title}
         </Text>

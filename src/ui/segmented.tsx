@@ -1,8 +1,13 @@
 import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { sumBy } from 'remeda';
+import { lettersIn } from './letters';
 import { Text } from './text';
 import { SIZE, themedStyles } from './theme';
 import { Touchable } from './touchable';
 import { useIsLargeText } from './use-window';
+
+/** Longer options than these, all told, are set smaller, or a narrow phone would break them within a word. */
+const LINE_LETTERS = 34;
 
 interface Props<Value> {
   /** Names the group for screen readers; it is not drawn. */
@@ -19,6 +24,7 @@ interface Props<Value> {
 export function Segmented<Value extends string | number>(props: Props<Value>) {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
+  const isTight = sumBy(props.options, ({ label }) => lettersIn(label)) > LINE_LETTERS;
   return (
     <View
       role="radiogroup"
@@ -37,6 +43,7 @@ export function Segmented<Value extends string | number>(props: Props<Value>) {
             style={[
               styles.option,
               props.options.length === 2 && styles.half,
+              isTight && styles.tight,
               index > 0 && styles.joined,
               selected && styles.selected,
             ]}
@@ -44,7 +51,7 @@ export function Segmented<Value extends string | number>(props: Props<Value>) {
             <Text
               variant={props.figures ? 'figureSmall' : selected ? 'label' : 'body'}
               tone={selected ? 'ink' : 'inkSoft'}
-              style={styles.text}
+              style={[styles.text, isTight && styles.small]}
             >
               {label}
             </Text>
@@ -74,6 +81,7 @@ const useStyles = themedStyles((colours) => ({
     borderColor: colours.hairline,
   },
   half: { minWidth: '50%' },
+  tight: { paddingHorizontal: 2 },
   joined: { marginLeft: -1 },
   selected: { zIndex: 1, backgroundColor: colours.tint, borderColor: colours.cobalt },
   underline: {
@@ -85,4 +93,5 @@ const useStyles = themedStyles((colours) => ({
     backgroundColor: colours.cobalt,
   },
   text: { textAlign: 'center' },
+  small: { fontSize: 12, lineHeight: 17 },
 }));

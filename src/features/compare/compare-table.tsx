@@ -39,7 +39,7 @@ export function CompareTable({ columns, namesVenues, viewer, onChangeViewer }: P
   const seatLabels = columns.map(({ saved }) => saved.names.seat[language]);
   const mapSize = Math.min(LARGEST_MAP, Math.min(width, SIZE.column) / columns.length - 2 * CELL_PADDING);
   const [labelsAreGone, setLabelsGone] = useState(false);
-  const open = ({ saved }: Column) => router.push(viewHrefOf({ ...saved, viewer }, language));
+  const open = ({ saved }: Column) => router.navigate(viewHrefOf({ ...saved, viewer }, language));
   const across = (contentOf: (column: Column, seat: string) => ReactNode) => (
     <View style={styles.across}>
       {columns.map((column, index) => (

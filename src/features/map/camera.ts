@@ -6,6 +6,11 @@ import type { Vec2 } from '@/domain/geometry/vector';
 /** A seat is then as wide as a thumb. */
 export const MAX_POINTS_PER_M = 96;
 
+const MARGIN_POINTS = 12;
+
+/** How far the zoom buttons reach in from the map's edge. */
+const BUTTONS_POINTS = 52;
+
 export interface Size {
   width: number;
   height: number;
@@ -20,10 +25,24 @@ export interface Camera {
 export function cameraFitting(
   { minX, maxX, minZ, maxZ }: Bounds,
   { width, height }: Size,
-  margin = 12,
+  margin = MARGIN_POINTS,
 ): Camera {
   const fit = Math.min((width - 2 * margin) / (maxX - minX), (height - 2 * margin) / (maxZ - minZ));
   return { centre: [(minX + maxX) / 2, (minZ + maxZ) / 2], pointsPerM: Math.min(fit, MAX_POINTS_PER_M) };
+}
+
+/** Whether the zoom buttons go in a row under the plan, or else in a column at its right. */
+export const hasRoomBelow = ({ minX, maxX, minZ, maxZ }: Bounds, { width, height }: Size) =>
+  height / width > (maxZ - minZ) / (maxX - minX);
+
+/** The whole venue, as near the middle as it can be without a seat under the zoom buttons. */
+export function wholeCameraOf(limits: Bounds, size: Size): Camera {
+  const isBelow = hasRoomBelow(limits, size);
+  const side = isBelow ? 'height' : 'width';
+  const camera = cameraFitting(limits, { ...size, [side]: size[side] - BUTTONS_POINTS + MARGIN_POINTS });
+  const lengthM = isBelow ? limits.maxZ - limits.minZ : limits.maxX - limits.minX;
+  const shift = Math.min(0, (size[side] - lengthM * camera.pointsPerM) / 2 - BUTTONS_POINTS);
+  return panned(camera, isBelow ? [0, shift] : [shift, 0], limits);
 }
 
 /** Between the plan and the points of a surface of this size. */
@@ -45,7 +64,7 @@ export type Projection = ReturnType<typeof projectionOf>;
 
 /** Zooms so that the point of the plan under `focus` stays there, never out past the whole venue. */
 export function zoomed(camera: Camera, factor: number, focus: Vec2, size: Size, limits: Bounds): Camera {
-  const min = cameraFitting(limits, size).pointsPerM;
+  const min = wholeCameraOf(limits, size).pointsPerM;
   const pointsPerM = clamp(camera.pointsPerM * factor, { min, max: MAX_POINTS_PER_M });
   const centre = projectionOf(camera, size).toPlan(focus);
   return panned({ centre, pointsPerM }, [focus[0] - size.width / 2, focus[1] - size.height / 2], limits);

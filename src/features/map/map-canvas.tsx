@@ -10,7 +10,15 @@ import { SMALL_STAGES, smallStageFits, type StageSetup } from '@/domain/venue/st
 import { IconButton } from '@/ui/icon-button';
 import { SIZE } from '@/ui/theme';
 import { useSeatFlow } from '../seat-flow/use-seat-flow';
-import { cameraFitting, MAX_POINTS_PER_M, panned, projectionOf, zoomed, type Size } from './camera';
+import {
+  hasRoomBelow,
+  MAX_POINTS_PER_M,
+  panned,
+  projectionOf,
+  wholeCameraOf,
+  zoomed,
+  type Size,
+} from './camera';
 import { MapDrawing } from './map-drawing';
 import { MapGestures, type Drag } from './map-gestures';
 import { ScaleBar } from './scale-bar';
@@ -38,7 +46,7 @@ export function MapCanvas({ size, description, topLevel, heat }: Props) {
   const { house, seat, movePin, changeSetup } = useSeatFlow();
   const { venue, layout, setup } = house;
   const limits = useMemo(() => boundsOf(layout.rim), [layout]);
-  const whole = useMemo(() => cameraFitting(limits, size), [limits, size]);
+  const whole = useMemo(() => wholeCameraOf(limits, size), [limits, size]);
   const sheet = useMemo(
     () => ({ width: size.width + 2 * OVERSCAN_POINTS, height: size.height + 2 * OVERSCAN_POINTS }),
     [size],
@@ -130,8 +138,7 @@ export function MapCanvas({ size, description, topLevel, heat }: Props) {
           />
         )}
       </View>
-      {/* A plan is about as wide as it is long, so it leaves the ends of the frame's longer side free. */}
-      <View style={[styles.zoom, size.height > size.width && styles.row]}>
+      <View style={[styles.zoom, hasRoomBelow(limits, size) && styles.row]}>
         <IconButton framed icon="plus" label={t('zoomIn')} onPress={() => zoomBy(ZOOM_STEP)} />
         <IconButton framed icon="minus" label={t('zoomOut')} onPress={() => zoomBy(1 / ZOOM_STEP)} />
         {seat && !isClose ? (

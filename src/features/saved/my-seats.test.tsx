@@ -36,6 +36,16 @@ test('a save that fails says so and keeps the memo, and then works when tried ag
   expect((await launchStore(user)).seats()).toMatchObject([{ row: '3', number: 5, memo: 'opening night' }]);
 });
 
+test('a double tap on a row opens one view', async () => {
+  await launchWith([draftOf(seatAt('A', 3, 5))], '/my-seats');
+  const row = await screen.findByRole('button', { name: /^Test Hall/ });
+  fireEvent.press(row);
+  fireEvent.press(row);
+  await screen.findByTestId('scene-ready');
+  await press('Back');
+  expect(await screen.findByRole('tab', { name: 'My Seats', selected: true })).toBeTruthy();
+});
+
 test('the 201st seat is refused with a message', async () => {
   const { user } = await launchWith(
     EVERY_SEAT.map((query) => draftOf(query)),

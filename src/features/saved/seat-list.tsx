@@ -49,7 +49,7 @@ export function SeatList({ seats }: { seats: SavedSeat[] }) {
           selection.isEnough ? t('compare', { seats: selection.ids.length }) : t('compareHint', COMPARED)
         }
         disabled={!selection.isEnough}
-        onPress={() => router.push(compareHref(selection.ids))}
+        onPress={() => router.navigate(compareHref(selection.ids))}
         style={styles.compare}
       />
     </View>

@@ -77,7 +77,7 @@ export const SeatRow = memo(function SeatRow({
         <Touchable
           label={spoken.filter(Boolean).join(' ')}
           disabled={missing}
-          onPress={() => router.push(viewHrefOf(seat, language))}
+          onPress={() => router.navigate(viewHrefOf(seat, language))}
           style={styles.body}
         >
           <View style={styles.heading}>
