@@ -15,7 +15,7 @@ const seatOf = (venue: Venue, values: Values, [row, number]: string[]) =>
   }));
 
 /** A block, an entrance such as W25, or a lettered row with or without its seat: C-20. */
-function codeClue(venue: Venue, values: Values, lacksRow: boolean, leadsRow: boolean): Clue | null {
+function codeClue(venue: Venue, values: ValuesMention, lacksRow: boolean, leadsRow: boolean): Clue | null {
   const [first] = values.ranges[0];
   const block = clueOf(venue, values, 'block');
   if (/^[A-Z]+$/.test(first)) {

@@ -34,6 +34,8 @@ const NOISE: RegExp[] = [
   // A greeting that runs on, and a show's title: 南 花子 様 ご当選…, WEST. DOME TOUR.
   /^[一-龥]{1,3} [ぁ-ん一-龥]{1,4} ?様(?<!客様)/gm,
   /^[A-Z ぇ.'’!&-]{0,40}\b(?:TOUR|LIVE|CONCERT)\b/gm,
+  // An act's name that ends in a compass point.
+  /(?:NORTH|SOUTH|EAST|WEST)\b(?<=[ァ-ー](?<!スタンド|アリーナ|レベル)[A-Z]{4,5})/g,
   // Street addresses, and the other things that 番 numbers.
   /[市区][ぁ-龥]{1,12}\d{1,4}(?:丁目|番|-\d)[\d丁目番地号町-]{0,16}/g,
   /(?<![\d~-]|[列段] ?)\d{1,4}番(?:地|街|出口|ホーム(?![ァ-龥])|線|窓口|乗り?場|のりば|打者)|第(?<![列段] ?第)\d{1,3}番(?!ゲート|入口|扉|通路)/g,

@@ -96,8 +96,11 @@ function classFormsOf(key: string): string[] {
   );
 }
 
-/** The spellings that mean the same unless the venue gives them to another term. */
-export function likelySpellingsOf(spelling: string): string[] {
+/**
+ * The spellings that mean the same unless the venue gives them to another term. A numbered level's
+ * nickname keeps to its own family: fans may call LEVEL 5 the 2階, but never LEVEL 2.
+ */
+export function likelySpellingsOf(spelling: string, isNickname: boolean): string[] {
   const key = spellingKeyOf(spelling);
-  return [...levelFormsOf(stemOf(key), 'all'), ...classFormsOf(key)];
+  return [...(isNickname ? [] : levelFormsOf(stemOf(key), 'all')), ...classFormsOf(key)];
 }

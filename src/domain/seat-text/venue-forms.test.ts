@@ -54,6 +54,8 @@ it.each([
   ['a compass point written backwards', 'budokan', '2階 西南 E列 20番', '2階 南西 E列 20番'],
   ['a Korean compass point, and none in a name', 'budokan', '김동수 2층 북서 E열 20번', '2階 北西 E列 20番'],
   ['a level under its heading', 'k-arena', 'LEVEL\n5\n列\n9\n番\n120', 'LEVEL 5 9列 120番'],
+  ['no level from a nickname’s number', 'k-arena', 'LEVEL 2 9列 120番', 'error: level'],
+  ['no side in an act’s name', 'budokan', 'スターズWEST 2階 南 E列 20番', '2階 南 E列 20番'],
   ['a level that is not there', 'k-arena', 'LEVEL 6 9列 120番', 'error: level'],
   [
     'a gate that is no Chinese seat number',

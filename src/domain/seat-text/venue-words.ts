@@ -30,11 +30,18 @@ const HALVES = [
   { base: THIRD_BASE, field: LEFT_FIELD },
 ];
 
-function termsBySpelling(venue: Venue, spellingsOf: (spelling: string) => string[]): Map<string, Named> {
+function termsBySpelling(
+  venue: Venue,
+  spellingsOf: (spelling: string, isNickname: boolean) => string[],
+): Map<string, Named> {
   const names = new Map<string, Named>();
   for (const kind of ['levels', 'sides', 'zones'] as const) {
     for (const { id, ja, en, aliases } of venue[kind]) {
-      for (const key of [ja, en, ...aliases].flatMap(spellingsOf)) {
+      const isNumbered = isNumberedLevel(spellingKeyOf(ja));
+      const keys = [ja, en, ...aliases].flatMap((word) =>
+        spellingsOf(word, isNumbered && aliases.includes(word)),
+      );
+      for (const key of keys) {
         const named = names.get(key);
         names.set(key, { ...named, [kind]: unique([...(named?.[kind] ?? []), id]) });
       }
