@@ -13,7 +13,9 @@ const logic = {
   displayName: 'logic',
   testEnvironment: 'node',
   testMatch: ['<rootDir>/{src,tools,test}/**/*.test.ts'],
-  transform: { '\\.m?[jt]sx?$': 'babel-jest' },
+  transform: { '\\.m?[jt]sx?$': '<rootDir>/test/support/esbuild-transform.js' },
+  // Looking these up through Jest's sandbox is slow.
+  sandboxInjectedGlobals: ['Math', 'Infinity'],
   transformIgnorePatterns: [`/node_modules/(?!${ES_MODULES})`],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@generated/(.*)$': '<rootDir>/generated/$1' },
 };
@@ -23,7 +25,6 @@ function phone({ watchPlugins, ...preset }) {
   return {
     ...preset,
     testMatch: ['<rootDir>/{src,test}/**/*.test.tsx'],
-    resolver: 'react-native-worklets/jest/resolver',
     transform: {
       ...preset.transform,
       '\\.mjs$': preset.transform['\\.[jt]sx?$'],

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { unique } from 'remeda';
 import { expectAccessible } from '../support/accessibility';
-import { expect, test } from '../support/journey';
+import { expect, test, WITH_PICTURES } from '../support/journey';
 import { saveListings } from './saving-steps';
 import { button, field, radio, readout } from './seat-steps';
 
@@ -12,19 +12,21 @@ const picturesOf = (page: Page) =>
     .locator('img')
     .evaluateAll((images: HTMLImageElement[]) => images.map(({ src }) => src));
 
-test('seats stand side by side with their own views, and the best of each row is marked', async ({
-  page,
-}) => {
-  await saveListings(page, 3);
-  await expect(cells(page, 'price')).toHaveText(['¥9,800', '¥15,000', '¥4,500']);
-  await expect(cells(page, 'distance').nth(2)).toContainText(/\d+–\d+ m/);
-  await expect(cells(page, 'distance').nth(1)).toHaveAccessibleName(/Nearest/);
-  await expect(page.getByRole('group', { name: 'Cheapest' })).toHaveText(['¥4,500']);
-  await expect(cells(page, 'height')).toHaveCount(3);
-  await expect(cells(page, 'aisle')).toHaveCount(3);
-  await expect.poll(async () => unique(await picturesOf(page)).length).toBe(3);
-  await expectAccessible(page);
-});
+test(
+  'seats stand side by side with their own views, and the best of each row is marked',
+  WITH_PICTURES,
+  async ({ page }) => {
+    await saveListings(page, 3);
+    await expect(cells(page, 'price')).toHaveText(['¥9,800', '¥15,000', '¥4,500']);
+    await expect(cells(page, 'distance').nth(2)).toContainText(/\d+–\d+ m/);
+    await expect(cells(page, 'distance').nth(1)).toHaveAccessibleName(/Nearest/);
+    await expect(page.getByRole('group', { name: 'Cheapest' })).toHaveText(['¥4,500']);
+    await expect(cells(page, 'height')).toHaveCount(3);
+    await expect(cells(page, 'aisle')).toHaveCount(3);
+    await expect.poll(async () => unique(await picturesOf(page)).length).toBe(3);
+    await expectAccessible(page);
+  },
+);
 
 test('one stated viewer serves every column, and goes on to the view', async ({ page }) => {
   await saveListings(page, 2);

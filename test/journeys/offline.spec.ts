@@ -7,7 +7,7 @@ import { WEB_BUILD } from '../../tools/expo-cli';
 import { writeServiceWorker } from '../../tools/service-worker';
 import { serveWeb } from '../../tools/web-server';
 import { expectAccessible } from '../support/accessibility';
-import { test as journey, expect } from '../support/journey';
+import { test as journey, expect, WITH_PICTURES } from '../support/journey';
 import { checkSaveAndSort, rows, saveListings } from './saving-steps';
 import { button } from './seat-steps';
 import { TICKET_CHECKS } from './ticket-checks';
@@ -45,24 +45,26 @@ const test = journey.extend<{ host: Host }>({
   baseURL: ({ host }, run) => run(host.url),
 });
 
+test.use({ serviceWorkers: 'allow' });
+
 async function visitOnce(page: Page) {
   await page.goto('/');
   await page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
 }
 
-test('check 11: after one visit, checks 3 to 9 pass with the server stopped', async ({
-  page,
-  context,
-  host,
-}) => {
-  test.slow();
-  await visitOnce(page);
-  await host.stop();
-  await context.setOffline(true);
+test(
+  'check 11: after one visit, checks 3 to 9 pass with the server stopped',
+  WITH_PICTURES,
+  async ({ page, context, host }) => {
+    test.slow();
+    await visitOnce(page);
+    await host.stop();
+    await context.setOffline(true);
 
-  for (const [title, check] of Object.entries(TICKET_CHECKS)) await test.step(title, () => check(page));
-  await test.step('check 9', () => checkSaveAndSort(page));
-});
+    for (const [title, check] of Object.entries(TICKET_CHECKS)) await test.step(title, () => check(page));
+    await test.step('check 9', () => checkSaveAndSort(page));
+  },
+);
 
 test('one visit stores every venue’s models, and the app can be installed', async ({ page, context }) => {
   await visitOnce(page);

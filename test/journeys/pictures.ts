@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { firstBy, meanBy, range, sumBy } from 'remeda';
+import { expect, test, WITH_PICTURES } from '../support/journey';
 
 /** A screenshot of the 3D view, as lightness from 0 to 255. */
 export interface Picture {
@@ -9,6 +10,7 @@ export interface Picture {
 }
 
 export async function pictureOf(page: Page): Promise<Picture> {
+  expect(test.info().tags).toContain(WITH_PICTURES.tag);
   const png = await page.getByTestId('scene').screenshot();
   const json = await page.evaluate(async (base64) => {
     const bytes = Uint8Array.from(atob(base64), (character) => character.charCodeAt(0));

@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { PNG } from 'pngjs';
 import { range } from 'remeda';
 import { expectAccessible } from '../support/accessibility';
-import { expect, test } from '../support/journey';
+import { expect, test, WITH_PICTURES } from '../support/journey';
 import { button, DOME_SEAT, figureOf, openView, radio } from './seat-steps';
 
 type Box = [left: number, top: number, right: number, bottom: number];
@@ -60,33 +60,35 @@ async function share(page: Page) {
   await button(page, /^Share$/).click();
 }
 
-test('check 12: the share sheet gets a 1080×1350 PNG with the render, label, figures and estimate line', async ({
-  page,
-}) => {
-  const files = await standInShareSheet(page);
-  const painted = await watchLettering(page);
-  await openView(page, DOME_VIEW);
-  await radio(page, '2×').click();
-  const [distance, angle] = [await figureOf(page, 'distance'), await figureOf(page, 'angle')];
-  await share(page);
-  await expect.poll(() => files.map(({ type }) => type)).toEqual(['image/png']);
+test(
+  'check 12: the share sheet gets a 1080×1350 PNG with the render, label, figures and estimate line',
+  WITH_PICTURES,
+  async ({ page }) => {
+    const files = await standInShareSheet(page);
+    const painted = await watchLettering(page);
+    await openView(page, DOME_VIEW);
+    await radio(page, '2×').click();
+    const [distance, angle] = [await figureOf(page, 'distance'), await figureOf(page, 'angle')];
+    await share(page);
+    await expect.poll(() => files.map(({ type }) => type)).toEqual(['image/png']);
 
-  const png = PNG.sync.read(files[0].bytes);
-  expect([png.width, png.height]).toEqual([1080, 1350]);
-  expect(shareOf(png, [240, 340, 840, 640], isGrass), 'the field is in the render').toBeGreaterThan(0.1);
-  for (const text of [
-    'Level 1, 3B side, Block B31, Row 33, Seat 130',
-    `${distance.toFixed(1)} m`,
-    `${angle.toFixed(1)}°`,
-    '2×',
-    'Estimated view. The real seat and stage may differ.',
-  ]) {
-    expect([...painted.keys()]).toContain(text);
-    expect(shareOf(png, painted.get(text)!, isInk), `ink of ${text}`).toBeGreaterThan(0.1);
-    expect(shareOf(png, painted.get(text)!, isPaper), `paper behind ${text}`).toBeGreaterThan(0.3);
-  }
-  expect(shareOf(png, painted.get('Tokyo Dome')!, isPaper), 'the venue, in white').toBeGreaterThan(0.1);
-});
+    const png = PNG.sync.read(files[0].bytes);
+    expect([png.width, png.height]).toEqual([1080, 1350]);
+    expect(shareOf(png, [240, 340, 840, 640], isGrass), 'the field is in the render').toBeGreaterThan(0.1);
+    for (const text of [
+      'Level 1, 3B side, Block B31, Row 33, Seat 130',
+      `${distance.toFixed(1)} m`,
+      `${angle.toFixed(1)}°`,
+      '2×',
+      'Estimated view. The real seat and stage may differ.',
+    ]) {
+      expect([...painted.keys()]).toContain(text);
+      expect(shareOf(png, painted.get(text)!, isInk), `ink of ${text}`).toBeGreaterThan(0.1);
+      expect(shareOf(png, painted.get(text)!, isPaper), `paper behind ${text}`).toBeGreaterThan(0.3);
+    }
+    expect(shareOf(png, painted.get('Tokyo Dome')!, isPaper), 'the venue, in white').toBeGreaterThan(0.1);
+  },
+);
 
 test('the remembered privacy switch keeps the row, number and exact figures off the image', async ({
   page,

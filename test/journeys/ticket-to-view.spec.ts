@@ -1,4 +1,4 @@
-import { expect, test } from '../support/journey';
+import { expect, test, WITH_PICTURES } from '../support/journey';
 import { button, field, figureOf, FLOOR_SEAT, heading, radio, showOnMap } from './seat-steps';
 import { TICKET_CHECKS } from './ticket-checks';
 
@@ -16,7 +16,8 @@ test('check 2: typing part of a name leaves only the matching venues', async ({ 
   await expect(button(page, /^Tokyo Dome/)).toBeVisible();
 });
 
-for (const [title, check] of Object.entries(TICKET_CHECKS)) test(title, ({ page }) => check(page));
+for (const [title, check] of Object.entries(TICKET_CHECKS))
+  test(title, title.startsWith('check 6') ? WITH_PICTURES : {}, ({ page }) => check(page));
 
 test('a floor seat is not there for baseball, and comes back with the concert', async ({ page }) => {
   await showOnMap(page, 'tokyo-dome', FLOOR_SEAT);

@@ -7,6 +7,12 @@ function isOutside(address: string) {
   return protocol.startsWith('http') && !LOCAL_HOSTS.includes(hostname);
 }
 
+/** Marks a journey that looks at the 3D picture. */
+export const WITH_PICTURES = { tag: '@pictures' };
+
+/** In other journeys the page still runs on real WebGL, but its triangles are not filled in: software GL is slow. */
+const SKIP_DRAWING = `for (const name of ['drawArrays', 'drawElements']) WebGL2RenderingContext.prototype[name] = () => {}`;
+
 interface Fixtures {
   /** Console errors that this journey provokes on purpose. */
   expectedErrors: RegExp | null;
@@ -17,7 +23,8 @@ interface Fixtures {
 export const test = base.extend<Fixtures>({
   expectedErrors: [null, { option: true }],
   watchPages: [
-    async ({ context, expectedErrors }, run) => {
+    async ({ context, expectedErrors }, run, { tags }) => {
+      if (!tags.includes(WITH_PICTURES.tag)) await context.addInitScript(SKIP_DRAWING);
       const errors: string[] = [];
       const requests: string[] = [];
       context.on('console', (message) => {

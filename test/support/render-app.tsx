@@ -26,7 +26,7 @@ export async function launch(initialUrl: string, adapters = DEVICE_ADAPTERS) {
     initialUrl,
     wrapper: ({ children }) => <AdaptersContext value={adapters}>{children}</AdaptersContext>,
   });
-  await waitFor(() => expect(screen.queryByTestId('starting')).toBeNull());
+  await waitFor(() => expect(screen.queryByTestId('starting')).not.toBeOnTheScreen());
 }
 
 /** Launches the app on real SQLite in memory. */

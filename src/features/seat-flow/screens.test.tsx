@@ -19,7 +19,7 @@ const expectShot = (shot: Record<string, unknown>) => waitFor(() => expect(lastS
 test('search narrows the venues, and the disclaimer goes once it is dismissed', async () => {
   await openHall('/');
   await press('Got it');
-  expect(screen.queryByText(/are estimates built from/)).toBeNull();
+  expect(screen.queryByText(/are estimates built from/)).not.toBeOnTheScreen();
 
   fireEvent.changeText(screen.getByLabelText('Search venues'), 'dome');
   expect(await screen.findByText('No venues match')).toBeTruthy();
@@ -83,7 +83,7 @@ test('magnification, a pinch and the Crowd sheet all reach the page', async () =
   await expectShot({ viewer: { selfHeightCm: 160 } });
 
   fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
-  expect(screen.queryByText('Must be 100–220 cm')).toBeNull();
+  expect(screen.queryByText('Must be 100–220 cm')).not.toBeOnTheScreen();
 });
 
 test('a link that arrives while a view is open replaces its seat', async () => {
@@ -108,5 +108,5 @@ test('when the page fails, the map takes its place and the readouts stay', async
   act(() => scenePage.send({ type: 'failed', reason: 'No WebGL' }));
   expect(screen.getByText(/The 3D view cannot be drawn/)).toBeTruthy();
   expect(screen.getByTestId('readout-distance')).toBeTruthy();
-  expect(screen.queryByRole('button', { name: 'Share image' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Share image' })).not.toBeOnTheScreen();
 });

@@ -49,5 +49,5 @@ test('an image that cannot be drawn says so, and Retry draws it', async () => {
   scenePage.reset();
   await press('Retry');
   await screen.findByRole('button', { name: 'Share', disabled: false });
-  expect(screen.queryByText('Could not create image')).toBeNull();
+  expect(screen.queryByText('Could not create image')).not.toBeOnTheScreen();
 });
