@@ -1,7 +1,15 @@
 import type { LaunchOptions } from '@playwright/test';
 import which from 'which';
 
-const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable', 'chrome'];
+/** The headless shell comes first: it opens no browser window for each test. */
+const NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+  'google-chrome-stable',
+  'chrome',
+];
 
 /** The Chromium on PATH, with software GL so that every machine draws the same pictures. */
 export function chromiumOptions(extraArgs: string[] = []): LaunchOptions {
