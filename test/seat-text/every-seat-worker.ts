@@ -14,7 +14,9 @@ function misreadIn(venue: Venue, layout: Layout, block: Block): string[] {
     const { rowIndex, column } = place;
     const number = block.firstNumbers[rowIndex] + column;
     const seat = {
-      ...place,
+      block,
+      rowIndex,
+      column,
       blockLabel: block.label,
       row: block.rowLabels[rowIndex],
       number,
