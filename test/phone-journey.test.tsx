@@ -10,7 +10,8 @@ import { Modal, Platform } from 'react-native';
 import { compiledVenue } from '../tools/compiled-venues';
 import { venueDatabaseOf } from '../tools/compiler/database';
 import { launch, press } from './support/render-app';
-import { CAPTURED_BASE64, scenePage } from './support/stand-in-page';
+import { CAPTURED_BASE64 } from './support/page-answers';
+import { scenePage } from './support/stand-in-page';
 
 // Every adapter is the phone's own. Only the native modules under them are stand-ins.
 jest.unmock('@/platform/asset-bytes');

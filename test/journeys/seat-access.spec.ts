@@ -1,7 +1,7 @@
 import type { Locator } from '@playwright/test';
 import { compiledVenue } from '../../tools/compiled-venues';
 import { expectAccessible } from '../support/accessibility';
-import { expect, test } from '../support/journey';
+import { expect, test, WITH_PICTURES } from '../support/journey';
 import { memoField, rows, tab } from './saving-steps';
 import { button, DOME_SEAT, field, heading, openView, radio, showOnMap } from './seat-steps';
 
@@ -20,22 +20,24 @@ test('axe finds nothing on the venue list or at seat entry', async ({ page }) =>
   await expectAccessible(page);
 });
 
-test('axe finds nothing on the view or its sheets, and the view has a spoken description', async ({
-  page,
-}) => {
-  await page.setViewportSize({ width: 360, height: 640 });
-  await openView(page, { venue: 'budokan', seat: '2階 南 D〜M列' });
-  await expect(
-    page.getByRole('img', { name: /^3D view from .* at 1×\. You see the performers/ }),
-  ).toBeAttached();
-  await expectAccessible(page);
-  for (const name of ['Crowd', 'Details', 'My binoculars']) {
-    await button(page, new RegExp(`${name}$`)).click();
-    await expect(page.getByRole('dialog', { name })).toBeVisible();
+test(
+  'axe finds nothing on the view or its sheets, and the view has a spoken description',
+  WITH_PICTURES,
+  async ({ page }) => {
+    await page.setViewportSize({ width: 360, height: 640 });
+    await openView(page, { venue: 'budokan', seat: '2階 南 D〜M列' });
+    await expect(
+      page.getByRole('img', { name: /^3D view from .* at 1×\. You see the performers/ }),
+    ).toBeAttached();
     await expectAccessible(page);
-    await button(page, /^Close$/).click();
-  }
-});
+    for (const name of ['Crowd', 'Details', 'My binoculars']) {
+      await button(page, new RegExp(`${name}$`)).click();
+      await expect(page.getByRole('dialog', { name })).toBeVisible();
+      await expectAccessible(page);
+      await button(page, /^Close$/).click();
+    }
+  },
+);
 
 test('axe finds nothing on the map or its sheets', async ({ page }) => {
   await page.setViewportSize({ width: 360, height: 640 });
@@ -92,22 +94,24 @@ test('the main job can be done by keyboard alone', async ({ page }) => {
   await expect(rows(page)).toHaveText([/Row P.*by keyboard/]);
 });
 
-test('the keyboard works the view: Space chooses, Escape closes a sheet, and the focus comes back', async ({
-  page,
-}) => {
-  await openView(page, { venue: 'tokyo-dome', seat: DOME_SEAT });
-  await radio(page, '1×').focus();
-  await page.keyboard.press('Tab');
-  await page.keyboard.press('Space');
-  await expect(radio(page, '2×')).toBeChecked();
+test(
+  'the keyboard works the view: Space chooses, Escape closes a sheet, and the focus comes back',
+  WITH_PICTURES,
+  async ({ page }) => {
+    await openView(page, { venue: 'tokyo-dome', seat: DOME_SEAT });
+    await radio(page, '1×').focus();
+    await page.keyboard.press('Tab');
+    await page.keyboard.press('Space');
+    await expect(radio(page, '2×')).toBeChecked();
 
-  await button(page, /^Crowd$/).press('Enter');
-  await button(page, 'Increase: Your height').press('Enter');
-  await expect(field(page, 'Your height')).toHaveValue('161');
-  await page.keyboard.press('Escape');
-  await expect(page.getByRole('dialog')).toBeHidden();
-  await expect(button(page, /^Crowd$/)).toBeFocused();
-});
+    await button(page, /^Crowd$/).press('Enter');
+    await button(page, 'Increase: Your height').press('Enter');
+    await expect(field(page, 'Your height')).toHaveValue('161');
+    await page.keyboard.press('Escape');
+    await expect(page.getByRole('dialog')).toBeHidden();
+    await expect(button(page, /^Crowd$/)).toBeFocused();
+  },
+);
 
 test.describe('on a Japanese device', () => {
   test.use({ locale: 'ja-JP' });

@@ -1,4 +1,4 @@
-import { expect, test } from '../support/journey';
+import { expect, test, WITH_PICTURES } from '../support/journey';
 import {
   button,
   DOME_SEAT,
@@ -11,24 +11,28 @@ import {
   showOnMap,
 } from './seat-steps';
 
-test('a view survives a reload with its layout, magnification and heights', async ({ page }) => {
-  await showOnMap(page, 'tokyo-dome', DOME_TICKET);
-  await radio(page, 'Concert').click();
-  await button(page, 'View from this seat').click();
-  await radio(page, '4×').click();
-  await button(page, /^Crowd$/).click();
-  await field(page, 'Your height').fill('148');
-  await expect(page).toHaveURL(/selfHeight=148/);
-  const before = [await figureOf(page, 'distance'), await figureOf(page, 'blocked')];
+test(
+  'a view survives a reload with its layout, magnification and heights',
+  WITH_PICTURES,
+  async ({ page }) => {
+    await showOnMap(page, 'tokyo-dome', DOME_TICKET);
+    await radio(page, 'Concert').click();
+    await button(page, 'View from this seat').click();
+    await radio(page, '4×').click();
+    await button(page, /^Crowd$/).click();
+    await field(page, 'Your height').fill('148');
+    await expect(page).toHaveURL(/selfHeight=148/);
+    const before = [await figureOf(page, 'distance'), await figureOf(page, 'blocked')];
 
-  await page.reload();
-  await expect(page.getByTestId('scene-ready')).toBeVisible();
-  await expect(radio(page, '4×')).toBeChecked();
-  expect([await figureOf(page, 'distance'), await figureOf(page, 'blocked')]).toEqual(before);
+    await page.reload();
+    await expect(page.getByTestId('scene-ready')).toBeVisible();
+    await expect(radio(page, '4×')).toBeChecked();
+    expect([await figureOf(page, 'distance'), await figureOf(page, 'blocked')]).toEqual(before);
 
-  await radio(page, '1×').click();
-  await expect(page).not.toHaveURL(/magnification/);
-});
+    await radio(page, '1×').click();
+    await expect(page).not.toHaveURL(/magnification/);
+  },
+);
 
 test('the browser’s Back keeps what the user had, from view to map to entry', async ({ page }) => {
   await showOnMap(page, 'tokyo-dome', DOME_TICKET);

@@ -90,26 +90,28 @@ test(
   },
 );
 
-test('the remembered privacy switch keeps the row, number and exact figures off the image', async ({
-  page,
-}) => {
-  const painted = await watchLettering(page);
-  await openView(page, DOME_VIEW);
-  await button(page, 'Share image').click();
-  await page.getByRole('switch').click();
-  await expect(page.getByRole('img', { name: /image to share.*B31$/ }).first()).toBeVisible();
-  await expectAccessible(page);
+test(
+  'the remembered privacy switch keeps the row, number and exact figures off the image',
+  WITH_PICTURES,
+  async ({ page }) => {
+    const painted = await watchLettering(page);
+    await openView(page, DOME_VIEW);
+    await button(page, 'Share image').click();
+    await page.getByRole('switch').click();
+    await expect(page.getByRole('img', { name: /image to share.*B31$/ }).first()).toBeVisible();
+    await expectAccessible(page);
 
-  await page.reload();
-  painted.clear();
-  await button(page, 'Share image').click();
-  await expect(page.getByRole('switch')).toBeChecked();
-  await expect(button(page, /^Share$/)).toBeEnabled();
-  await expect.poll(() => [...painted.keys()]).toContain('Level 1, 3B side, Block B31');
-  expect([...painted.keys()].join()).not.toMatch(/33|130|\d\.\d/);
-});
+    await page.reload();
+    painted.clear();
+    await button(page, 'Share image').click();
+    await expect(page.getByRole('switch')).toBeChecked();
+    await expect(button(page, /^Share$/)).toBeEnabled();
+    await expect.poll(() => [...painted.keys()]).toContain('Level 1, 3B side, Block B31');
+    expect([...painted.keys()].join()).not.toMatch(/33|130|\d\.\d/);
+  },
+);
 
-test('a browser that cannot share files downloads the image', async ({ page }) => {
+test('a browser that cannot share files downloads the image', WITH_PICTURES, async ({ page }) => {
   await page.addInitScript(() => (navigator.canShare = () => false));
   await openView(page, DOME_VIEW);
   const [download] = await Promise.all([page.waitForEvent('download'), share(page)]);

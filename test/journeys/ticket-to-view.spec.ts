@@ -17,7 +17,7 @@ test('check 2: typing part of a name leaves only the matching venues', async ({ 
 });
 
 for (const [title, check] of Object.entries(TICKET_CHECKS))
-  test(title, title.startsWith('check 6') ? WITH_PICTURES : {}, ({ page }) => check(page));
+  test(title, WITH_PICTURES, ({ page }) => check(page));
 
 test('a floor seat is not there for baseball, and comes back with the concert', async ({ page }) => {
   await showOnMap(page, 'tokyo-dome', FLOOR_SEAT);

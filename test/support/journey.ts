@@ -1,4 +1,5 @@
 import { test as base, expect } from '@playwright/test';
+import { buildSync } from 'esbuild';
 
 const LOCAL_HOSTS = ['localhost', '127.0.0.1', '[::1]'];
 
@@ -7,11 +8,14 @@ function isOutside(address: string) {
   return protocol.startsWith('http') && !LOCAL_HOSTS.includes(hostname);
 }
 
-/** Marks a journey that looks at the 3D picture. */
+/** Marks a journey that runs the real 3D page. The others get a stand-in, since software GL is slow to start. */
 export const WITH_PICTURES = { tag: '@pictures' };
 
-/** In other journeys the page still runs on real WebGL, but its triangles are not filled in: software GL is slow. */
-const SKIP_DRAWING = `for (const name of ['drawArrays', 'drawElements']) WebGL2RenderingContext.prototype[name] = () => {}`;
+const [standInFrame] = buildSync({
+  entryPoints: ['test/support/stand-in-frame.ts'],
+  bundle: true,
+  write: false,
+}).outputFiles;
 
 interface Fixtures {
   /** Console errors that this journey provokes on purpose. */
@@ -24,7 +28,7 @@ export const test = base.extend<Fixtures>({
   expectedErrors: [null, { option: true }],
   watchPages: [
     async ({ context, expectedErrors }, run, { tags }) => {
-      if (!tags.includes(WITH_PICTURES.tag)) await context.addInitScript(SKIP_DRAWING);
+      if (!tags.includes(WITH_PICTURES.tag)) await context.addInitScript(standInFrame.text);
       const errors: string[] = [];
       const requests: string[] = [];
       context.on('console', (message) => {

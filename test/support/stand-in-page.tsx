@@ -1,16 +1,7 @@
 import { joinParts, type FromPage, type ToPage } from '@/scene/messages';
 import { useEffect, useEffectEvent, useImperativeHandle, type Ref } from 'react';
 import { View, type ViewProps } from 'react-native';
-
-/** A PNG of one pixel. */
-export const CAPTURED_BASE64 =
-  'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg==';
-
-function answerAsWorkingPage(message: ToPage): FromPage | null {
-  if (message.type === 'show') return { type: 'drawn', id: message.id };
-  if (message.type !== 'picture' && message.type !== 'card') return null;
-  return { type: 'captured', id: message.id, dataUrl: `data:image/png;base64,${CAPTURED_BASE64}` };
-}
+import { answerAsWorkingPage } from './page-answers';
 
 const listeners = new Set<(message: FromPage) => void>();
 

@@ -2,7 +2,8 @@ import type { Adapters } from '@/features/services/adapters';
 import { expect, jest, test } from '@jest/globals';
 import { screen } from 'expo-router/testing-library';
 import { press, renderApp } from '../../../test/support/render-app';
-import { CAPTURED_BASE64, scenePage } from '../../../test/support/stand-in-page';
+import { CAPTURED_BASE64 } from '../../../test/support/page-answers';
+import { scenePage } from '../../../test/support/stand-in-page';
 import { bundleOf, HALL, HALL_VIEW } from '../../../test/support/test-hall';
 
 const cards = () => scenePage.received.flatMap((message) => (message.type === 'card' ? message.card : []));
