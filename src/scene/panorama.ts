@@ -37,6 +37,8 @@ const OVERLAP_PX = 1;
 /** Through binoculars, one plate this many views wide and high is kept instead. */
 const PLATE_VIEWS = { across: 2.2, up: 1.6 };
 
+const DRAFT_SCALE = 0.6;
+
 /** Points round the edge of the view, and its middle. */
 const PROBES = Array.from({ length: 33 }, (_, step) => step / 16 - 1)
   .flatMap((along) => [
@@ -158,11 +160,14 @@ export function createPanorama({ renderer, drawOutlook }: Painter) {
       else coverWithCube(outlook, lens, facePx, camera);
       present(camera);
     },
-    /** Just this view, by way of the store, which has no antialiasing: that halves its cost in software. */
+    /** Just this view, smaller and by way of the store, which has no antialiasing. */
     draft(outlook: Outlook, lens: Lens, camera: PerspectiveCamera) {
       resize(lens);
-      const cell = new Vector4(0, 0, lens.widthPx + 2 * OVERLAP_PX, lens.heightPx + 2 * OVERLAP_PX);
-      drawPlate(0, outlook, camera.quaternion, cell.min(new Vector4(0, 0, store.width, store.height)), lens);
+      const [widthPx, heightPx] = [lens.widthPx, lens.heightPx].map(
+        (px) => Math.ceil(DRAFT_SCALE * px) + 2 * OVERLAP_PX,
+      );
+      const cell = new Vector4(0, 0, Math.min(widthPx, store.width), Math.min(heightPx, store.height));
+      drawPlate(0, outlook, camera.quaternion, cell, { ...lens, focalPx: DRAFT_SCALE * lens.focalPx });
       present(camera);
       forget();
     },

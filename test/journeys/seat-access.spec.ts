@@ -62,7 +62,14 @@ test('the main job can be done by keyboard alone', async ({ page }) => {
   async function tabTo(control: Locator) {
     await expect(control).toBeEnabled();
     const isFocused = () => control.evaluate((element) => element === document.activeElement);
-    for (let presses = 0; presses < 40 && !(await isFocused()); presses++) await page.keyboard.press('Tab');
+    // The headless shell has no address bar through which the focus could wrap round.
+    const isEarlier = await control.evaluate(
+      (element) =>
+        document.activeElement?.compareDocumentPosition(element) === Node.DOCUMENT_POSITION_PRECEDING,
+    );
+    for (let presses = 0; presses < 40 && !(await isFocused()); presses++) {
+      await page.keyboard.press(isEarlier ? 'Shift+Tab' : 'Tab');
+    }
     await expect(control).toBeFocused();
   }
   async function enter(control: Locator, text?: string) {

@@ -1,6 +1,6 @@
 import { readSeat } from '@/domain/seat-text/read';
 import { seatLabelOf } from '@/domain/seats/label';
-import { placesOf } from '@/domain/venue/block';
+import { placesOf, stretchesOf } from '@/domain/venue/block';
 import { openHouse } from '@/domain/venue/house';
 import type { Block, Layout, Venue } from '@/domain/venue/model';
 import { parentPort, workerData } from 'node:worker_threads';
@@ -8,9 +8,19 @@ import { groupBy } from 'remeda';
 import { compiledVenue } from '../../tools/compiled-venues';
 import { isExactly, summaryOf } from './readings';
 
-/** Every seat in Japanese. The English differs only in its words, so each row's first seat stands for it. */
+/** Enough to cover each row, and each number, of a block. `EVERY_SEAT=1` takes them all, in two more minutes. */
+function placesToReadIn(block: Block) {
+  const numbers = new Set<number>();
+  return placesOf(block).filter(({ rowIndex, column }) => {
+    const before = numbers.size;
+    const isNew = numbers.add(block.firstNumbers[rowIndex] + column).size > before;
+    return process.env.EVERY_SEAT || isNew || stretchesOf(block, rowIndex).flat().includes(column);
+  });
+}
+
+/** In Japanese. The English differs only in its words, so each row's first seat stands for it. */
 function misreadIn(venue: Venue, layout: Layout, block: Block): string[] {
-  return placesOf(block).flatMap((place) => {
+  return placesToReadIn(block).flatMap((place) => {
     const { rowIndex, column } = place;
     const number = block.firstNumbers[rowIndex] + column;
     const seat = {

@@ -14,7 +14,7 @@ const [worker] = buildSync({
 }).outputFiles;
 
 it.concurrent.each(venueIds())(
-  'every label at %s reads back to its own seat, in every layout',
+  'labels at %s read back to their own seats, in every layout',
   async (id) => {
     const [misread] = await once(new Worker(worker.text, { eval: true, workerData: id }), 'message');
     expect(misread).toEqual([]);
