@@ -6,9 +6,8 @@ import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { shareAsync } from 'expo-sharing';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { readFileSync } from 'node:fs';
+import { basename } from 'node:path';
 import { Modal, Platform } from 'react-native';
-import { compiledVenue } from '../tools/compiled-venues';
-import { venueDatabaseOf } from '../tools/compiler/database';
 import { launch, press } from './support/render-app';
 import { CAPTURED_BASE64 } from './support/page-answers';
 import { scenePage } from './support/stand-in-page';
@@ -26,22 +25,21 @@ jest.mock('expo-sqlite', () => {
   };
 });
 jest.mock('@generated/assets', () => ({
-  VENUE_DATABASE: 'venues.db',
-  MODELS: { 'budokan-end.glb': 'model.glb' },
+  DATABASES: { 'venues.db': 'venues.db', 'venues/budokan.db': 'venues/budokan.db' },
+  MODELS: { 'budokan-end.glb': 'models/budokan-end.glb' },
 }));
 
 const MODEL = readFileSync('generated/models/budokan-end.glb');
+const FONT = Buffer.from('a font');
 const VIEW = '/view?venue=budokan&seat=2階 南 Q列 30番';
 const MAP_SIZE = { width: 390, height: 500 };
 
 /** As in an Android release, an asset has a file only once it has been copied to the cache. */
 jest.spyOn(Asset, 'fromModule').mockImplementation((id) => {
-  const asset = new Asset({ name: String(id), type: '', uri: '' });
+  const asset = new Asset({ name: basename(String(id)), type: '', uri: '' });
   asset.downloadAsync = async () => {
     const file = new File(Paths.cache, asset.name);
-    file.write(
-      Uint8Array.from(id === 'venues.db' ? await venueDatabaseOf([compiledVenue('budokan')]) : MODEL),
-    );
+    file.write(Uint8Array.from(typeof id === 'string' ? readFileSync(`generated/${id}`) : FONT));
     return Object.assign(asset, { localUri: file.uri });
   };
   return asset;

@@ -3,9 +3,17 @@ import { readdirSync, readFileSync, rmSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import { Worker } from 'node:worker_threads';
 import { build } from 'esbuild';
+import { LIST_FILE } from '@/storage/venue-tables';
 import { ensure, hashOf, hashOfFolder, isFresh } from './build-cache';
 import type { VenueJob } from './build-venues-worker';
-import { compiledPathOf, compiledVenue, sourcePathOf, venueIds } from './compiled-venues';
+import {
+  compiledPathOf,
+  compiledVenue,
+  databaseFiles,
+  modelFiles,
+  sourcePathOf,
+  venueIds,
+} from './compiled-venues';
 import { exitWith, fault } from './compiler/fault';
 
 // Each builder is loaded only when it has work: loading them all takes longer than a run with nothing to do.
@@ -27,12 +35,14 @@ async function buildInThreads(code: string, jobs: VenueJob[]) {
 
 /** Metro bundles only the assets that some module requires by name. Models that no layout names are removed. */
 function listAssets(): string {
-  const models = venueIds().flatMap((id) => compiledVenue(id).layouts.map(({ modelAsset }) => modelAsset));
+  const models = modelFiles();
   for (const file of readdirSync('generated/models')) {
     if (!models.includes(file)) rmSync(`generated/models/${file}`);
   }
   return [
-    `export const VENUE_DATABASE: number = require('./venues.db');`,
+    'export const DATABASES: Record<string, number> = {',
+    ...databaseFiles().map((file) => `  '${file}': require('./${file}'),`),
+    '};',
     'export const MODELS: Record<string, number> = {',
     ...models.map((file) => `  '${file}': require('./models/${file}'),`),
     '};\n',
@@ -41,8 +51,8 @@ function listAssets(): string {
 
 async function main() {
   const libraries = hashOf(readFileSync('package-lock.json'));
-  const [venueCode, databaseCode, sceneCode] = await Promise.all(
-    ['build-venues-worker', 'compiler/database', 'scene-page'].map((name) => codeOf(`tools/${name}.ts`)),
+  const [venueCode, sceneCode] = await Promise.all(
+    ['build-venues-worker', 'scene-page'].map((name) => codeOf(`tools/${name}.ts`)),
   );
   const jobs = venueIds().map((id) => ({
     id,
@@ -54,9 +64,9 @@ async function main() {
   );
 
   const venues = hashOf(...jobs.map(({ hash }) => hash));
-  await ensure('generated/venues.db', hashOf(databaseCode, venues), async () => {
-    const { venueDatabaseOf } = await import('./compiler/database');
-    return venueDatabaseOf(venueIds().map(compiledVenue));
+  await ensure(`generated/${LIST_FILE}`, venues, async () => {
+    const { listDatabaseOf } = await import('./compiler/database');
+    return listDatabaseOf(venueIds().map(compiledVenue));
   });
   await ensure('generated/assets.ts', venues, listAssets);
 

@@ -1,6 +1,6 @@
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join, sep } from 'node:path';
-import { exportApp, WEB_BUILD } from './expo-cli';
+import { exportApp, LIST_ASSET, WEB_BUILD } from './expo-cli';
 import { writeServiceWorker } from './service-worker';
 
 function addressOf(name: RegExp): string {
@@ -12,7 +12,7 @@ function addressOf(name: RegExp): string {
 /** The app would ask for these only once its own script has run, and for SQLite's two files in turn. */
 function fetchDatabaseEarly() {
   const links = [
-    `<link rel="preload" as="fetch" crossorigin href="${addressOf(/\.db$/)}" />`,
+    `<link rel="preload" as="fetch" crossorigin href="${addressOf(LIST_ASSET)}" />`,
     // A worker cannot use the page's preloads, but it shares the page's HTTP cache.
     ...[/worker-\w+\.js$/, /\.wasm$/].map((name) => `<link rel="prefetch" href="${addressOf(name)}" />`),
   ];

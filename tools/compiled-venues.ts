@@ -1,4 +1,5 @@
 import type { Venue } from '@/domain/venue/model';
+import { LIST_FILE, venueFileOf } from '@/storage/venue-tables';
 import { readdirSync, readFileSync } from 'node:fs';
 import { basename } from 'node:path';
 
@@ -20,3 +21,15 @@ export function compiledVenue(id: string): Venue {
   venues.set(id, venue);
   return venue;
 }
+
+/** Paths under `generated/`. */
+export const databaseFiles = () => [LIST_FILE, ...venueIds().map(venueFileOf)];
+
+/** Paths under `generated/models/`. */
+export const modelFiles = () =>
+  venueIds().flatMap((id) => compiledVenue(id).layouts.map(({ modelAsset }) => modelAsset));
+
+export const bundledPaths = () => [
+  ...databaseFiles().map((file) => `generated/${file}`),
+  ...modelFiles().map((file) => `generated/models/${file}`),
+];

@@ -4,6 +4,9 @@ import { availableParallelism } from 'node:os';
 /** Where the web app is built to and served from. */
 export const WEB_BUILD = process.env.WEB_BUILD ?? 'dist';
 
+/** The venue list's database, as the web build names it. */
+export const LIST_ASSET = /venues\.\w+\.db$/;
+
 /** Bundles the app with no network. It throws if that fails. */
 export function exportApp(platforms: readonly string[], folder: string) {
   const args = [

@@ -1,18 +1,17 @@
 import type { Venue } from '@/domain/venue/model';
 import { createVenueStore } from '@/storage/venue-store';
-import { readFileSync } from 'node:fs';
 import { createInterface } from 'node:readline';
 import { exitWith, fault, SourceFault } from './compiler/fault';
 import { venueFromArgument } from './compiler/source-file';
 import { answerTo, refusal, type VenueLoader } from './seat-answer';
-import { openMemoryDatabase } from './sqlite';
+import { openGenerated } from './sqlite';
 
 const USAGE = `npm run -s seat -- <id | draft.yaml> "<text>"   how the app reads that text
 npm run -s seat -- --batch                      the same for JSON Lines on standard input:
     {venue, text, layoutType?, selfHeightCm?, frontHeightCm?, posture?, at?}`;
 
-async function openVenues(): Promise<VenueLoader> {
-  const store = createVenueStore(await openMemoryDatabase(readFileSync('generated/venues.db')));
+function openVenues(): VenueLoader {
+  const store = createVenueStore(openGenerated);
   const drafts = new Map<string, Venue>();
   return async (name) => {
     if (!name.endsWith('.yaml')) return store.load(name);
@@ -35,7 +34,7 @@ async function answerLine(line: string, loadVenue: VenueLoader) {
 async function main([venue, ...words]: string[]) {
   if (venue === '--help') return console.log(USAGE);
   if (venue !== '--batch' && words.length === 0) fault(USAGE);
-  const loadVenue = await openVenues();
+  const loadVenue = openVenues();
   if (venue === '--batch') {
     for await (const line of createInterface({ input: process.stdin, crlfDelay: Infinity })) {
       if (line.trim()) console.log(JSON.stringify(await answerLine(line.trim(), loadVenue)));

@@ -1,4 +1,5 @@
-import type { Database } from '@/storage/database';
+import type { Database, OpenBundled } from '@/storage/database';
+import { readFileSync } from 'node:fs';
 import initSqlJs from 'sql.js';
 
 interface MemoryDatabase extends Database {
@@ -29,6 +30,10 @@ export async function openMemoryDatabase(bytes?: Uint8Array): Promise<MemoryData
         throw error;
       }
     },
+    closeAsync: async () => sqlite.close(),
     toBytes: () => sqlite.export(),
   };
 }
+
+/** The databases that `npm run assets` built. */
+export const openGenerated: OpenBundled = (file) => openMemoryDatabase(readFileSync(`generated/${file}`));

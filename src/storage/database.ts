@@ -6,4 +6,8 @@ export interface Database {
   runAsync(sql: string, values: SqlValue[]): Promise<unknown>;
   getAllAsync<Row>(sql: string, values: SqlValue[]): Promise<Row[]>;
   withTransactionAsync(task: () => Promise<void>): Promise<void>;
+  closeAsync(): Promise<void>;
 }
+
+/** Opens a read-only database that ships in the app, by its path in the bundle. */
+export type OpenBundled = (file: string) => Promise<Database>;

@@ -3,13 +3,19 @@ import type { Block, Layout, Solid, Venue, VenueSummary } from '@/domain/venue/m
 /** A JSON column holds text. */
 export type ColumnType = 'TEXT' | 'INTEGER' | 'REAL' | 'JSON';
 
-/** The bundled database: what a row of each table holds. */
+/** This file has the `venues` table alone, so that start-up does not grow with the venues' seats. */
+export const LIST_FILE = 'venues.db';
+
+/** Each venue has a file with the other tables. */
+export const venueFileOf = (id: string) => `venues/${id}.db`;
+
+/** The bundled databases: what a row of each table holds. */
 export interface VenueRows {
   venues: VenueSummary;
-  venueDetails: Omit<Venue, keyof VenueSummary | 'layouts' | 'blocks' | 'solids'> & { venueId: string };
+  venueDetails: Omit<Venue, keyof VenueSummary | 'layouts' | 'blocks' | 'solids'>;
   layouts: Layout;
   blocks: Block;
-  solids: Solid & { venueId: string };
+  solids: Solid;
 }
 
 export const VENUE_TABLES: { [Table in keyof VenueRows]: Record<keyof VenueRows[Table], ColumnType> } = {
@@ -27,7 +33,6 @@ export const VENUE_TABLES: { [Table in keyof VenueRows]: Record<keyof VenueRows[
     silhouette: 'JSON',
   },
   venueDetails: {
-    venueId: 'TEXT',
     ticket: 'JSON',
     levels: 'JSON',
     sides: 'JSON',
@@ -83,5 +88,5 @@ export const VENUE_TABLES: { [Table in keyof VenueRows]: Record<keyof VenueRows[
     deck: 'JSON',
     floorPlace: 'JSON',
   },
-  solids: { venueId: 'TEXT', kind: 'TEXT', colour: 'TEXT', layoutIds: 'JSON', prisms: 'JSON' },
+  solids: { kind: 'TEXT', colour: 'TEXT', layoutIds: 'JSON', prisms: 'JSON' },
 };

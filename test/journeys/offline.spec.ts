@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 import { cpSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-import { compiledVenue, venueIds } from '../../tools/compiled-venues';
+import { basename, join } from 'node:path';
+import { bundledPaths } from '../../tools/compiled-venues';
 import { WEB_BUILD } from '../../tools/expo-cli';
 import { writeServiceWorker } from '../../tools/service-worker';
 import { serveWeb } from '../../tools/web-server';
@@ -66,15 +66,17 @@ test(
   },
 );
 
-test('one visit stores every venue’s models, and the app can be installed', async ({ page, context }) => {
+test('one visit stores every venue’s database and models, and the app can be installed', async ({
+  page,
+  context,
+}) => {
   await visitOnce(page);
   const stored = await page.evaluate(async () => {
     const [name] = await caches.keys();
     return (await (await caches.open(name)).keys()).map(({ url }) => url);
   });
-  const models = venueIds().flatMap((id) => compiledVenue(id).layouts.map(({ modelAsset }) => modelAsset));
   const withoutHashes = stored.map((url) => url.replace(/^.*\/|\.[0-9a-f]{32}/g, ''));
-  expect(withoutHashes).toEqual(expect.arrayContaining(models));
+  expect(withoutHashes).toEqual(expect.arrayContaining(bundledPaths().map((path) => basename(path))));
 
   const { installabilityErrors } = await (
     await context.newCDPSession(page)

@@ -1,16 +1,15 @@
 import { AdaptersContext, DEVICE_ADAPTERS, type Adapters } from '@/features/services/adapters';
-import type { Database } from '@/storage/database';
+import type { Database, OpenBundled } from '@/storage/database';
 import { expect } from '@jest/globals';
 import { act, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
 import { randomUUID } from 'node:crypto';
-import { readFileSync } from 'node:fs';
-import { openMemoryDatabase } from '../../tools/sqlite';
+import { openGenerated, openMemoryDatabase } from '../../tools/sqlite';
 
 interface Options {
   /** By default, that of a fresh install. */
   user?: Database;
   /** By default, the bundled venues. */
-  venues?: Database;
+  venues?: OpenBundled;
   adapters?: Partial<Adapters>;
 }
 
@@ -32,10 +31,10 @@ export async function launch(initialUrl: string, adapters = DEVICE_ADAPTERS) {
 /** Launches the app on real SQLite in memory. */
 export async function renderApp(initialUrl: string, options: Options = {}) {
   const user = options.user ?? (await openMemoryDatabase());
-  const venues = options.venues ?? (await openMemoryDatabase(readFileSync('generated/venues.db')));
   const adapters: Adapters = {
     ...DEVICE_ADAPTERS,
-    openDatabases: async () => ({ user, venues }),
+    openUserFile: async () => user,
+    openBundled: options.venues ?? openGenerated,
     newId: randomUUID,
     ...options.adapters,
   };

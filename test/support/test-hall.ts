@@ -3,15 +3,16 @@ import { selectSeats } from '@/domain/seats/select';
 import type { SeatQuery } from '@/domain/seats/types';
 import { openHouse } from '@/domain/venue/house';
 import type { Venue } from '@/domain/venue/model';
-import type { Database } from '@/storage/database';
+import type { Database, OpenBundled } from '@/storage/database';
 import { createSavedSeatStore } from '@/storage/saved-seat-store';
 import { openUserDatabase } from '@/storage/user-database';
 import { createVenueStore } from '@/storage/venue-store';
+import { venueFileOf } from '@/storage/venue-tables';
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { range } from 'remeda';
 import { compileVenue } from '../../tools/compiler/compile';
-import { venueDatabaseOf } from '../../tools/compiler/database';
+import { listDatabaseOf, venueDatabaseOf } from '../../tools/compiler/database';
 import { openMemoryDatabase } from '../../tools/sqlite';
 
 /** Blocks A and B, each of ten rows of ten, in the layouts `end` and `centre`. */
@@ -41,13 +42,18 @@ export function draftOf(query: SeatQuery, rest: Partial<SeatDraft> = {}): SeatDr
   };
 }
 
-export const bundleOf = async (venues: Venue[]) => openMemoryDatabase(await venueDatabaseOf(venues));
+export const bundleOf =
+  (venues: Venue[]): OpenBundled =>
+  async (file) => {
+    const venue = venues.find(({ id }) => venueFileOf(id) === file);
+    return openMemoryDatabase(await (venue ? venueDatabaseOf(venue) : listDatabaseOf(venues)));
+  };
 
 /** My Seats as a launch of the app finds it, in a release that bundles these venues. */
 export async function launchStore(user: Database, venues = [HALL]) {
   const store = createSavedSeatStore(
     await openUserDatabase(user),
-    createVenueStore(await bundleOf(venues)),
+    createVenueStore(bundleOf(venues)),
     randomUUID,
   );
   await store.load();

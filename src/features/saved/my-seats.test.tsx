@@ -19,7 +19,7 @@ import { openMemoryDatabase } from '../../../tools/sqlite';
 async function launchWith(drafts: SeatDraft[], url: string, venue: Venue = HALL) {
   const user = await openMemoryDatabase();
   await (await launchStore(user)).saveAll(drafts);
-  return renderApp(url, { user, venues: await bundleOf([venue]) });
+  return renderApp(url, { user, venues: bundleOf([venue]) });
 }
 
 test('a save that fails says so and keeps the memo, and then works when tried again', async () => {
@@ -68,7 +68,7 @@ test('a seat whose block is gone stays listed with its memo, but can be neither 
 
 test('with a damaged user database the view still works, and saving says why it cannot', async () => {
   const user = await openMemoryDatabase(new Uint8Array(4096).fill(7));
-  await renderApp(HALL_VIEW, { user, venues: await bundleOf([HALL]) });
+  await renderApp(HALL_VIEW, { user, venues: bundleOf([HALL]) });
   await screen.findByTestId('scene-ready');
   await press('Save to My Seats');
 

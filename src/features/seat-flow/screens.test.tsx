@@ -10,7 +10,7 @@ import { seatHref } from './seat-link';
 const SEAT = 'Aブロック 3列 5番';
 
 const openHall = async (link: string, clipboard = '', hall = HALL) =>
-  renderApp(link, { venues: await bundleOf([hall]), adapters: { readClipboard: async () => clipboard } });
+  renderApp(link, { venues: bundleOf([hall]), adapters: { readClipboard: async () => clipboard } });
 
 const lastShot = () =>
   scenePage.received.flatMap((message) => (message.type === 'show' ? [message.shot] : [])).at(-1);

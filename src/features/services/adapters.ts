@@ -1,10 +1,10 @@
 import { readClipboard } from '@/platform/clipboard';
-import { openDatabases } from '@/platform/databases';
+import { openBundled, openUserFile } from '@/platform/databases';
 import { shareImage } from '@/platform/share-image';
 import { randomUUID } from 'expo-crypto';
 import { createContext } from 'react';
 
-export const DEVICE_ADAPTERS = { openDatabases, readClipboard, shareImage, newId: randomUUID };
+export const DEVICE_ADAPTERS = { openUserFile, openBundled, readClipboard, shareImage, newId: randomUUID };
 
 export type Adapters = typeof DEVICE_ADAPTERS;
 

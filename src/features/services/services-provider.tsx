@@ -12,7 +12,7 @@ import { useServices } from './use-services';
 void preventAutoHideAsync();
 
 /**
- * Opens both databases. Its children mount at once, so that the 3D page starts meanwhile, but stay hidden:
+ * Opens the user's data and the venue list. Its children mount at once, so that the 3D page starts meanwhile, but stay hidden:
  * until the settings are read they may be in the wrong language, and could not store what is typed.
  */
 export function ServicesProvider({ children }: { children: ReactNode }) {

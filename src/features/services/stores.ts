@@ -17,10 +17,9 @@ export interface Stores {
   fault: UserDataFault | null;
 }
 
-export async function openStores({ openDatabases, newId }: Adapters): Promise<Stores> {
-  const databases = await openDatabases();
-  const venues = createVenueStore(databases.venues);
-  const opening = openUserDatabase(databases.user);
+export async function openStores({ openUserFile, openBundled, newId }: Adapters): Promise<Stores> {
+  const venues = createVenueStore(openBundled);
+  const opening = openUserFile().then(openUserDatabase);
   const [summaries, user, settings] = await Promise.all([
     venues.list(),
     opening,

@@ -9,7 +9,7 @@ import { bundleOf, HALL, HALL_VIEW } from '../../../test/support/test-hall';
 const cards = () => scenePage.received.flatMap((message) => (message.type === 'card' ? message.card : []));
 
 async function openSheet(url: string, adapters?: Partial<Adapters>) {
-  await renderApp(url, { venues: await bundleOf([HALL]), adapters });
+  await renderApp(url, { venues: bundleOf([HALL]), adapters });
   await press('Share image');
 }
 
