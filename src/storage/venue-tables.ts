@@ -1,7 +1,7 @@
 import type { Block, Layout, Solid, Venue, VenueSummary } from '@/domain/venue/model';
 
 /** A JSON column holds text. */
-export type ColumnType = 'TEXT' | 'INTEGER' | 'REAL' | 'JSON';
+type ColumnType = 'TEXT' | 'INTEGER' | 'REAL' | 'JSON';
 
 /** This file has the `venues` table alone, so that start-up does not grow with the venues' seats. */
 export const LIST_FILE = 'venues.db';
