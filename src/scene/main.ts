@@ -74,6 +74,8 @@ function start() {
       screen.freeze();
       world?.dispose();
       world = await loadWorld(message.venue, bytesOf(message.modelBase64));
+      // The driver then works while the crowd is seated. It would wipe a picture that is already on screen.
+      if (canvas.style.display === 'none') painter.warmUpStructure(world.structure);
       return;
     }
     if (!world) throw new Error(`"${message.type}" came before any venue`);
@@ -101,7 +103,7 @@ function start() {
   window.addEventListener('message', onMessage, { capture: true });
   post({ type: 'ready' });
   // In a task of its own, so that it cannot hold up that message.
-  setTimeout(painter.warmUp);
+  setTimeout(painter.warmUpPeople);
 }
 
 window.addEventListener('error', ({ message }) => reportFailure(message));

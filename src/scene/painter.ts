@@ -7,6 +7,7 @@ import {
   ShaderMaterial,
   WebGLRenderer,
   WebGLRenderTarget,
+  type Object3D,
   type PerspectiveCamera,
 } from 'three';
 import type { Optics } from '../domain/sight/types';
@@ -112,7 +113,26 @@ export function createPainter(canvas: HTMLCanvasElement) {
     gl.deleteSync(fence);
   };
 
-  return { renderer, drawOutlook, drawVignette, drawSharp, photograph, finished, warmUp: people.warmUp };
+  /** Drivers finish a shader only when it first draws, so this draws to one pixel, and does not wait. */
+  function rehearse(draw: () => void) {
+    renderer.setScissor(0, 0, 1, 1);
+    renderer.setScissorTest(true);
+    draw();
+    renderer.setScissorTest(false);
+    gl?.flush();
+  }
+
+  return {
+    renderer,
+    drawOutlook,
+    drawVignette,
+    drawSharp,
+    photograph,
+    finished,
+    rehearse,
+    warmUpPeople: people.warmUp,
+    warmUpStructure: (structure: Object3D) => rehearse(() => renderer.render(structure, flat)),
+  };
 }
 
 export type Painter = ReturnType<typeof createPainter>;

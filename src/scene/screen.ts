@@ -34,7 +34,8 @@ export function createScreen(painter: Painter, post: (message: FromPage) => void
   let gaze = STRAIGHT_AHEAD;
   let isTurning = false;
   let isAdjusting = false;
-  let sharpMs = 0;
+  /** How long the last sharp frame at each power took. A wider view holds more people. */
+  const sharpMs = new Map<number, number>();
   let sharpening = 0;
   let isStale = false;
   let isBusy = false;
@@ -74,7 +75,8 @@ export function createScreen(painter: Painter, post: (message: FromPage) => void
       isStale = false;
       if (!showing || window.innerWidth <= PARKED_PX) continue;
       const { world, shot, id } = showing;
-      const finish = isTurning ? 'cached' : isAdjusting && sharpMs > DRAFT_FROM_MS ? 'draft' : 'sharp';
+      const isSlow = (sharpMs.get(shot.optics.power) ?? Math.max(...sharpMs.values())) > DRAFT_FROM_MS;
+      const finish = isTurning ? 'cached' : isAdjusting && isSlow ? 'draft' : 'sharp';
       const startMs = performance.now();
       isAdjusting = false;
       window.clearTimeout(sharpening);
@@ -86,7 +88,7 @@ export function createScreen(painter: Painter, post: (message: FromPage) => void
       if (finish === 'draft') {
         sharpening = window.setTimeout(redraw, REST_MS);
       } else if (!renderer.getContext().isContextLost()) {
-        sharpMs = performance.now() - startMs;
+        sharpMs.set(shot.optics.power, performance.now() - startMs);
         post({ type: 'drawn', id });
       }
     }
@@ -141,15 +143,12 @@ export function createScreen(painter: Painter, post: (message: FromPage) => void
       panorama.forget();
       redraw();
     },
-    /** Drivers finish a shader only when it first draws, so this draws one pixel of each kind of frame. */
-    warmUp(world: World, shot: Shot) {
-      renderer.setScissor(0, 0, 1, 1);
-      renderer.setScissorTest(true);
-      draw(world, shot, 'sharp', WARM_UP_SIZES.sharp);
-      draw(world, shot, 'draft', WARM_UP_SIZES.draft);
-      renderer.setScissorTest(false);
-      renderer.getContext().flush();
-    },
+    /** Readies the shaders of each kind of frame. */
+    warmUp: (world: World, shot: Shot) =>
+      painter.rehearse(() => {
+        draw(world, shot, 'sharp', WARM_UP_SIZES.sharp);
+        draw(world, shot, 'draft', WARM_UP_SIZES.draft);
+      }),
     /** Keeps the last frame, but lets go of its world. */
     freeze() {
       showing = null;

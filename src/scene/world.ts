@@ -101,7 +101,7 @@ export async function loadWorld(venue: Venue, model: ArrayBuffer) {
     return { eye, lookAt, structure: venueModel.object, lighting, gathering };
   }
 
-  return { house: plain, outlookOf, dispose: () => venueModel.dispose() };
+  return { house: plain, structure: venueModel.object, outlookOf, dispose: () => venueModel.dispose() };
 }
 
 export type World = Awaited<ReturnType<typeof loadWorld>>;
