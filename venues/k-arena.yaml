@@ -22,10 +22,10 @@ middle: 0,16
 
 # Some fans call the three stands 1階, 2階 and 3階, and others 3階, 5階 and 7階.
 levels:
-  arena: LEVEL 1 | Level 1 | アリーナ, 1階
-  l3: LEVEL 3 | Level 3 | ロアースタンド, ロワースタンド, ロアー, ロワー, Lower Stand, スタンド, 1階, 3階
-  l5: LEVEL 5 | Level 5 | ミドルスタンド, ミドル, Middle Stand, スタンド, 2階
-  l7: LEVEL 7 | Level 7 | アッパースタンド, アッパー, Upper Stand, スタンド, 3階, 天井席
+  arena: LEVEL 1 | Level 1 | L1, アリーナ, 1階
+  l3: LEVEL 3 | Level 3 | L3, ロアースタンド, ロワースタンド, ロアー, ロワー, Lower Stand, スタンド, 1階, 3階
+  l5: LEVEL 5 | Level 5 | L5, ミドルスタンド, ミドル, Middle Stand, スタンド, 2階
+  l7: LEVEL 7 | Level 7 | L7, アッパースタンド, アッパー, Upper Stand, スタンド, 3階, 天井席
 zones:
   balcony: バルコニー | Balcony
 

@@ -10,6 +10,10 @@ ticket:
   rowWord: 段
   gate: '{}号門 | Gate {}'
   example: アイビーシート 1塁側 18段 65番
+  # The benches are marked out at 41 cm a place instead of 61 cm, and no chart of those numbers is known.
+  renumbered:
+    levels: alps
+    event: 高校野球 | high-school games | 高等学校野球, 高野連, センバツ, 選抜, 選手権, 夏の甲子園, 春の甲子園, 夏甲子園, 春甲子園, 大会第, 準々決勝, 準決勝, high school, senbatsu, summer Koshien, spring Koshien
 confidence:
   numbering: charted
   heights: estimated

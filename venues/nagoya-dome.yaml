@@ -27,10 +27,10 @@ levels:
   foul: アリーナシート | Foul-line Seats
   wing: ホームランウイング | Home Run Wing
 sides:
-  first: { words: 1塁側 | 1B side, rowSuffix: R }
-  third: { words: 3塁側 | 3B side, rowSuffix: L }
-  right: { words: ライトウイング | Right wing | 1塁側, numberPrefix: R }
-  left: { words: レフトウイング | Left wing | 3塁側, numberPrefix: L }
+  first: { words: 1塁側 | 1B side | R側, rowSuffix: R }
+  third: { words: 3塁側 | 3B side | L側, rowSuffix: L }
+  right: { words: 'ライトウイング | Right wing | 1塁側, R側', numberPrefix: R }
+  left: { words: 'レフトウイング | Left wing | 3塁側, L側', numberPrefix: L }
 zones:
   backnet: バックネット裏 | Behind home | ダイヤモンドシート, プラチナシート
   s: 内野指定席S | Infield S | 内野指定席SS

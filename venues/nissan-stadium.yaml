@@ -26,10 +26,10 @@ levels:
   1f: 1階 | Level 1 | スタンド, 1層, 1層目, 下層
   2f: 2階 | Level 2 | スタンド, 2層, 2層目, 上層
 sides:
-  w: メインスタンド | Main Stand | メイン, Wスタンド
-  s: 南サイドスタンド | South Stand | 南サイド, サイドスタンド, Sスタンド
-  e: バックスタンド | Back Stand | バック, Eスタンド
-  n: 北サイドスタンド | North Stand | 北サイド, サイドスタンド, Nスタンド
+  w: メインスタンド | Main Stand | メイン, Wスタンド, 西スタンド
+  s: 南サイドスタンド | South Stand | 南サイド, サイドスタンド, Sスタンド, 南スタンド
+  e: バックスタンド | Back Stand | バック, Eスタンド, 東スタンド
+  n: 北サイドスタンド | North Stand | 北サイド, サイドスタンド, Nスタンド, 北スタンド
 
 building:
   wallTop: 34

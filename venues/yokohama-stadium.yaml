@@ -24,11 +24,11 @@ levels:
   arena: アリーナ | Arena
   infield: 内野 | Infield
   outfield: 外野 | Outfield
-  wing: ウィング | Wing | ウィング席, ライトウィング, レフトウィング
+  wing: ウィング | Wing | ウィング席, ライトウィング, レフトウィング, 右ウィング, 左ウィング
   excite: エキサイティング・シート | Exciting Seats | エキサイティング, エキサイトシート
 sides:
-  first: BAY SIDE | Bay Side | 1塁側, ベイサイド, BAY側, (BAY), ライトウィング
-  third: STAR SIDE | Star Side | 3塁側, スターサイド, STAR☆SIDE, STAR側, (STAR), レフトウィング
+  first: BAY SIDE | Bay Side | 1塁側, ベイサイド, BAY側, (BAY), ライトウィング, 右ウィング
+  third: STAR SIDE | Star Side | 3塁側, スターサイド, STAR☆SIDE, STAR側, (STAR), レフトウィング, 左ウィング
   right: ライト | Right field | 1塁側, BAY SIDE, ベイサイド
   left: レフト | Left field | 3塁側, STAR SIDE, スターサイド
 zones:

@@ -1,4 +1,4 @@
-import type { Building, Side, Venue } from '@/domain/venue/model';
+import type { Building, Renumbering, Side, Venue } from '@/domain/venue/model';
 import { unique } from 'remeda';
 import { parse, YAMLError } from 'yaml';
 import { ValidationError } from 'yup';
@@ -34,6 +34,13 @@ const sidesOf = ({ sides = {} }: VenueSource): Side[] =>
     const { words, ...marks } = typeof side === 'string' ? { words: side } : side;
     return { ...termIn(id, words), ...marks };
   });
+
+function renumberingOf(table: { event: string; levels: string }, source: VenueSource): Renumbering {
+  const levels = table.levels.split(/ +/);
+  const unknown = levels.find((id) => !source.levels?.[id]);
+  if (unknown) fault(`ticket.renumbered names the unknown level "${unknown}"`);
+  return { event: termIn('event', table.event), levels };
+}
 
 function buildingOf({ wallTop, wallColour, floorColour, roof }: VenueSource['building']): Building {
   const walls = { wallTopY: wallTop, wallColour, floorColour };
@@ -92,6 +99,7 @@ function venueOf(id: string, source: VenueSource): Venue {
       blockFormat: bothLanguagesIn(ticket.block),
       gateFormat: bothLanguagesIn(ticket.gate),
       example: ticket.example,
+      ...(ticket.renumbered && { renumbered: renumberingOf(ticket.renumbered, source) }),
     },
     levels: termsIn(source.levels),
     sides: sidesOf(source),

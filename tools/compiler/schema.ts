@@ -155,6 +155,7 @@ export const venueSchema = exact({
     block: string().default('{}ブロック | Block {}'),
     gate: string().default('{}ゲート | Gate {}'),
     example: text,
+    renumbered: optional({ event: text, levels: text }),
   }),
   confidence: exact({
     numbering: choice('charted', 'estimated', 'partial').required(),

@@ -2,6 +2,7 @@ import { codesOf } from '../seats/codes';
 import type { SeatQuery } from '../seats/types';
 import type { Venue } from '../venue/model';
 import { constrains, type Clue } from './clue';
+import { isBareCode } from './listings';
 import { isOneValue, type Values, type ValuesMention } from './mentions';
 import { clueOf } from './values';
 
@@ -31,8 +32,8 @@ function codeClue(venue: Venue, values: ValuesMention, lacksRow: boolean, leadsR
     return { ...block, meanings: [[...block.meanings[0], ...gate.meanings[0]], gate.meanings[1]] };
   }
   const seat =
-    lacksRow && values.adjoins && isOneValue(values) && /^[A-Z]-\d+$/.test(first)
-      ? seatOf(venue, values, first.split('-'))
+    lacksRow && values.adjoins && isOneValue(values) && /^[A-Z]-?\d+$/.test(first)
+      ? seatOf(venue, values, [first[0], first.replace(/^\D+/, '')])
       : [];
   if (seat.length > 0) return { ...block, meanings: [...block.meanings, seat] };
   // Straight before a row it is meant as a block even if there is none such, and the user must hear that.
@@ -59,6 +60,14 @@ function rangeClue(venue: Venue, values: Values, lacksRow: boolean): Clue {
 /** Three digits before a seat number are a room's or a door's. */
 const mayBeRow = ({ ranges }: Values) => Number(ranges[0][0]) < 100;
 
+/** It means nothing, so the user is told that it was left out. */
+const leftOut = (digits: Values[]): Clue => ({
+  field: 'zone',
+  text: digits.map(({ ranges }) => ranges[0][0]).join(' '),
+  force: 'hint',
+  meanings: [],
+});
+
 /** Values with no unit fill what the address still lacks, in the order block, row, number. */
 export function bareClues(venue: Venue, all: ValuesMention[]): Clue[] {
   const has = (quantity: Values['quantity']) => all.some((values) => values.quantity === quantity);
@@ -74,7 +83,13 @@ export function bareClues(venue: Venue, all: ValuesMention[]): Clue[] {
 
   const clues: Clue[] = [];
   let rest = bare;
+  // Of several codes, the one straight before the row is the block: D2 アリーナ C5 12列 is on day 2.
+  const byRow = bare.findIndex(
+    (values) =>
+      leads(values, 'row') && isBareCode(values) && clueOf(venue, values, 'block').meanings.length > 0,
+  );
   for (const [index, values] of has('block') ? [] : bare.entries()) {
+    if (index < byRow && isBareCode(values)) continue;
     // A letter with nothing of a seat beside it is a bullet or an initial.
     if (
       values.ranges[0][0].length === 1 &&
@@ -96,7 +111,10 @@ export function bareClues(venue: Venue, all: ValuesMention[]): Clue[] {
   if (!first) return clues;
   if (has('number')) {
     const row = lacksRow && digits.find((values) => mayBeRow(values) && leads(values, 'number'));
-    return row ? [...clues, clueOf(venue, row, 'row')] : clues;
+    if (row) return [...clues, clueOf(venue, row, 'row')];
+    // 1 2列 may be row 12.
+    const split = digits.filter((values) => values.ranges[0][1].length === 1 && leads(values, 'row'));
+    return split.length > 0 ? [...clues, leftOut(split)] : clues;
   }
   if (digits.length === 2 && lacksRow && mayBeRow(first))
     return [...clues, clueOf(venue, first, 'row'), clueOf(venue, second, 'number')];
@@ -105,9 +123,5 @@ export function bareClues(venue: Venue, all: ValuesMention[]): Clue[] {
   const followsBlock =
     first.adjoins && (clues.length > 0 || all[all.indexOf(first) - 1]?.quantity === 'block');
   if (!second && followsBlock) return [...clues, clueOf(venue, first, 'number')];
-  // It means nothing, so the user is told that it was left out.
-  return [
-    ...clues,
-    { field: 'zone', text: digits.map(({ ranges }) => ranges[0][0]).join(' '), force: 'hint', meanings: [] },
-  ];
+  return [...clues, leftOut(digits)];
 }

@@ -19,12 +19,20 @@ function eitherWord(a: Clue, b: Clue): Clue {
   return { ...a, text: `${a.text}・${b.text}`, meanings };
 }
 
+/** 34番 大人 35番 子供. */
+const isNextNumber = (last: Mention, next: Mention) =>
+  last.kind === 'values' &&
+  next.kind === 'values' &&
+  last.quantity === 'number' &&
+  next.quantity === 'number' &&
+  Number(next.ranges[0][0]) === Number(last.ranges.at(-1)![1]) + 1;
+
 /** Joins neighbours that list alternatives: 34番 35番, 1階・2階. */
 function joinLists(mentions: Mention[]): Mention[] {
   const joined: Mention[] = [];
   for (const next of mentions) {
     const last = joined[joined.length - 1];
-    const isNeighbour = next.adjoins && last?.bracket === next.bracket;
+    const isNeighbour = last?.bracket === next.bracket && (next.adjoins || isNextNumber(last, next));
     if (isNeighbour && last.kind === 'values' && next.kind === 'values') {
       const isNextSeat =
         last.quantity === 'number' &&

@@ -35,8 +35,11 @@ export type Sense =
   /** It has a `label` where a block or row is named by a word: テラスA. */
   | { kind: 'value'; label?: string }
   | { kind: 'price' | 'to' | 'dash' | 'and' | 'comma' | 'colon' | 'line' | 'open' | 'close' }
-  /** `text` is a word that means nothing here; a `mark` (symbols, particles) does not even part its neighbours. */
-  | { kind: 'class' | 'near' | 'denial' | 'seatless' | 'notice' | 'footnote' | 'suffix' | 'text' | 'mark' };
+  /** A word that places no seat. One `ofSeat` is said of seats, and so is nobody's name. */
+  | { kind: 'text'; ofSeat?: true }
+  /** Symbols and particles do not even part their neighbours. One that `heads` introduces the buyer's seat. */
+  | { kind: 'mark'; heads?: true }
+  | { kind: 'class' | 'near' | 'denial' | 'seatless' | 'notice' | 'footnote' | 'suffix' };
 
 const unit = (quantity: Quantity, stands: Unit['stands'], doubtful = false): Unit => ({
   kind: 'unit',
@@ -74,11 +77,12 @@ export const KEYWORDS: [spellings: string, sense: Sense][] = [
   ['AISLE|AISLES|通路番号', unit('aisle', 'before')],
   ['階|レベル|LEVEL', unit('level', 'either')],
   ['枚|名|人|組|つ|個|桁|席目|番目|番手|部|次|回|歳|才|年|月|日|時|分|%|°|割', unit('other', 'after')],
+  ['まい|にん|れん|公演|試合|倍|PEOPLE|PERSON|PERSONS|PAX|TOGETHER', unit('other', 'after')],
 
   ['台|代', shape('decade')],
-  ['以内|まで|迄|以下|以前|より前', shape('upTo')],
-  ['以降|以上|以後|より後', shape('onward')],
-  ['前後|あたり|辺り|くらい|ぐらい|ほど|弱|程度|付近|近辺|周辺', shape('about')],
+  ['以内|まで|迄|以下|以前|より前|よりも前', shape('upTo')],
+  ['以降|以上|以後|より後|よりも後|から後ろ', shape('onward')],
+  ['前後|あたり|辺り|らへん|ら辺|くらい|ぐらい|ほど|弱|程度|付近|近辺|周辺', shape('about')],
   ['前半', shape('firstHalf')],
   ['後半', shape('secondHalf')],
   [
@@ -87,7 +91,7 @@ export const KEYWORDS: [spellings: string, sense: Sense][] = [
   ],
   ['後ろから|後から|後方から|後列から|うしろから|上から', { kind: 'origin', quantity: 'fromBack' }],
 
-  ['~|から|TO', { kind: 'to' }],
+  ['~|から|TO|THROUGH|THRU', { kind: 'to' }],
   ['-', { kind: 'dash' }],
   ['・|&|と|か|または|AND|OR', { kind: 'and' }],
   [',|、|.|/', { kind: 'comma' }],
@@ -97,9 +101,9 @@ export const KEYWORDS: [spellings: string, sense: Sense][] = [
   ['】', { kind: 'close' }],
 
   ['指定席|指定|自由席|シート|席種|ランク|ホール|ボックス|パターン|CLASS|HALL', { kind: 'class' }],
-  ['寄り|より|近く|に近|の近|方面|方向|向き|隣|横|ベース|守備|の選手|コンコース', { kind: 'near' }],
+  ['寄り|より|近く|に近|の近|方面|方向|向き|隣|横|ベース|守備|の選手|コンコース|全体', { kind: 'near' }],
   [
-    'ではありません|ではございません|ではない|ではなく|では無|じゃない|じゃありません|でない|以外',
+    'ではありません|ではございません|ではない|ではなく|では無|じゃない|じゃありません|でない|以外|実績|の実績|の可能性|も狙え',
     { kind: 'denial' },
   ],
   ['立見|立ち見|立ち席|スタンディング|STANDING|駐車券|駐車場|入場券', { kind: 'seatless' }],
@@ -108,10 +112,16 @@ export const KEYWORDS: [spellings: string, sense: Sense][] = [
   ['お客様|ください|下さい|場合|いただ|頂き|PLEASE', { kind: 'notice' }],
   ['※', { kind: 'footnote' }],
   ['側|SIDE', { kind: 'suffix' }],
-  ['座席|ホーム|ホーム側|ビジター|ビジター側|推定|EST.|NO.', { kind: 'mark' }],
+  ['ホーム|ホーム側|ビジター|ビジター側|推定|EST.|NO.', { kind: 'mark' }],
+  ['座席|お席|購入内容|当選内容|予約内容|申込内容|YOUR', { kind: 'mark', heads: true }],
   [
-    '通路側|通路席|通路横|通路沿|通路近|通路寄|通路隣|通路から|前通路|大通路|前列|後列|上段|中段|下段|階段|各階|段階|横浜|横並|横連|隣同士|隣り合|×|…',
-    { kind: 'text' },
+    '通路側|通路席|通路横|通路沿|通路近|通路寄|通路隣|通路から|前通路|大通路|前列|後列|上段|中段|下段|横並|横連|隣同士|隣り合|×|…',
+    { kind: 'text', ofSeat: true },
   ],
+  [
+    '前方|後方|上手|下手|良席|神席|角席|端席|左端|右端|見切|のうち|大人|一般|小人|子供|学生|女性|男性|同行|ADULT|CHILD',
+    { kind: 'text', ofSeat: true },
+  ],
+  ['階段|各階|段階|横浜', { kind: 'text' }],
   [`駐車券付|駐車場付|駐車場券付|入場券付|${DIRECTIONS}`, { kind: 'text' }],
 ];

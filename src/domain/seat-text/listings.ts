@@ -6,7 +6,7 @@ const ADDRESS = ['block', 'row', 'number'];
 export function topicOf(mention: Mention): string {
   if (mention.kind === 'word') return mention.clues[0].field;
   if (mention.kind === 'price') return mention.role;
-  if (mention.kind === 'seatless') return mention.kind;
+  if (mention.kind !== 'values') return mention.kind;
   return mention.quantity === 'row' && mention.doubtful ? 'ordinal' : (mention.quantity ?? 'bare');
 }
 
@@ -65,6 +65,19 @@ function startsOffer(mentions: Mention[], index: number): boolean {
 const namesArea = (mention: Mention) =>
   mention.kind === 'word' || ['block', 'bare'].includes(topicOf(mention));
 
+const textOf = (mention: Mention) =>
+  mention.kind === 'word' ? mention.clues[0].text : mention.kind === 'values' ? mention.ranges.join() : '';
+
+/** Whether another row in another area follows: 1階 20列 or 2階 5列. */
+function startsRival(mentions: Mention[], index: number, said: Map<string, string>): boolean {
+  if (!said.has('row') || !namesArea(mentions[index])) return false;
+  const ahead = aheadOnLine(mentions, index);
+  const row = ahead.findIndex((next) => topicOf(next) === 'row');
+  const differs = (next: Mention) => (said.get(topicOf(next)) ?? textOf(next)) !== textOf(next);
+  const isArea = (next: Mention) => ['level', 'side', 'block'].includes(topicOf(next)) || isBareCode(next);
+  return row > 0 && differs(ahead[row]) && ahead.slice(0, row).some((next) => isArea(next) && differs(next));
+}
+
 /** A second seat on one line is in the area of the first, unless it names its own. */
 const withArea = (mentions: Mention[], previous: Passage | undefined) =>
   previous?.mentions[0].line === mentions[0].line && !mentions.some(namesArea)
@@ -74,21 +87,22 @@ const withArea = (mentions: Mention[], previous: Passage | undefined) =>
 function* passagesOf(mentions: Mention[]): Generator<Passage> {
   let passage: Passage | undefined;
   let start = 0;
-  let heard = new Set<string>();
+  let heard = new Map<string, string>();
   for (let index = 0; index < mentions.length; index++) {
-    heard.add(topicOf(mentions[index]));
-    if (isPlace(mentions[index])) heard.add('place');
+    heard.set(topicOf(mentions[index]), textOf(mentions[index]));
+    if (isPlace(mentions[index])) heard.set('place', '');
     const next = mentions[index + 1];
     const isComplete = heard.has('row') && heard.has('number');
     const goesOn = () => next.kind === 'price' && !heard.has(topicOf(next));
     const isOffered = heard.has('asking') && heard.has('place');
     const startsAnother = () =>
       (isComplete && !goesOn() && startsSeat(mentions, index + 1)) ||
+      startsRival(mentions, index + 1, heard) ||
       (isOffered && heard.has(topicOf(next)) && startsOffer(mentions, index + 1));
     if (next?.line === mentions[index].line && !startsAnother()) continue;
     yield (passage = passageOf(withArea(mentions.slice(start, index + 1), passage), passage));
     start = index + 1;
-    heard = new Set();
+    heard = new Map();
   }
 }
 
@@ -114,16 +128,28 @@ function boundaryIn(passages: Passage[]): number {
   return boundary;
 }
 
+const wordsOf = (passage?: Passage) =>
+  passage?.mentions.flatMap((mention) => (mention.kind === 'word' ? mention.clues[0].text : [])).join();
+
+/** Whether a price that names only what the last one named leads up to a seat, and so is no offer of its own. */
+function isFareFor(seat: Mention | undefined, earlier: Passage | undefined, passage: Passage): boolean {
+  if (!seat || seat.line <= passage.mentions[0].line || passage.topics.has('bare')) return false;
+  return wordsOf(earlier) === wordsOf(passage);
+}
+
 /** Parts a paste into its tickets or listings. There is always at least one. */
 export function* listingsOf(mentions: Mention[]): Generator<Mention[]> {
   let passages: Passage[] = [];
   let places = new Set<string>();
   let isPriced = false;
+  const seat = mentions.some(({ headed }) => headed) ? mentions.find(isAddress) : undefined;
   for (const passage of passagesOf(mentions)) {
     passages.push(passage);
     const isOffer = passage.topics.has('asking') && passage.topics.size > 1 && !passage.topics.has('fee');
+    // One class at an adult's price and then at a child's.
+    const isFare = isFareFor(seat, passages.at(-2), passage);
     const followsTag = places.size === 1 && places.has('tag') && passage.places.includes('block');
-    if (passage.places.some((place) => places.has(place)) || followsTag || (isOffer && isPriced)) {
+    if (passage.places.some((place) => places.has(place)) || followsTag || (isOffer && isPriced && !isFare)) {
       const boundary = boundaryIn(passages);
       yield passages.slice(0, boundary).flatMap((done) => done.mentions);
       passages = passages.slice(boundary);

@@ -2,6 +2,7 @@ import type { Clue } from './clue';
 import { groupValues, type Piece, type ValueRange } from './groups';
 import type { Quantity, Sense, Shape, Unit } from './keywords';
 import type { Lexicon } from './lexicon';
+import { isStrayNumber } from './stray-numbers';
 import type { Token } from './tokenise';
 import { unitIndexesOf } from './units';
 
@@ -11,6 +12,8 @@ interface Position {
   bracket: number;
   /** Nothing but spaces and marks parts it from the mention before. */
   adjoins: boolean;
+  /** It is the first after a heading such as 座席 or ご購入内容. */
+  headed: boolean;
 }
 
 export interface Values {
@@ -28,7 +31,9 @@ type Content =
   | Values
   | { kind: 'word'; clues: Clue[]; listed: boolean }
   | { kind: 'price'; yen: number; role: 'asking' | 'reference' | 'fee' }
-  | { kind: 'seatless' };
+  | { kind: 'seatless' }
+  /** A number that may be a seat's, or a player's. */
+  | { kind: 'stray'; number: string };
 
 /** Something that the text says: values with their unit, a word of the venue, or a price. */
 export type Mention = Content & Position;
@@ -97,7 +102,8 @@ function mayBeSeat(pieces: Piece[], index: number, isIntroduced: boolean): boole
   const { ranges = [], text, glued } = pieces[index];
   const [before, after] = [pieces[index - 1]?.sense, pieces[index + 1]];
   if (after?.sense.kind === 'class' && after.glued) return false;
-  if (after?.sense.kind === 'text' && (after.glued || !/\d/.test(text))) return false;
+  const isRemarkedOn = after?.sense.kind === 'text' && after.sense.ofSeat && Number(text) > MAX_PARTY;
+  if (after?.sense.kind === 'text' && !isRemarkedOn && (after.glued || !/\d/.test(text))) return false;
   if (ranges.some((range) => /\d{4}/.test(range.join()))) return false;
   if (isDigits(text)) return isIntroduced || (ranges[0][1] !== text && Number(text) > MAX_PARTY);
 
@@ -180,12 +186,23 @@ function isNumberAfter(row: Values, values: Values): boolean {
   return values.quantity === null ? isDigits(first) : row.unit === '段' && values.unit === '列';
 }
 
+/** 座席番号 and SEAT head a whole address where they label no number. */
+function isHeading(pieces: Piece[], index: number, labels: Set<number>): boolean {
+  const { sense } = pieces[index];
+  if (sense.kind === 'mark') return sense.heads === true;
+  return (
+    sense.kind === 'unit' && sense.quantity === 'number' && sense.stands === 'before' && !labels.has(index)
+  );
+}
+
 export function mentionsOf(lexicon: Lexicon, tokens: Token[]): Mention[] {
   const pieces = groupValues(lexicon, tokens);
   const units = unitIndexesOf(pieces);
+  const labels = new Set(units.values());
   const mentions: Mention[] = [];
   let [bracket, brackets] = [0, 0];
   let behind: 'start' | 'mention' | 'text' = 'start';
+  let headed = false;
 
   for (let index = 0, end = 1; index < pieces.length; index = end++) {
     const { sense, line } = pieces[index];
@@ -205,11 +222,14 @@ export function mentionsOf(lexicon: Lexicon, tokens: Token[]): Mention[] {
       if (content && adjoins && previous.kind === 'values' && previous.bracket === bracket) {
         if (isNumberAfter(previous, content)) content.quantity = 'number';
       }
+      if (content && isStrayNumber(pieces, index, content, mentions))
+        content = { kind: 'stray', number: pieces[index].text };
     } else if (sense.kind === 'open') bracket = ++brackets;
     else if (sense.kind === 'close' || sense.kind === 'line') bracket = 0;
 
-    if (content) mentions.push(Object.assign(content, { line, bracket, adjoins }));
-    if (content && content.kind !== 'price') behind = 'mention';
+    if (content) mentions.push(Object.assign(content, { line, bracket, adjoins, headed }));
+    headed = !content && (headed || isHeading(pieces, index, labels));
+    if (content && content.kind !== 'price' && content.kind !== 'stray') behind = 'mention';
     else if (sense.kind === 'line' || (sense.kind === 'open' && !adjoins)) behind = 'start';
     else if (!PASSED_OVER.includes(sense.kind)) behind = 'text';
   }

@@ -99,6 +99,18 @@ export const NOTES = {
     ja: 'この場所は列と番号の並びが分かっていないため、エリア全体を表示します',
     en: 'The rows and numbering here are not known, so the whole area is shown',
   },
+  renumbered: (event: Words): Words => ({
+    ja: `${event.ja}ではこの場所の座席番号が変わり、その並びが分かっていないため、番号は使っていません`,
+    en: `These seats are renumbered for ${event.en}. That numbering is not known, so the number was left out`,
+  }),
+  strayNumber: (number: string): Words => ({
+    ja: `「${number}番」は座席番号かどうか分からないため、使っていません。座席番号なら番号の欄に入力してください`,
+    en: `“${number}番” may not be a seat number, so it was left out. If it is one, enter it as the seat number`,
+  }),
+  priceList: {
+    ja: '席種ごとの料金の一覧は、座席として読んでいません',
+    en: 'The list of seat classes and prices was not read as seats',
+  },
   moreListings: (count: number): Words => ({
     ja: `最初の${count}件だけを読み取りました`,
     en: `Only the first ${count} listings were read`,

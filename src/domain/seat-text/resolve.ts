@@ -1,3 +1,5 @@
+import { omit, uniqueBy } from 'remeda';
+import { keyOf } from '../seats/key';
 import { labelOf } from '../seats/label';
 import type { SeatSet } from '../seats/types';
 import type { Layout, Venue, Words } from '../venue/model';
@@ -7,6 +9,7 @@ import { fieldsOf, fieldsSaidBy } from './field-values';
 import { MAX_CHOICES } from './limits';
 import { ERRORS, FIELD_ERRORS, inEnglish, NOTES, QUESTIONS } from './messages';
 import { loosen, meetAll, type DeadEnd } from './narrow';
+import { withRowPrefix } from './row-prefix';
 import { firmOf, search } from './search';
 import type { FieldName, Found, Reading, SeatFields } from './types';
 
@@ -72,6 +75,12 @@ function rivalOf(venue: Venue, { clue }: DeadEnd, firm: Clue[]): Clue | undefine
 /** More than this, and what is left of the text does not place the seat. */
 const PLACES_EACH_WAY = 4;
 
+/** Against a side, only the L of 55L列 is in question, and the row stands. */
+function withoutSideLetter(clue: Clue, kept: Clue): Clue[] {
+  if (kept.field !== 'side' || (clue.field !== 'row' && clue.field !== 'number')) return [];
+  return [{ ...clue, meanings: clue.meanings.map((group) => group.map((query) => omit(query, ['sides']))) }];
+}
+
 /** Offers the seats that each side of a contradiction gives. */
 function eitherWay(venue: Venue, deadEnd: DeadEnd, clues: Clue[], preferred?: Layout): Reading | null {
   const rival = rivalOf(venue, deadEnd, firmOf(clues));
@@ -88,14 +97,15 @@ function eitherWay(venue: Venue, deadEnd: DeadEnd, clues: Clue[], preferred?: La
       !Array.isArray(meetAll(venue, firmOf([kept, clue])));
     const outcome = search(
       venue,
-      clues.filter((clue) => clue === kept || !opposes(clue)),
+      clues.flatMap((clue) => (clue === kept || !opposes(clue) ? clue : withoutSideLetter(clue, kept))),
       preferred,
     );
     return 'places' in outcome && outcome.places.length <= PLACES_EACH_WAY ? outcome.places : [];
   });
   if (places.length === 0) return null;
+  const distinct = uniqueBy(places, ({ seats }) => keyOf(seats));
   const [a, b] = pair.map((clue) => quote(venue, clue));
-  return question(venue, fieldsSaidBy(venue, clues), QUESTIONS.contradiction(a, b), places);
+  return question(venue, fieldsSaidBy(venue, clues), QUESTIONS.contradiction(a, b), distinct);
 }
 
 /** Intersects the clues with the venue's real seats. In a form, a contradiction is the later field's error. */
@@ -105,7 +115,7 @@ export function resolve(
   source: { text: string } | 'form',
   preferred?: Layout,
 ): Reading {
-  const clues = loosen(venue, said);
+  const clues = loosen(venue, withRowPrefix(venue, said));
   const outcome = search(venue, clues, preferred);
   if ('clue' in outcome) {
     const choice = source !== 'form' ? eitherWay(venue, outcome, clues, preferred) : null;

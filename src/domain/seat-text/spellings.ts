@@ -9,10 +9,10 @@ export const isCode = (label: string) => /^(?:[A-Z]{1,3}|[A-Z]-)?\d+[A-Z]?$|^[A-
 const group = (spellings: string) => spellings.split('|').map(spellingKeyOf);
 
 export const FIRST_BASE = group(
-  '1塁側|1塁|1B|1B side|1st base|1st base side|first base|first-base|first-base side|first base side',
+  '1塁側|1塁|ファースト側|1B|1B side|1st base|1st base side|first base|first-base|first-base side|first base side',
 );
 export const THIRD_BASE = group(
-  '3塁側|3塁|3B|3B side|3rd base|3rd base side|third base|third-base|third-base side|third base side',
+  '3塁側|3塁|サード側|3B|3B side|3rd base|3rd base side|third base|third-base|third-base side|third base side',
 );
 export const RIGHT_FIELD = group('ライト|ライト側|右翼|right field|right-field|right outfield|right stand');
 export const LEFT_FIELD = group('レフト|レフト側|左翼|left field|left-field|left outfield|left stand');
@@ -54,7 +54,7 @@ const SYNONYMS = [
 /** Ways to write a numbered level. Within a family they are the same word; across families only probably. */
 const LEVEL_FAMILIES = [
   group('#階|#階席|#F|#st floor|#nd floor|#rd floor|#th floor'),
-  group('level #|# level|レベル#|#レベル|Lv#|#Lv|Lv.#'),
+  group('level #|# level|レベル#|#レベル|レベ#|#レベ|Lv#|#Lv|Lv.#'),
   group('フロア#|#フロア|floor #'),
 ];
 

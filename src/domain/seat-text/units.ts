@@ -15,6 +15,17 @@ function across(pieces: Piece[], index: number, step: 1 | -1): number {
   return at;
 }
 
+/** Above any count or day of the month. */
+const MAX_COUNT = 31;
+
+/** The 日 of Seat 12 日本 and of 15列 102 日本 counts nothing. */
+function startsWord(pieces: Piece[], index: number, isLabelled: boolean): boolean {
+  const [{ text }, { sense, glued }, next] = [pieces[index - 1], pieces[index], pieces.at(index + 1)];
+  if (glued || sense.kind !== 'unit' || sense.quantity !== 'other') return false;
+  const runsOn = next?.glued && (next.sense.kind === 'text' || next.sense.kind === 'unit');
+  return Boolean(runsOn) && (isLabelled || Number(text) > MAX_COUNT);
+}
+
 /**
  * For each list of values, the index of its unit. A unit between two values can belong to either, as in
  * 14列369 and 列12 番34, so the ends of the whole chain and its spaces decide.
@@ -24,7 +35,9 @@ export function unitIndexesOf(pieces: Piece[]): Map<number, number> {
   for (let index = pieces.length - 1; index >= 0; index--) {
     if (!unitAt(pieces, index, 'before')) continue;
     const value = across(pieces, index, 1);
-    if (pieces[value]?.ranges) canLead[index] = !unitAt(pieces, value + 1, 'after') || canLead[value + 1];
+    if (!pieces[value]?.ranges) continue;
+    canLead[index] =
+      !unitAt(pieces, value + 1, 'after') || canLead[value + 1] || startsWord(pieces, value + 1, true);
   }
 
   const units = new Map<number, number>();
@@ -41,7 +54,8 @@ export function unitIndexesOf(pieces: Piece[]): Map<number, number> {
       if (after.glued) return before !== null && before.quantity !== 'number' && piece.glued && next.glued;
       return before !== null || next.glued || after.text < 'ぁ';
     };
-    if (unitAt(pieces, index + 1, 'after') && !leadsNext()) units.set(index, (taken = index + 1));
+    if (unitAt(pieces, index + 1, 'after') && !leadsNext() && !startsWord(pieces, index + 1, before !== null))
+      units.set(index, (taken = index + 1));
     else if (before) units.set(index, (taken = label));
   });
   return units;

@@ -38,6 +38,18 @@ const SHAPES: Record<Shape, (span: Span) => Span> = {
 
 const withNumber = ({ prefix, suffix }: Code, number: number) => codeOf(`${prefix}${number}${suffix}`);
 
+const LETTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
+
+/** G列以内 and M列前後, counted through the alphabet. */
+function widenedLetters(range: CodeRange, shapes: Shape[]): CodeRange {
+  const [first, last] = range.map(({ label }) => (label.length === 1 ? LETTERS.indexOf(label) + 1 : 0));
+  if (!first || !last) return range;
+  const [min, max] = shapes
+    .filter((shape) => shape === 'upTo' || shape === 'onward' || shape === 'about')
+    .reduce<Span>((wide, shape) => SHAPES[shape](wide), [first, last]);
+  return [codeOf(LETTERS[min - 1]), codeOf(LETTERS[Math.min(max, LETTERS.length) - 1])];
+}
+
 function codeRangesIn({ ranges, shapes, quantity }: Values): CodeRange[] {
   const isPlace = quantity === 'block' || quantity === 'gate' || quantity === 'aisle';
   const widenings = unique(shapes).filter((shape) => !isPlace || shape === 'decade');
@@ -46,7 +58,8 @@ function codeRangesIn({ ranges, shapes, quantity }: Values): CodeRange[] {
     // A1~5 leaves out the second letter, and O~N runs backwards.
     const end = from.prefix && !to.prefix ? codeOf(from.prefix + to.label) : to;
     const [first, last] = compareCodes(from, end) <= 0 ? [from, end] : [end, from];
-    if (widenings.length === 0 || first.number === null || last.number === null) return [first, last];
+    if (widenings.length === 0) return [first, last];
+    if (first.number === null || last.number === null) return widenedLetters([first, last], widenings);
     const span = widenings.reduce<Span>((wide, shape) => SHAPES[shape](wide), [first.number, last.number]);
     return [withNumber(first, span[0]), withNumber(last, span[1])];
   });

@@ -1,5 +1,6 @@
 import { summaryOf } from '../../../test/seat-text/readings';
 import { compiledVenue } from '../../../tools/compiled-venues';
+import { EMPTY_FIELDS, readFields } from './fields';
 import { readSeat } from './read';
 
 it.each([
@@ -104,6 +105,63 @@ it.each([
     '内野指定席A 15列 L300',
     '1階 3塁側 (内野指定席A) 15列 L300番',
   ],
+  ['a side letter after the row', 'nagoya-dome', '55列 R 103番', '5階 1塁側 55R列 103番'],
+  ['a side letter before the row', 'nagoya-dome', '5F L 55列 103番', '5階 3塁側 55L列 103番'],
+  ['a side letter before the unit', 'nagoya-dome', '32 L 列 429番', '2階 3塁側 32L列 429番'],
+  ['a side letter after the number', 'nagoya-dome', '55列 103番 (R)', '5階 1塁側 55R列 103番'],
+  ['a side letter on its own line', 'nagoya-dome', '55列\nR\n103番', '5階 1塁側 55R列 103番'],
+  ['a side letter with no units', 'nagoya-dome', '55 R 103', '5階 1塁側 55R列 103番'],
+  ['a side letter in English', 'nagoya-dome', 'Row 55 L Seat 103', '5階 3塁側 55L列 103番'],
+  ['a side letter as a side', 'nagoya-dome', '5階 R側 55列 103番', '5階 1塁側 55R列 103番'],
+  [
+    'a side letter against the side',
+    'nagoya-dome',
+    '1塁側 55列 L 103番',
+    'choose: 5階 1塁側 55R列 103番 | 5階 3塁側 55L列 103番',
+  ],
+  ["no side in a shirt's size", 'nagoya-dome', '1塁側 55列 103番 L サイズ付き', '5階 1塁側 55R列 103番'],
+  [
+    'a side letter before a dash',
+    'mazda-stadium',
+    '内野指定席A 33列 L-152',
+    '1階 3塁側 (内野指定席A) 33列 L152番',
+  ],
+  [
+    'a row without its letter',
+    'zozo-marine',
+    'フィールドウイング 3塁側 2列 91番',
+    'フィールドウイング・シート 3塁側 F2列 91番',
+  ],
+  [
+    'rows without their letter',
+    'zozo-marine',
+    'ウイング席 3塁側 1〜3列',
+    'フィールドウイング・シート 3塁側 F1〜F3列',
+  ],
+  [
+    'a row apart from its letter',
+    'zozo-marine',
+    'ウイング席 1塁側 F 2列 91番',
+    'フィールドウイング・シート 1塁側 F2列 91番',
+  ],
+  [
+    'such a row with no unit',
+    'zozo-marine',
+    'ウイング席 1塁側 F2 91番',
+    'フィールドウイング・シート 1塁側 F2列 91番',
+  ],
+  ['no such row where the level is not named', 'zozo-marine', '3塁側 2列 91番', 'error: number'],
+  ['a bound on lettered rows', 'budokan', '2階 南 D列以内', '2階 南 A〜D列'],
+  ['a guess at lettered rows', 'budokan', '2階 南 M列前後', '2階 南 J〜P列'],
+  ['a lettered row run into its seat', 'budokan', '2階 南 E20', '2階 南 E列 20番'],
+  [
+    'a stand by its compass point',
+    'nissan-stadium',
+    '東スタンド 2階 10列 422番',
+    '2階 バックスタンド 10列 422番',
+  ],
+  ['a short name for a level', 'k-arena', 'L5 19列 28番', 'LEVEL 5 19列 28番'],
+  ['a clipped word for a level', 'saitama-super-arena', '500レベ 2列 378番', '500レベル 2列 378番'],
 ])('reads %s at %s', (_, id, text, summary) => {
   const venue = compiledVenue(id);
   expect(summaryOf(venue, readSeat(venue, text))).toBe(summary);
@@ -113,4 +171,42 @@ it('gives the whole row, and says so, where the numbering is unknown', () => {
   const reading = readSeat(compiledVenue('escon-field'), 'Sec.120 9列 4番');
   expect(reading).toMatchObject({ notes: [{ en: expect.stringContaining('the whole row is shown') }] });
   expect(reading.status === 'found' && reading.seats.count).toBeGreaterThan(1);
+});
+
+it('takes a row without its letter in the form too', () => {
+  const venue = compiledVenue('zozo-marine');
+  const reading = readFields(venue, {
+    ...EMPTY_FIELDS,
+    level: 'wing',
+    side: 'third',
+    row: '2',
+    number: '91',
+  });
+  expect(summaryOf(venue, reading)).toBe('フィールドウイング・シート 3塁側 F2列 91番');
+});
+
+describe('a stand that one kind of event renumbers', () => {
+  const venue = compiledVenue('koshien');
+
+  it.each([
+    '第109回全国高等学校野球選手権大会 1塁アルプス席 30段 55番',
+    '公演名：第99回選抜高等学校野球大会\n1塁アルプス席 30段 55番',
+    'ｾﾝﾊﾞﾂ 1アル 30段 175番',
+    'High-school baseball, 1B Alps, row 30, seats 55-56',
+  ])('gives only the row, and says why: %j', (text) => {
+    const reading = readSeat(venue, text);
+    expect(summaryOf(venue, reading)).toBe('アルプス席 1塁側 30段');
+    expect(reading).toMatchObject({
+      notes: [{ en: expect.stringContaining('renumbered for high-school games') }],
+    });
+  });
+
+  it.each([
+    ['阪神 vs 巨人 1塁アルプス 30段 55番', 'アルプス席 1塁側 30段 55番'],
+    ['高校野球 ライト外野 40段 175番', '外野席 ライト 40段 175番'],
+  ])('keeps the number of %s', (text, label) => {
+    const reading = readSeat(venue, text);
+    expect(summaryOf(venue, reading)).toBe(label);
+    expect(reading).toMatchObject({ notes: [] });
+  });
 });

@@ -72,6 +72,13 @@ export interface Ticket {
   gateFormat: Words;
   /** One seat, as this venue's tickets print it. */
   example: string;
+  renumbered?: Renumbering;
+}
+
+/** Levels whose seats have other numbers, which are not known, at one kind of event. Their rows stay the same. */
+export interface Renumbering {
+  event: Term;
+  levels: string[];
 }
 
 export interface Confidence {
