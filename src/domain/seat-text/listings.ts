@@ -164,7 +164,7 @@ export function* listingsOf(mentions: Mention[]): Generator<Mention[]> {
 
 /** The asking price, or failing that the face value or total. */
 export function priceIn(mentions: Mention[]): number | null {
-  const prices = mentions.filter((mention) => mention.kind === 'price');
+  const prices = mentions.filter((mention) => mention.kind === 'price').filter(({ yen }) => yen > 0);
   const price =
     prices.find(({ role }) => role === 'asking') ?? prices.find(({ role }) => role === 'reference');
   return price?.yen ?? null;

@@ -6,6 +6,8 @@ const MONTH = '(?:JAN|FEB|MAR|APR|MAY|JUN|JUL|AUG|SEP|OCT|NOV|DEC)(?:[A-Z]{0,3}(
 export const NOISE: RegExp[] = [
   // Addresses on the net.
   /HTTPS?:\/\/[!-~]+|(?<![A-Z\d._+-])[A-Z\d._+-]{1,64}@[A-Z\d.-]+|@[A-Z_][A-Z\d_]*/g,
+  // Markup left in a mail: <B> is no block.
+  /<\/[A-Z]{1,6}>|<BR ?\/?>|<([A-Z]{1,6})>(?=[^<\n]{0,80}<\/\1>)/g,
   // Labelled lines of a mail, and its greeting, unless the seat is on the same line.
   /^[^\nA-Z\dぁ-龥]{0,3}(?:公演名|興行名|イベント名|タイトル|件名|出演|アーテイスト|氏名|お?名前|ご?住所|所在地|アクセス|最寄|主催|お?問い?合わ?せ|(?:EVENT|TITLE|SUBJECT|NAME|ADDRESS) ?:|DEAR |(?!.{0,20}[\dA-Z] ?(?:[列段]|ブロ)).{1,20}様(?<![名人子れ]様) ?$)(?!.*(?:[\dA-Z] ?[列段]|ブロック|ROW)).*/gm,
   // A greeting that runs on, and a show's title: 南 花子 様 ご当選…, WEST. DOME TOUR.

@@ -11,6 +11,9 @@ const isPlace = (mention: Mention) => (isAddress(mention) || isBareCode(mention)
 const pricesIn = (part: Mention[]) =>
   part.flatMap((mention) => (mention.kind === 'price' && isPrice(mention) ? mention.yen : []));
 
+const levelsIn = (part: Mention[]) =>
+  part.flatMap((one) => (one.kind === 'word' && topicOf(one) === 'level' ? one.clues[0].text : []));
+
 /** The indexes at which seats end: each number after a row or block, or else the last place after a heading. */
 function seatEndsIn(mentions: Mention[]): number[] {
   const ends = mentions.flatMap((mention, index) =>
@@ -72,7 +75,12 @@ function isTable(part: Mention[], classes: number, seat: Mention[]): boolean {
   if (part.some((one) => topicOf(one) === 'number' || (one.bracket > 0 && isAddress(one)))) return false;
   const prices = pricesIn(part);
   const hasRows = part.some(isBand) || (classes > 1 && part.some(isRow));
-  const differs = prices.length > 1 && !part.some(isAddress) && (classes > 1 || pricedAreaCountIn(part) > 1);
+  const levels = new Set(levelsIn(seat));
+  const isOnOtherLevel = levels.size > 0 && levelsIn(part).some((level) => !levels.has(level));
+  const differs =
+    prices.length > 1 &&
+    !part.some(isAddress) &&
+    (classes > 1 || isOnOtherLevel || pricedAreaCountIn(part) > 1);
   if (!(hasRows || differs) || (prices.length === 0 && classes < 2)) return false;
 
   // The table may have a heading of its own, but listings have one each.

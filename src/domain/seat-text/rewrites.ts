@@ -7,6 +7,8 @@ const amountOf = (digits = '') => Number(digits.replace(/,/g, ''));
 
 /** Every price becomes `¥` and its digits, which the tokeniser keeps apart from seats. */
 const PRICES: Rewrite[] = [
+  // Text read from a photograph parts the thousands: 8, 000円 and 8.000円.
+  [/(?<=\d)(?:, |\.|(?= 000))(?= ?\d\d0 ?円) ?/g, ','],
   [
     /¥? ?(?<![\d.])(\d{1,3}(?:\.\d{1,2})?)万(?:(\d)千|(\d,?\d{3}))?円?/g,
     (_, man, sen, rest) => yen(amountOf(man) * 10_000 + amountOf(sen) * 1000 + amountOf(rest)),
