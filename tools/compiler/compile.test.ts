@@ -114,6 +114,11 @@ it.each([
   [{ layouts: 'opera' }, {}, `"opera" is not among the venue's layouts`],
   [
     {},
+    { ticket: { ...HALL.ticket, renumbered: { event: '祭 | the fair', levels: 'attic' } } },
+    'ticket.renumbered names the unknown level "attic"',
+  ],
+  [
+    {},
     { anchors: [{ level: 'stand', seats: { 'A r1 n1': '0,-10' } }] },
     'anchor stand A r1 n1 is 5.3 m from 0,-10',
   ],

@@ -99,6 +99,11 @@ describe('a post about two seats', () => {
     (text) => expect(listed(text)).toEqual(['アリーナ A5ブロック 12列']),
   );
 
+  it.each(['2階1塁側4列取引実績あり', '2階1塁側4列 アリーナ最前の実績あり'])(
+    'keeps the seat beside the seller’s record in %j',
+    (text) => expect(listed(text)).toEqual(['2階 1塁側 4列']),
+  );
+
   it('gives both where it compares them on one line', () => {
     expect(listed('アリーナA5 12列とアリーナB4 3列どっちがいい？')).toEqual([
       'アリーナ A5ブロック 12列',

@@ -45,6 +45,7 @@ export const NOISE: RegExp[] = [
   /[$€£₩] ?\d[\d,.]{0,8}|(?<![A-Z\d])\d{1,6} ?(?:USD|KRW|TWD|EUR|ドル|ウオン)|[★☆⭐][1-5](?![^ \n])/g,
   // Where a seller's earlier tickets were.
   /過去に?[^\n。]{1,20}実績/g,
+  /(?<![^\s。、,!/|()【】番])[^\s。、,!/|()【】番]{1,24}(?<!(?:取引き?|販売|売買|出品|譲渡|譲り|発送)の?)実績/g,
   // Counts that come after their label.
   /(?:枚数|人数|数量|QTY|QUANTITY)[ :】\]\n]{0,4}\d\d?(?![\d列段番階塁])|[計全]\d{1,3}席/g,
   /(?<![A-Z\d]|ROW )\d\d? (?:SEATS?|TICKETS?|ADULTS?)\b(?![ :]{0,2}(?:NO|[A-Z]?\d))/g,

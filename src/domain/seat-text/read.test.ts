@@ -99,6 +99,8 @@ describe('one seat', () => {
     '花道から2列目',
     '最前列の可能性あり',
     '過去にアリーナ1列の実績',
+    'アリーナ最前実績あり',
+    'アリーナA5ブロック3列当選実績多数',
   ])('is not changed by %j, which alone is no seat', (noise) => {
     expect(read(`${noise} D20ブロック 4列 ${noise}`)).toBe('2階 1塁側 D20ブロック 4列');
     expect(read(noise)).toBe('error: text');
