@@ -1,5 +1,6 @@
 import { useId, useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import { useFieldBox } from './field-box';
 import { FieldError } from './field-error';
 import { useFigureFace } from './figure-font';
 import { Icon, type IconName } from './icon';
@@ -37,6 +38,7 @@ export function TextField(props: Props) {
     ...input
   } = props;
   const styles = useStyles();
+  const field = useFieldBox();
   const { colours, dark } = useTheme();
   const figureFace = useFigureFace();
   const noteId = useId();
@@ -48,7 +50,7 @@ export function TextField(props: Props) {
           {label}
         </Text>
       )}
-      <View style={[styles.box, focused && styles.focused, invalid && styles.invalid]}>
+      <View style={[field.box, focused && field.focused, invalid && field.invalid]}>
         {icon && (
           <View style={styles.icon}>
             <Icon name={icon} tone="inkSoft" size={20} />
@@ -95,26 +97,6 @@ export function TextField(props: Props) {
 
 const useStyles = themedStyles((colours) => ({
   field: { gap: 4 },
-  box: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    borderWidth: 1,
-    borderRadius: SIZE.radius,
-    borderColor: colours.inkSoft,
-    backgroundColor: colours.wash,
-  },
-  focused: {
-    borderColor: colours.cobalt,
-    outlineColor: colours.cobalt,
-    outlineStyle: 'solid',
-    outlineWidth: 1,
-  },
-  invalid: {
-    borderColor: colours.danger,
-    outlineColor: colours.danger,
-    outlineStyle: 'solid',
-    outlineWidth: 1,
-  },
   icon: { paddingLeft: 12 },
   input: {
     flex: 1,

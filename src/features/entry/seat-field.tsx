@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { Platform, useWindowDimensions, View, type KeyboardTypeOptions } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View, type KeyboardTypeOptions } from 'react-native';
 import type { FieldGuide } from '@/domain/seat-text/types';
 import { useLanguage } from '@/i18n/language';
+import { useFieldBox } from '@/ui/field-box';
 import { Icon } from '@/ui/icon';
 import { IconButton } from '@/ui/icon-button';
 import { Text } from '@/ui/text';
 import { TextField } from '@/ui/text-field';
-import { SIZE, themedStyles } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 
 /** Digits, and a dash for ranges. The number pads of iOS and of its browser have no dash. */
@@ -31,7 +31,7 @@ interface Props {
 export function SeatField({ guide, label, value, invalid, onType, onOpenPicker }: Props) {
   const { t } = useTranslation('entry');
   const language = useLanguage();
-  const styles = useStyles();
+  const field = useFieldBox();
   const cell = [styles.cell, { flexBasis: LEAST_WIDTH * useWindowDimensions().fontScale }];
   const { name, options, range } = guide;
 
@@ -45,7 +45,7 @@ export function SeatField({ guide, label, value, invalid, onType, onOpenPicker }
         <Touchable
           label={`${label}: ${chosen ?? t('unset')}`}
           onPress={onOpenPicker}
-          style={[styles.select, invalid && styles.invalid]}
+          style={[field.box, styles.select, invalid && field.invalid]}
         >
           <Text variant={chosen ? 'label' : 'body'} tone={chosen ? 'ink' : 'inkSoft'} style={styles.chosen}>
             {chosen ?? t('unset')}
@@ -78,19 +78,8 @@ export function SeatField({ guide, label, value, invalid, onType, onOpenPicker }
   );
 }
 
-const useStyles = themedStyles((colours) => ({
+const styles = StyleSheet.create({
   cell: { flexGrow: 1, flexShrink: 1, gap: 4 },
-  select: {
-    minHeight: SIZE.touch + 2,
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingLeft: 12,
-    paddingRight: 10,
-    borderWidth: 1,
-    borderRadius: SIZE.radius,
-    borderColor: colours.inkSoft,
-    backgroundColor: colours.wash,
-  },
-  invalid: { borderWidth: 2, borderColor: colours.danger },
+  select: { paddingLeft: 12, paddingRight: 10 },
   chosen: { flex: 1 },
-}));
+});
