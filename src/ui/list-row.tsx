@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { Caution } from './caution';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { SIZE, themedStyles } from './theme';
@@ -8,6 +9,7 @@ import { useIsLargeText } from './use-window';
 
 interface Props extends Omit<TouchableProps, 'children'> {
   caption?: string;
+  caution?: string;
   /** A figure at the right, with its unit. */
   figure?: string;
   leading?: ReactNode;
@@ -16,7 +18,16 @@ interface Props extends Omit<TouchableProps, 'children'> {
 }
 
 /** A ruled row that runs edge to edge. */
-export function ListRow({ label, caption, figure, leading, icon = 'chevronRight', style, ...rest }: Props) {
+export function ListRow({
+  label,
+  caption,
+  caution,
+  figure,
+  leading,
+  icon = 'chevronRight',
+  style,
+  ...rest
+}: Props) {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   const figureText = !!figure && (
@@ -27,7 +38,7 @@ export function ListRow({ label, caption, figure, leading, icon = 'chevronRight'
   return (
     <Touchable
       {...rest}
-      label={[label, caption, figure].filter(Boolean).join(' ')}
+      label={[label, caption, caution, figure].filter(Boolean).join(' ')}
       style={[styles.row, style]}
     >
       {leading}
@@ -38,6 +49,7 @@ export function ListRow({ label, caption, figure, leading, icon = 'chevronRight'
             {caption}
           </Text>
         )}
+        {!!caution && <Caution message={caution} />}
         {isLargeText && figureText}
       </View>
       {!isLargeText && figureText}

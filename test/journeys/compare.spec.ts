@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { unique } from 'remeda';
 import { expectAccessible } from '../support/accessibility';
 import { expect, test, WITH_PICTURES } from '../support/journey';
-import { saveListings } from './saving-steps';
+import { rows, saveListings } from './saving-steps';
 import { button, field, radio, readout } from './seat-steps';
 
 const cells = (page: Page, row: string) => page.getByTestId(`compare-${row}`).getByRole('group');
@@ -58,6 +58,34 @@ test('of five listings saved at once, the user chooses which four to show', asyn
   await listing('¥7,700').click();
   await button(page, 'Done').click();
   await expect(cells(page, 'price')).toHaveText(['¥9,800', '¥4,500', '¥6,000', '¥7,700']);
+});
+
+test('a tower in the way is named wherever a shopper chooses among listings', async ({ page }) => {
+  const warnings = [
+    /A tower hides the middle of the stage/,
+    /A tower hides \d+% of the stage/,
+    /A tower hides .* \(typical seat\)/,
+  ];
+  const clear = /^(?!.*hides)/;
+  await page.goto('/entry?venue=tokyo-dome');
+  await field(page, 'Seat text').fill(
+    [
+      '開演18:00',
+      '1階 1塁側 B17ブロック 34列 164番 9,800円',
+      '1階 3塁側 A35ブロック 4列 206番 15,000円',
+      '1階 3塁側 A35ブロック 3〜5列 14,000円',
+      'アリーナ A5ブロック 12列 4番 38,000円',
+      'アリーナ A5ブロック 13列 4番 36,000円',
+    ].join('\n'),
+  );
+  await button(page, 'Save all 5 and compare').click();
+  await expect(page.getByRole('checkbox')).toHaveText([...warnings, clear, clear]);
+  await button(page, 'Done').click();
+  await expect(cells(page, 'obstruction')).toHaveText([...warnings, '–']);
+
+  await page.goto('/my-seats');
+  await expect(rows(page)).toHaveText([...warnings, clear, clear]);
+  await expect(button(page, warnings[0])).toBeVisible();
 });
 
 test('open-air seats are compared for sun and rain', async ({ page }) => {

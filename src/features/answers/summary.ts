@@ -2,15 +2,11 @@ import type { TFunction } from 'i18next';
 import type { Answers } from '@/domain/sight/types';
 import type { LayoutType } from '@/domain/venue/model';
 import { obstacleTerms } from './answer-rows';
-
-/** Structure that hides this much of the stage or field matters more than the crowd does. */
-const LEADING_OBSTACLE_PCT = 20;
+import { leadingObstacleOf } from './obstruction';
 
 function sightOf(t: TFunction<'answers'>, isGame: boolean, answers: Answers): string {
   const { bodyInView, targetHiddenBy } = answers;
-  const obstacle = answers.obstacles.find(
-    ({ subject, hiddenPct }) => subject !== 'screen' && hiddenPct >= LEADING_OBSTACLE_PCT,
-  );
+  const obstacle = leadingObstacleOf(answers.obstacles);
   if (obstacle && bodyInView !== 'none') return t('summary.obstacle', obstacleTerms(t, obstacle));
   return t(`summary.${bodyInView}`, {
     who: t(isGame ? 'summary.batter' : 'summary.performers'),

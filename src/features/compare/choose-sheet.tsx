@@ -10,6 +10,7 @@ import { TickBox } from '@/ui/tick-box';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useReadoutWords } from '../answers/readout-words';
+import { useObstructions } from '../saved/use-obstructions';
 import { useSelection } from '../saved/use-selection';
 
 interface Props {
@@ -22,6 +23,7 @@ export function ChooseSheet({ offered, shownIds, onDone }: Props) {
   const { t } = useTranslation('compare');
   const language = useLanguage();
   const wordsOf = useReadoutWords();
+  const obstructionOf = useObstructions(offered);
   const { ids, isEnough, canToggle, toggle } = useSelection(offered, shownIds);
   const done = () => onDone(isEnough ? ids : shownIds);
   return (
@@ -42,6 +44,7 @@ export function ChooseSheet({ offered, shownIds, onDone }: Props) {
               disabled={!canToggle(seat)}
               label={seat.names.seat[language]}
               caption={`${distance.figure} · ${blocked.caption} ${blocked.figure}`}
+              caution={obstructionOf(seat)}
               figure={seat.priceYen === null ? undefined : formatYen(seat.priceYen)}
               leading={<TickBox ticked={ticked} disabled={!canToggle(seat)} />}
               icon={null}

@@ -60,7 +60,7 @@ export function CompareTable({ columns, namesVenues, viewer, onChangeViewer }: P
         }
       >
         <View style={styles.viewer}>
-          <Text variant="caption" tone="inkSoft" style={styles.fill}>
+          <Text variant="caption" tone="inkSoft" confined style={styles.fill}>
             {t('viewer', { ...viewer, posture: t(`common:posture.${viewer.posture}`) })}
             {viewer.soleCm > 0 && t('soles', { ...viewer })}
           </Text>
@@ -98,7 +98,7 @@ export function CompareTable({ columns, namesVenues, viewer, onChangeViewer }: P
               {seat}
             </Text>
             {namesVenues && (
-              <Text variant="caption" tone="inkSoft">
+              <Text variant="caption" tone="inkSoft" confined>
                 {`${names.venue[language]}\n${names.layout[language]}`}
               </Text>
             )}

@@ -18,18 +18,20 @@ export function ColumnBox({ index, style, ...rest }: ViewProps & { index: number
 export function ComparedRow({ row, seatLabels }: { row: TableRow; seatLabels: string[] }) {
   const { t } = useTranslation('compare');
   const styles = useStyles();
+  const tone = row.caution ? 'caution' : row.figures ? 'cobalt' : 'ink';
   const spoken = (cell: Cell | null) =>
     cell ? [cell.value, cell.note, cell.best && row.bestWord] : [t('notApplicable')];
   return (
     <View testID={`compare-${row.id}`}>
       <View style={styles.band}>
-        <Text variant="caption" level={2} style={styles.name}>
+        {row.caution && <Icon name="warning" tone="caution" size={16} />}
+        <Text variant="caption" tone={row.caution ? 'caution' : 'ink'} level={2} confined style={styles.name}>
           {row.label}
         </Text>
         {row.bestWord && (
           <View aria-hidden style={styles.key}>
             <Icon name="check" size={12} />
-            <Text variant="caption" tone="cobalt">
+            <Text variant="caption" tone="cobalt" confined>
               {row.bestWord}
             </Text>
           </View>
@@ -46,14 +48,18 @@ export function ComparedRow({ row, seatLabels }: { row: TableRow; seatLabels: st
             style={cell?.best && styles.best}
           >
             <View style={styles.cell}>
-              <Text
-                {...(row.figures && SHRINK_TO_FIT)}
-                confined
-                variant={row.figures ? 'figureSmall' : 'caption'}
-                tone={cell ? (row.figures ? 'cobalt' : 'ink') : 'inkSoft'}
-              >
-                {cell?.value ?? '–'}
-              </Text>
+              {(cell?.value ?? '–').split('\n').map((line, lineIndex) => (
+                <Text
+                  key={lineIndex}
+                  {...(row.figures && SHRINK_TO_FIT)}
+                  confined
+                  variant={row.figures ? 'figureSmall' : 'caption'}
+                  tone={cell ? tone : 'inkSoft'}
+                  style={lineIndex > 0 && styles.nextLine}
+                >
+                  {line}
+                </Text>
+              ))}
               {cell?.note && (
                 <Text variant="caption" tone="inkSoft" confined>
                   {cell.note}
@@ -77,7 +83,8 @@ const useStyles = themedStyles((colours) => ({
   parted: { borderLeftWidth: 1, borderColor: colours.hairline },
   band: {
     flexDirection: 'row',
-    justifyContent: 'space-between',
+    alignItems: 'center',
+    gap: 4,
     paddingHorizontal: CELL_PADDING,
     paddingVertical: 4,
     borderTopWidth: 1,
@@ -85,10 +92,12 @@ const useStyles = themedStyles((colours) => ({
     borderColor: colours.hairline,
     backgroundColor: colours.wash,
   },
-  name: { flexShrink: 1, fontWeight: '700' },
+  name: { flex: 1, fontWeight: '700' },
   key: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   cells: { flexDirection: 'row' },
   cell: { paddingHorizontal: CELL_PADDING, paddingVertical: 12 },
+  // In a narrow cell every sentence wraps, so only a gap shows where the next begins.
+  nextLine: { marginTop: 8 },
   best: { backgroundColor: colours.tint },
   mark: { position: 'absolute', top: 0, right: 0, padding: 1, backgroundColor: colours.cobalt },
 }));

@@ -11,16 +11,19 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { entries, sumBy } from 'remeda';
 import { answerRowsOf, type AnswerRow } from '../answers/answer-rows';
+import { obstructionIn, obstructionWords } from '../answers/obstruction';
 import { notesUnder, useReadoutWords } from '../answers/readout-words';
 import type { Column } from './use-columns';
 
-type RowId = AnswerRow['id'] | 'distance' | 'angle' | 'blocked' | 'price' | 'memo';
+type RowId = AnswerRow['id'] | 'obstruction' | 'distance' | 'angle' | 'blocked' | 'price' | 'memo';
 
 /** What a column is judged by. */
 type Facts = Record<FigureName, number> & Answers & { priceYen: number | null };
 
 interface RowRule {
   figures?: boolean;
+  /** A warning, which only some columns have. */
+  caution?: boolean;
   /** The word for the best value, and each value's cost. Rows without it are a matter of taste. */
   best?: [word: keyof (typeof compare)['en']['best'], costOf: (facts: Facts) => number];
 }
@@ -37,13 +40,14 @@ const MOST_SEEN_FIRST: BodyInView[] = [
 
 /** In the table's order. */
 const ROWS: Record<RowId, RowRule> = {
-  restricted: {},
+  restricted: { caution: true },
+  obstruction: { caution: true },
   distance: { figures: true, best: ['nearest', ({ distanceM }) => distanceM] },
   angle: { figures: true, best: ['level', ({ angleDeg }) => Math.abs(angleDeg)] },
   // The share straight ahead only breaks ties.
   blocked: {
     figures: true,
-    best: ['clearest', (seat) => Math.round(seat.hiddenPct) + seat.blockedPct / 1000],
+    best: ['least', (seat) => Math.round(seat.hiddenPct) + seat.blockedPct / 1000],
   },
   price: { figures: true, best: ['cheapest', ({ priceYen }) => priceYen ?? Infinity] },
   height: { figures: true, best: ['lowest', ({ floorHeightM }) => floorHeightM] },
@@ -76,6 +80,7 @@ export interface TableRow {
   id: string;
   label: string;
   figures: boolean;
+  caution?: boolean;
   /** What the marked cells are best at; null where none is marked. */
   bestWord: string | null;
   /** Null where the row does not apply to a column. */
@@ -101,12 +106,17 @@ export function useTableRows(columns: Column[], viewer: Viewer): TableRow[] {
         })),
         ...answerRowsOf(answerWords, house, answers, readouts[0].distanceM),
       ];
+      const obstruction = obstructionIn(house, answers);
+      if (obstruction) {
+        const value = obstructionWords(answerWords, obstruction, seats.count);
+        lines.push({ id: 'obstruction', label: t('obstruction'), value });
+      }
       if (priceYen !== null) lines.push({ id: 'price', label: t('price'), value: formatYen(priceYen) });
       if (memo) lines.push({ id: 'memo', label: t('memo'), value: memo });
       return { lines, facts: { ...middlesOf(readouts), ...answers, priceYen } };
     });
 
-    return entries(ROWS).flatMap(([id, { figures = false, best }]) => {
+    return entries(ROWS).flatMap(([id, { figures = false, caution, best }]) => {
       const lines = described.map((column) => column.lines.find((line) => line.id === id) ?? null);
       const label = lines.find(Boolean)?.label;
       if (!label) return [];
@@ -119,7 +129,8 @@ export function useTableRows(columns: Column[], viewer: Viewer): TableRow[] {
         ),
       );
       const cells = lines.map((line, index) => line && { ...line, best: marks[index] });
-      return { id, label, figures, cells, bestWord: word && marks.includes(true) ? t(`best.${word}`) : null };
+      const bestWord = word && marks.includes(true) ? t(`best.${word}`) : null;
+      return { id, label, figures, caution, cells, bestWord };
     });
   }, [columns, viewer, t, answerWords, readoutWordsOf]);
 }

@@ -1,24 +1,24 @@
 import { useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { bodyInViewOf } from '@/domain/sight/body-in-view';
 import { Text } from '@/ui/text';
+import { obstructionAt, obstructionWords, type Obstruction } from '../answers/obstruction';
 import { useSeatNotes } from '../seat-flow/seat-notes';
 import { useSeatFlow } from '../seat-flow/use-seat-flow';
 
-/** Blocked counts only people, so behind a tower its 0% would mislead. The view's summary says so there. */
+const SHOW_EQUIPMENT: Obstruction['kind'][] = ['tower', 'speaker', 'truss', 'wing', 'backdrop', 'platform'];
+
 function useObstructionNotes(): string[] {
-  const { t } = useTranslation(['map', 'answers']);
+  const { t } = useTranslation('map');
+  const { t: answerWords } = useTranslation('answers');
   // Its rays are cast after the tap that moved the pin has been answered.
   const flow = useDeferredValue<ReturnType<typeof useSeatFlow> | null>(useSeatFlow(), null);
   return useMemo(() => {
-    const kind = flow?.seat && bodyInViewOf(flow.house, flow.seat, flow.viewer).targetHiddenBy;
-    if (!kind) return [];
-    return [
-      t(flow.house.layout.stage ? 'obstructed.concert' : 'obstructed.baseball', {
-        obstacle: t(`answers:obstacle.${kind}`),
-      }),
-    ];
-  }, [flow, t]);
+    const obstruction = flow?.seat && obstructionAt(flow.house, flow.seat, flow.viewer);
+    if (!obstruction) return [];
+    const words = obstructionWords(answerWords, obstruction);
+    const isEquipment = obstruction.subject === 'stage' && SHOW_EQUIPMENT.includes(obstruction.kind);
+    return [isEquipment ? t('equipmentDiffers', { words }) : words];
+  }, [flow, t, answerWords]);
 }
 
 export function MapNotes() {

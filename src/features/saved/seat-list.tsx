@@ -13,6 +13,7 @@ import { compareHref } from '../compare/compare-link';
 import { EditSheet } from './edit-sheet';
 import { ListControls } from './list-controls';
 import { SeatRow } from './seat-row';
+import { useObstructions } from './use-obstructions';
 import { useSavedSeats } from './use-saved-seats';
 import { useSelection } from './use-selection';
 
@@ -32,6 +33,7 @@ export function SeatList({ seats }: { seats: SavedSeat[] }) {
   const venues = useMemo(() => savedVenuesOf(seats), [seats]);
   const venueId = venues.some(({ id }) => id === chosenVenueId) ? chosenVenueId : null;
   const rows = useMemo(() => arrangeSeats(seats, order, venueId), [seats, order, venueId]);
+  const obstructionOf = useObstructions(rows);
 
   const title = t('common:tabs.my-seats');
   const count = (
@@ -80,6 +82,7 @@ export function SeatList({ seats }: { seats: SavedSeat[] }) {
         renderItem={({ item }) => (
           <SeatRow
             seat={item}
+            obstruction={obstructionOf(item)}
             sortKey={order.key}
             selected={selection.ids.includes(item.id)}
             selectable={selection.canToggle(item)}

@@ -2,6 +2,7 @@ import { formatYen } from '@/domain/format';
 import type { SortKey } from '@/domain/saved/arrange';
 import type { SavedSeat } from '@/domain/saved/types';
 import { useLanguage } from '@/i18n/language';
+import { Caution } from '@/ui/caution';
 import { Icon } from '@/ui/icon';
 import { IconButton } from '@/ui/icon-button';
 import { SHRINK_TO_FIT } from '@/ui/shrink-to-fit';
@@ -22,6 +23,8 @@ import { viewHrefOf } from './view-href';
 
 interface Props {
   seat: SavedSeat;
+  /** What structure hides from it, in words. */
+  obstruction?: string;
   sortKey: SortKey;
   selected: boolean;
   selectable: boolean;
@@ -32,6 +35,7 @@ interface Props {
 
 export const SeatRow = memo(function SeatRow({
   seat,
+  obstruction,
   sortKey,
   selected,
   selectable,
@@ -55,6 +59,7 @@ export const SeatRow = memo(function SeatRow({
     names.layout[language],
     label,
     missing && t('changed'),
+    obstruction,
     ...readouts.flatMap(([, words]) => [words.caption, words.figure, notesUnder(words)]),
     price,
     memo,
@@ -83,6 +88,7 @@ export const SeatRow = memo(function SeatRow({
           <View style={styles.heading}>
             <SeatHeading names={names} />
           </View>
+          {!!obstruction && <Caution message={obstruction} />}
           {missing ? (
             <View style={styles.notes}>
               <Icon name="warning" tone="caution" size={20} />

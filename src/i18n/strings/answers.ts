@@ -15,7 +15,7 @@ export const answers = defineStrings({
       betweenMeans:
         'What stays hidden in a typical crowd once you lean a little to find a gap. Compare seats by this one.',
       aheadMeans: 'What is hidden when a head is right in your line of sight and you keep still.',
-      peopleOnly: 'Both count only people. Poles, towers and rails are under Details, in the view.',
+      peopleOnly: 'Both count only people. Poles, towers and decks are under Details, in the view.',
     },
     label: {
       binoculars: 'Binoculars',
@@ -55,6 +55,8 @@ export const answers = defineStrings({
       trolley: 'Trolley',
     },
     hides: '{{obstacle}} hides {{percent}} of {{subject}}',
+    hidesTarget: '{{obstacle}} hides {{target}}',
+    atTypicalSeat: '{{words}} (typical seat)',
     subject: { stage: 'the stage', screen: 'the main screen', field: 'the field' },
     obstacle: {
       deckAbove: 'The deck above',
@@ -135,7 +137,7 @@ export const answers = defineStrings({
         '少し体を傾けて、前の人の頭の間から見たときに隠れる割合です。席を比べるときはこちらが目安です。',
       aheadMeans: '前の人の頭がちょうど視線に重なり、そのまま動かない場合に隠れる割合です。',
       peopleOnly:
-        'どちらも前の人による分だけです。柱や機材、手すりは、見え方の画面の「詳細」で確認できます。',
+        'どちらも前の人による分だけです。柱や機材、上の階は、見え方の画面の「詳細」で確認できます。',
     },
     label: {
       binoculars: '双眼鏡',
@@ -171,6 +173,8 @@ export const answers = defineStrings({
       trolley: 'トロッコ',
     },
     hides: '{{obstacle}}で{{subject}}の{{percent}}が隠れる',
+    hidesTarget: '{{obstacle}}で{{target}}が隠れる',
+    atTypicalSeat: '{{words}}（真ん中の席）',
     subject: { stage: 'ステージ', screen: 'メインスクリーン', field: 'グラウンド' },
     obstacle: {
       deckAbove: '上の階',

@@ -3,6 +3,7 @@ import { defineStrings } from '../define-strings';
 export const compare = defineStrings({
   en: {
     title: 'Compare',
+    obstruction: 'Obstructed view',
     price: 'Price',
     memo: 'Memo',
     sun: 'Sun, at the time below',
@@ -27,6 +28,7 @@ export const compare = defineStrings({
       nearest: 'Nearest',
       level: 'Most level',
       clearest: 'Clearest',
+      least: 'Clearest of people',
       cheapest: 'Cheapest',
       lowest: 'Lowest',
       central: 'Most central',
@@ -37,6 +39,7 @@ export const compare = defineStrings({
   },
   ja: {
     title: '座席を比較',
+    obstruction: '見切れに注意',
     price: '価格',
     memo: 'メモ',
     sun: '日差し（下の日時）',
@@ -61,6 +64,7 @@ export const compare = defineStrings({
       nearest: '最も近い',
       level: '最も水平',
       clearest: '最も見やすい',
+      least: '前の人の影響が最小',
       cheapest: '最安',
       lowest: '最も低い',
       central: '最も正面',

@@ -10,10 +10,7 @@ export const map = defineStrings({
       baseball: 'Plan of {{name}}. The pin is on {{label}}, {{distance}} from home plate.',
       concert: 'Plan of {{name}}. The pin is on {{label}}, {{distance}} from the stage.',
     },
-    obstructed: {
-      baseball: '{{obstacle}} hides the batter from the pinned seat.',
-      concert: '{{obstacle}} hides the middle of the stage from the pinned seat. Equipment differs by show.',
-    },
+    equipmentDiffers: '{{words}}. Equipment differs by show.',
     zoomIn: 'Zoom in',
     zoomOut: 'Zoom out',
     zoomToSeat: 'Zoom to the seat',
@@ -64,10 +61,7 @@ export const map = defineStrings({
       baseball: '{{name}}の平面図。ピンは{{label}}、ホームベースまで{{distance}}です。',
       concert: '{{name}}の平面図。ピンは{{label}}、ステージまで{{distance}}です。',
     },
-    obstructed: {
-      baseball: 'ピンの席は{{obstacle}}でバッターが隠れます。',
-      concert: 'ピンの席は{{obstacle}}でステージ中央が隠れます。機材の位置は公演ごとに変わります。',
-    },
+    equipmentDiffers: '{{words}}席です。機材の位置は公演ごとに変わります。',
     zoomIn: '拡大',
     zoomOut: '縮小',
     zoomToSeat: '席まで拡大',
