@@ -23,11 +23,21 @@ test('zoomed to the seat, a thumb’s width away is the next seat, and arrows st
 }) => {
   await showOnMap(page, 'budokan', '2階 南 Q列 30番');
   await button(page, 'Zoom to the seat').click();
+  await expect(page.getByTestId('map-pin')).toHaveText('30');
   const pin = await pinOf(page);
-  await page.mouse.click(pin.middleX + 44, pin.bottom);
+  await page.mouse.click(pin.middleX + 44, pin.y + pin.height / 2);
   await expect(heading(page)).toContainText(/Row Q.*Seat 31/);
+  await expect(page.getByTestId('map-pin')).toHaveText('31');
   await button(page, 'Move the pin up').click();
   await expect(heading(page)).toContainText(/Row P.*Seat 31/);
+});
+
+test('on the narrowest phone the zoom buttons leave the arrows free', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 700 });
+  await page.goto('/map?venue=budokan&seat=2階 南 Q列 30番');
+  await button(page, 'Zoom to the seat').click();
+  const arrow = await boxOf(button(page, 'Move the pin right'));
+  expect((await boxOf(button(page, 'Zoom in'))).x).toBeGreaterThanOrEqual(arrow.x + arrow.width);
 });
 
 test('the wheel and a pinch zoom, and a drag pans without moving the pin to another seat', async ({

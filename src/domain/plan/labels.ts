@@ -9,7 +9,7 @@ import { blocksWithin } from './blocks-within';
 
 /** The zoom from which each kind of label has room. */
 const ROWS_POINTS_PER_M = 15;
-const NUMBERS_POINTS_PER_M = 44;
+export const NUMBERS_POINTS_PER_M = 44;
 
 /** The room that a block's name keeps clear. */
 const NAME_POINTS = { perLetter: 6.5, padding: 9, height: 19 };

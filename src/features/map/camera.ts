@@ -11,6 +11,9 @@ const MARGIN_POINTS = 12;
 /** How far the zoom buttons reach in from the map's edge. */
 const BUTTONS_POINTS = 52;
 
+/** A row of them must leave room for the four arrows that step the pin. */
+const ROW_POINTS = 344;
+
 export interface Size {
   width: number;
   height: number;
@@ -33,7 +36,7 @@ export function cameraFitting(
 
 /** Whether the zoom buttons go in a row under the plan, or else in a column at its right. */
 export const hasRoomBelow = ({ minX, maxX, minZ, maxZ }: Bounds, { width, height }: Size) =>
-  height / width > (maxZ - minZ) / (maxX - minX);
+  width >= ROW_POINTS && height / width > (maxZ - minZ) / (maxX - minX);
 
 /** The whole venue, as near the middle as it can be without a seat under the zoom buttons. */
 export function wholeCameraOf(limits: Bounds, size: Size): Camera {

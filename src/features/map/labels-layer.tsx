@@ -8,6 +8,8 @@ import type { Projection } from './camera';
 import { MapText } from './map-text';
 import { CHAIRS_POINTS_PER_M } from './stands-layer';
 
+export const numberSizeAt = (pointsPerM: number) => Math.min(15, pointsPerM / 4.4);
+
 interface Props {
   house: House;
   /** The part of the plan on screen. */
@@ -25,7 +27,7 @@ export const LabelsLayer = memo(function LabelsLayer({ house, bounds, projection
         ? { size: 10, colour: colours.inkSoft }
         : { size: 15, colour: colours.ink },
     row: { size: 11, colour: colours.cobalt },
-    number: { size: Math.min(15, pointsPerM / 4.4), colour: colours.inkSoft },
+    number: { size: numberSizeAt(pointsPerM), colour: colours.inkSoft },
   };
   return planLabelsOf(house, bounds, pointsPerM, topLevel, useLanguage()).map(({ kind, text, at }, index) => (
     <MapText key={index} at={toScreen(at)} {...inks[kind]}>

@@ -4,20 +4,19 @@ import { useLanguage } from '@/i18n/language';
 import { ChipGroup } from '@/ui/chip-group';
 import { DayTimeField } from '@/ui/day-time-field';
 import { Section } from '@/ui/section';
-import { Sheet } from '@/ui/sheet';
+import { Sheet, type PeekProps } from '@/ui/sheet';
 import { useSeatFlow } from '../seat-flow/use-seat-flow';
 
-interface Props {
+interface Props extends PeekProps {
   metric: HeatMetric | null;
   onMetric: (metric: HeatMetric | null) => void;
   at: Date;
   topLevel: string | null;
   onTopLevel: (levelId: string | null) => void;
-  onClose: () => void;
 }
 
 /** How the map is coloured, and which level shows where tiers overlap. */
-export function LayersSheet({ metric, onMetric, at, topLevel, onTopLevel, onClose }: Props) {
+export function LayersSheet({ metric, onMetric, at, topLevel, onTopLevel, peekHeight, onClose }: Props) {
   const { t } = useTranslation('map');
   const language = useLanguage();
   const { venue, house, adjust } = useSeatFlow();
@@ -30,7 +29,7 @@ export function LayersSheet({ metric, onMetric, at, topLevel, onTopLevel, onClos
   ];
   const levels = venue.levels.filter(({ id }) => house.blocks.some(({ floor }) => floor === id));
   return (
-    <Sheet title={t('layers')} onClose={onClose}>
+    <Sheet title={t('layers')} peekHeight={peekHeight} onClose={onClose}>
       <Section title={t('colourBy')}>
         <ChipGroup
           label={t('colourBy')}

@@ -4,13 +4,14 @@ import Svg, { G, Path } from 'react-native-svg';
 import type { Bounds } from '@/domain/geometry/polygon';
 import { onPlan } from '@/domain/geometry/vector';
 import { blocksWithin } from '@/domain/plan/blocks-within';
+import { NUMBERS_POINTS_PER_M } from '@/domain/plan/labels';
 import { planShapesOf, seatsPathOf } from '@/domain/plan/shapes';
 import { floorAt } from '@/domain/venue/block';
 import { openHouse, type House } from '@/domain/venue/house';
 import { useTheme } from '@/ui/theme';
 import { useSeatFlow } from '../seat-flow/use-seat-flow';
 import { projectionOf, type Camera, type Size } from './camera';
-import { LabelsLayer } from './labels-layer';
+import { LabelsLayer, numberSizeAt } from './labels-layer';
 import { PinLayer } from './pin-layer';
 import { PlanLayer } from './plan-layer';
 import { CHAIRS_POINTS_PER_M, StandsLayer } from './stands-layer';
@@ -79,6 +80,11 @@ export function MapDrawing({ house, camera, sheet, window, topLevel, heat }: Pro
           seat={projection.toScreen(onPlan(floorAt(seat)))}
           target={projection.toScreen(onPlan(house.target))}
           distanceM={readouts.distanceM}
+          number={
+            pointsPerM >= NUMBERS_POINTS_PER_M && seat.block.knownTo === 'seat'
+              ? { text: String(seat.number), size: numberSizeAt(pointsPerM) }
+              : null
+          }
         />
       )}
     </Svg>

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { formatMetres } from '@/domain/format';
 import type { HeatMetric } from '@/domain/sight/types';
 import { useLanguage, venueNameOf } from '@/i18n/language';
@@ -25,7 +25,9 @@ import { MapNotes } from './map-notes';
 import { SetupSheet } from './setup-sheet';
 import { useHeat } from './use-heat';
 
-const SETUP_SHEET_POINTS = 330;
+/** Both sheets change the map, so they leave it in view. In a tall window they can be taller beside it. */
+const SHEET_POINTS = { usual: 330, tall: 520 };
+const TALL_WINDOW_POINTS = 700;
 
 export function MapScreen() {
   const { t } = useTranslation('map');
@@ -33,6 +35,7 @@ export function MapScreen() {
   const language = useLanguage();
   const { venue, house, ticket, label, seat, readouts, viewer, at, changeLayout, openView } = useSeatFlow();
   const isWide = useIsWide();
+  const isTall = useWindowDimensions().height >= TALL_WINDOW_POINTS;
   const [size, setSize] = useState<Size | null>(null);
   const [sheet, setSheet] = useState<'layers' | 'setup' | null>(null);
   const [metric, setMetric] = useState<HeatMetric | null>(null);
@@ -52,7 +55,10 @@ export function MapScreen() {
         distance: formatMetres(readouts.distanceM),
       })
     : t('description.empty', { name });
-  const closeSheet = () => setSheet(null);
+  const peek = {
+    peekHeight: SHEET_POINTS[isWide && isTall ? 'tall' : 'usual'],
+    onClose: () => setSheet(null),
+  };
   const viewButton = (
     <Button variant="primary" icon="eye" label={t('view')} disabled={!seat} onPress={openView} />
   );
@@ -109,17 +115,15 @@ export function MapScreen() {
       </View>
       {sheet === 'layers' && (
         <LayersSheet
+          {...peek}
           metric={metric}
           onMetric={setMetric}
           at={time}
           topLevel={topLevel}
           onTopLevel={(levelId) => setChosen({ seat, levelId })}
-          onClose={closeSheet}
         />
       )}
-      {sheet === 'setup' && stage?.extras && (
-        <SetupSheet stage={stage} extras={stage.extras} height={SETUP_SHEET_POINTS} onClose={closeSheet} />
-      )}
+      {sheet === 'setup' && stage?.extras && <SetupSheet {...peek} stage={stage} extras={stage.extras} />}
     </Screen>
   );
 }

@@ -7,6 +7,9 @@ import { MapText } from './map-text';
 const PIN = 'M0 0C-3 -8 -10 -12 -10 -20a10 10 0 0 1 20 0C10 -12 3 -8 0 0z';
 const FIGURE = { width: 54, height: 20 };
 
+/** Room for four digits. */
+const DISC_RADIUS_EM = 1.2;
+
 /** The figure keeps this near the pin, so that it stays on screen when the target does not. */
 const FIGURE_REACH_POINTS = 110;
 
@@ -14,10 +17,12 @@ interface Props {
   seat: Vec2;
   target: Vec2;
   distanceM: number;
+  /** Where the chairs show their numbers, the pin becomes a disc that bears its own. */
+  number: { text: string; size: number } | null;
 }
 
 /** The pin, and a dimension line from it to the target. */
-export function PinLayer({ seat, target, distanceM }: Props) {
+export function PinLayer({ seat, target, distanceM, number }: Props) {
   const { marker, paper } = useTheme().colours;
   const length = distance(seat, target);
   const turnDeg = toDegrees(Math.atan2(target[1] - seat[1], target[0] - seat[0]));
@@ -43,8 +48,19 @@ export function PinLayer({ seat, target, distanceM }: Props) {
         </>
       )}
       <G testID="map-pin" transform={`translate(${seat.join(' ')})`}>
-        <Path d={PIN} fill={marker} stroke={paper} strokeWidth={1.5} />
-        <Circle cy={-20} r={3.5} fill={paper} />
+        {number ? (
+          <>
+            <Circle r={DISC_RADIUS_EM * number.size} fill={marker} stroke={paper} strokeWidth={1.5} />
+            <MapText at={[0, 0]} size={number.size} colour={paper}>
+              {number.text}
+            </MapText>
+          </>
+        ) : (
+          <>
+            <Path d={PIN} fill={marker} stroke={paper} strokeWidth={1.5} />
+            <Circle cy={-20} r={3.5} fill={paper} />
+          </>
+        )}
       </G>
     </>
   );

@@ -4,21 +4,19 @@ import { rayToOutline } from '@/domain/geometry/polygon';
 import { dot, forwardOf, move, rightOf, subtract, type Vec2 } from '@/domain/geometry/vector';
 import type { Stage, StageExtras } from '@/domain/venue/model';
 import { SMALL_STAGES, smallStageFits, type SmallStage, type StageSetup } from '@/domain/venue/stage-setup';
-import { Sheet } from '@/ui/sheet';
+import { Sheet, type PeekProps } from '@/ui/sheet';
 import { SliderField } from '@/ui/slider-field';
 import { SwitchRow } from '@/ui/switch-row';
 import { Text } from '@/ui/text';
 import { useSeatFlow } from '../seat-flow/use-seat-flow';
 
-interface Props {
+interface Props extends PeekProps {
   stage: Stage;
   extras: StageExtras;
-  height: number;
-  onClose: () => void;
 }
 
 /** What this show adds to the main stage. The sliders do what dragging a small stage on the map does. */
-export function SetupSheet({ stage, extras, height, onClose }: Props) {
+export function SetupSheet({ stage, extras, ...sheet }: Props) {
   const { t } = useTranslation(['map', 'answers']);
   const { house, changeSetup } = useSeatFlow();
   const { layout, setup } = house;
@@ -51,7 +49,7 @@ export function SetupSheet({ stage, extras, height, onClose }: Props) {
     });
 
   return (
-    <Sheet title={t('setup.title')} peekHeight={height} onClose={onClose}>
+    <Sheet {...sheet} title={t('setup.title')}>
       <SwitchRow
         label={t('answers:approach.runway')}
         value={setup.runway}
