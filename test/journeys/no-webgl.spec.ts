@@ -1,4 +1,5 @@
 import { chromiumOptions } from '../../tools/chromium';
+import { expectAccessible } from '../support/accessibility';
 import { expect, test, WITH_PICTURES } from '../support/journey';
 import { button, DOME_TICKET, field, figureOf, showOnMap } from './seat-steps';
 
@@ -16,6 +17,7 @@ test(
     );
     await expect(page.getByTestId('scene')).toBeHidden();
     expect(await figureOf(page, 'distance')).toBe(onMap.distance);
+    await expectAccessible(page);
 
     await button(page, /^Crowd$/).click();
     await field(page, 'Height of people in front').fill('220');
