@@ -46,9 +46,11 @@ export function ForceDark({ children }: { children: ReactNode }) {
   return <DarkForced value>{children}</DarkForced>;
 }
 
+export const useIsDarkForced = () => useContext(DarkForced);
+
 export function useTheme() {
   const scheme = useColorScheme();
-  return useContext(DarkForced) || scheme === 'dark' ? THEMES.dark : THEMES.light;
+  return useIsDarkForced() || scheme === 'dark' ? THEMES.dark : THEMES.light;
 }
 
 /** Makes a hook that gives the current theme's style sheet. Both sheets are built once. */

@@ -1,9 +1,9 @@
-import { createContext, useContext, useEffect, useState, type ReactNode } from 'react';
+import { createContext, Fragment, useCallback, useContext, useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from './announce';
 import { Text } from './text';
-import { SIZE, themedStyles } from './theme';
+import { ForceDark, SIZE, themedStyles, useIsDarkForced } from './theme';
 import { Touchable } from './touchable';
 
 const SHOWN_MS = { plain: 3500, withAction: 7000 };
@@ -16,20 +16,24 @@ interface Toast {
   action?: { label: string; onPress: () => void };
 }
 
-const ShowToast = createContext<((toast: Toast) => void) | null>(null);
+/** A toast is drawn against the palette of the screen that raised it, and the view is dark in both themes. */
+type RaisedToast = Toast & { isOnDark: boolean };
+
+const ShowToast = createContext<((toast: RaisedToast) => void) | null>(null);
 
 /** Gives a function that shows a short message, in place of any earlier one. */
 export function useToast() {
   const show = useContext(ShowToast);
+  const isOnDark = useIsDarkForced();
   if (!show) throw new Error('useToast needs a ToastProvider');
-  return show;
+  return useCallback((toast: Toast) => show({ ...toast, isOnDark }), [show, isOnDark]);
 }
 
 export function ToastProvider({ children }: { children: ReactNode }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const [toast, setToast] = useState<Toast | null>(null);
-  const action = toast?.action;
+  const [toast, setToast] = useState<RaisedToast | null>(null);
+  const Palette = toast?.isOnDark ? ForceDark : Fragment;
   useAnnouncement(toast?.message);
 
   useEffect(() => {
@@ -43,29 +47,38 @@ export function ToastProvider({ children }: { children: ReactNode }) {
       {children}
       <View role="status" aria-live="polite" style={[styles.place, { bottom: insets.bottom + LIFT }]}>
         {toast && (
-          <View style={styles.toast}>
-            <Text tone="paper" style={styles.message}>
-              {toast.message}
-            </Text>
-            {action && (
-              <Touchable
-                label={action.label}
-                onPress={() => {
-                  setToast(null);
-                  action.onPress();
-                }}
-                style={styles.action}
-                pressedStyle={styles.pressed}
-              >
-                <Text variant="label" tone="paper" style={styles.actionLabel}>
-                  {action.label}
-                </Text>
-              </Touchable>
-            )}
-          </View>
+          <Palette>
+            <ToastBar {...toast} onDismiss={() => setToast(null)} />
+          </Palette>
         )}
       </View>
     </ShowToast>
+  );
+}
+
+function ToastBar({ message, action, onDismiss }: Toast & { onDismiss: () => void }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.toast}>
+      <Text tone="paper" style={styles.message}>
+        {message}
+      </Text>
+      {action && (
+        <Touchable
+          label={action.label}
+          onPress={() => {
+            onDismiss();
+            action.onPress();
+          }}
+          style={styles.action}
+          pressedStyle={styles.pressed}
+        >
+          <Text variant="label" tone="paper" style={styles.actionLabel}>
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </View>
   );
 }
 
@@ -83,9 +96,9 @@ const useStyles = themedStyles((colours) => ({
     flexDirection: 'row',
     alignItems: 'center',
     borderRadius: SIZE.radius,
-    // The light theme's toast would vanish on the dark 3D screen without it.
+    // It can outlast its screen, and would vanish on one of its own colour.
     borderWidth: 1,
-    borderColor: colours.hairline,
+    borderColor: colours.inkSoft,
     backgroundColor: colours.ink,
     pointerEvents: 'box-none',
   },
