@@ -4,6 +4,7 @@ import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { useTheme } from '@/ui/theme';
+import { useIsLargeText } from '@/ui/use-window';
 
 const SKETCH = { width: 96, height: 72 };
 
@@ -16,6 +17,7 @@ interface Props {
 /** Shows why one seat can be both 0% and 100% blocked. */
 export function BlockedGuide({ figure, note, onClose }: Props) {
   const { t } = useTranslation('answers');
+  const isLargeText = useIsLargeText();
   const cases = [
     {
       heads: [17, 79],
@@ -27,9 +29,9 @@ export function BlockedGuide({ figure, note, onClose }: Props) {
   return (
     <Sheet title={t('blockedGuide.title')} onClose={onClose}>
       {cases.map(({ heads, title, means }) => (
-        <View key={means} accessible style={styles.case}>
+        <View key={means} accessible style={[styles.case, !isLargeText && styles.sideBySide]}>
           <Sketch heads={heads} />
-          <View style={styles.words}>
+          <View style={!isLargeText && styles.words}>
             <Text variant="label">{title}</Text>
             <Text tone="inkSoft">{means}</Text>
           </View>
@@ -68,6 +70,7 @@ function Sketch({ heads }: { heads: number[] }) {
 }
 
 const styles = StyleSheet.create({
-  case: { flexDirection: 'row', gap: 12, paddingVertical: 4 },
+  case: { gap: 12, paddingVertical: 4 },
+  sideBySide: { flexDirection: 'row' },
   words: { flex: 1 },
 });

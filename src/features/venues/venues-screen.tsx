@@ -63,7 +63,8 @@ export function VenuesScreen() {
         keyExtractor={({ id }) => id}
         renderSectionHeader={({ section }) => <Section title={section.title} style={styles.section} />}
         renderItem={({ item }) => <VenueRow venue={item} onOpen={openVenue} />}
-        ListHeaderComponent={Disclaimer}
+        // While the user is asked for a venue, it would push the answers off a small screen.
+        ListHeaderComponent={held ? null : Disclaimer}
         ListEmptyComponent={
           loaded ? (
             <EmptyState icon="search" title={t('noMatch.title')} message={t('noMatch.message')} />
