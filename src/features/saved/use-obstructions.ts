@@ -32,12 +32,14 @@ export function useObstructions(seats: SavedSeat[]) {
       }
     }
     // Thrown from an updater, a failure reaches the error boundary.
-    checkAll().catch((error: unknown) =>
+    const fail = (error: unknown) =>
       setFound(() => {
         throw error;
-      }),
-    );
+      });
+    // Any sooner, and reading a venue could hold up the frame that answers the tap.
+    const frame = requestAnimationFrame(() => void checkAll().catch(fail));
     return () => {
+      cancelAnimationFrame(frame);
       isWanted = false;
     };
   }, [seats, checked, loadVenue]);
