@@ -1,21 +1,13 @@
 import type { Vec2 } from '../domain/geometry/vector';
+import { LIGHT } from '../domain/palette';
 import type { PlanRole } from '../domain/plan/types';
 import { CARD_SIZE, type CardFigure, type CardMap, type PictureSize, type ShareCard } from './messages';
 import { createPen, fill, oval, stroke, type Pen } from './pen';
 
 export const CARD_PICTURE_SIZE: PictureSize = { widthPx: CARD_SIZE.widthPx, heightPx: CARD_SIZE.widthPx };
 
-/** The light palette of LOOK.md: a card looks the same whoever sent it. */
-const INKS = {
-  paper: '#ffffff',
-  wash: '#f1f5fd',
-  tint: '#dbe5fb',
-  hairline: '#c5d2ee',
-  ink: '#0b1b42',
-  inkSoft: '#4c5c85',
-  cobalt: '#1442d6',
-  marker: '#d1350f',
-};
+/** A card looks the same whoever sent it. */
+const INKS = LIGHT;
 
 const PLAN_INKS: Record<PlanRole, { fill?: string; line?: string }> = {
   rim: { fill: INKS.paper, line: INKS.cobalt },

@@ -1,7 +1,8 @@
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
-import { SIZE, themedStyles, useTheme, type Tone } from './theme';
+import type { Tone } from '@/domain/palette';
+import { SIZE, themedStyles, useTheme } from './theme';
 import { Touchable } from './touchable';
 
 const TONES = {
@@ -11,7 +12,7 @@ const TONES = {
   danger: 'danger',
 } satisfies Record<string, Tone>;
 
-export interface ButtonProps {
+interface ButtonProps {
   label: string;
   onPress: () => void;
   /** A screen has one `primary` button. */

@@ -1,5 +1,6 @@
 import { Icon, type IconName } from './icon';
-import { SIZE, themedStyles, type Tone } from './theme';
+import type { Tone } from '@/domain/palette';
+import { SIZE, themedStyles } from './theme';
 import { Touchable, type TouchableProps } from './touchable';
 
 interface Props extends Omit<TouchableProps, 'children'> {

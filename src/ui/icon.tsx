@@ -1,5 +1,6 @@
 import Svg, { Path } from 'react-native-svg';
-import { useTheme, type Tone } from './theme';
+import type { Tone } from '@/domain/palette';
+import { useTheme } from './theme';
 
 const circle = (x: number, y: number, radius: number) =>
   `M${x - radius} ${y}a${radius} ${radius} 0 1 0 ${2 * radius} 0a${radius} ${radius} 0 1 0 ${-2 * radius} 0`;

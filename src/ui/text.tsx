@@ -1,6 +1,7 @@
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import { useFigureFace } from './figure-font';
-import { useTheme, type Tone } from './theme';
+import type { Tone } from '@/domain/palette';
+import { useTheme } from './theme';
 
 const VARIANTS = StyleSheet.create({
   title: { fontSize: 28, lineHeight: 34, fontWeight: '700' },

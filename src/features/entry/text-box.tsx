@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
@@ -8,6 +9,7 @@ import { Notice } from '@/ui/notice';
 import { TextField } from '@/ui/text-field';
 import type { Entry } from '../seat-flow/entry';
 import { Flow } from '../seat-flow/flow-provider';
+import { entryHref } from '../seat-flow/seat-link';
 import { useServices } from '../services/use-services';
 import { useLoadVenue, useVenues } from '../services/use-venues';
 
@@ -71,8 +73,10 @@ function OtherVenue({ entry: { venue, text, listings } }: { entry: Entry }) {
   if (!elsewhere || (listings.length === 1 && named.some(({ id }) => id === venue.id))) return null;
 
   async function readThere(id: string) {
-    const other = await loadVenue(id);
-    if (other) send({ type: 'text.brought', venue: other, text });
+    const other = await loadVenue(id).catch(() => null);
+    // That venue's entry screen tries again, and reports the fault.
+    if (!other) return router.navigate(entryHref(id));
+    send({ type: 'text.brought', venue: other, text });
   }
 
   const name = venueNameOf(elsewhere, language);

@@ -1,7 +1,8 @@
 import { memo } from 'react';
 import { Path, type PathProps } from 'react-native-svg';
 import type { PlanRole, PlanShape } from '@/domain/plan/types';
-import { useTheme, type Palette } from '@/ui/theme';
+import type { Palette } from '@/domain/palette';
+import { useTheme } from '@/ui/theme';
 
 const inksOf = (
   { paper, wash, tint, hairline, cobalt }: Palette,
